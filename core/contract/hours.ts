@@ -1,0 +1,3 @@
+import type { RouteTable } from './route';
+
+export const hoursRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,41 @@
+import { IANAZone } from 'luxon';
+import * as v from 'valibot';
+import { toStorableText } from '../rules/storable-text';
+
+export const idSchema = v.pipe(v.string(), v.uuid('That isn’t a valid ID.'), v.toLowerCase());
+
+const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
+const INVALID_TIMESTAMP = 'Enter a date and time like 2026-10-02T17:04:11Z.';
+
+/** Accepts any UTC offset and outputs the canonical form, in which timestamps compare as text. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(INVALID_TIMESTAMP),
+  v.check(
+    (text) => Date.parse(text) >= 0 && Date.parse(text) < MAX_TIMESTAMP_MS,
+    INVALID_TIMESTAMP,
+  ),
+  v.transform((text) => new Date(text).toISOString()),
+);
+
+export const emptySchema = v.object({});
+
+/** The base of every free-text input. */
+export const textSchema = v.pipe(v.string('This must be text.'), v.transform(toStorableText));
+
+/** Trimmed text of at most `maxLength` characters. `label` starts the error sentence. */
+export function createTextSchema(label: string, maxLength: number): v.GenericSchema<string> {
+  const message = `${label} can be up to ${maxLength.toLocaleString('en-US')} characters.`;
+  return v.pipe(textSchema, v.trim(), v.maxLength(maxLength, message));
+}
+
+export const businessNameSchema = v.pipe(
+  createTextSchema('A business name', 80),
+  v.nonEmpty('Enter your business name.'),
+);
+
+export const timeZoneSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check((name) => IANAZone.isValidZone(name), 'Choose a time zone from the list.'),
+);

@@ -1,0 +1,63 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+const DEFAULT_REGION = 'US';
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const WITHHELD_SENDER = /^(|anonymous|private|restricted|unavailable|unknown|withheld)$/i;
+
+/** The address under which all calls without caller ID are stored. */
+export const WITHHELD_ADDRESS = 'anonymous';
+
+/** Removes the zero-width and direction marks that contact apps add to copied text. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+function decodePercentEscapes(text: string): string {
+  return text.replace(/%([0-7][0-9a-f])/gi, (_, hex: string) =>
+    String.fromCharCode(parseInt(hex, 16)),
+  );
+}
+
+/** Returns the E.164 form of a typed or pasted number, or null unless it is exactly one number. */
+export function parsePhoneNumber(typed: string): string | null {
+  const text = decodePercentEscapes(removeInvisibleCharacters(typed));
+  const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_REGION);
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** Returns the stored form of a carrier's sender: E.164, a short code, a name or WITHHELD_ADDRESS. */
+export function normalizeSender(sender: string): string {
+  const trimmed = sender.trim();
+  if (WITHHELD_SENDER.test(trimmed)) return WITHHELD_ADDRESS;
+  return parsePhoneNumber(trimmed) ?? trimmed;
+}
+
+/** False for short codes, alphanumeric senders and withheld callers. */
+export function isDialable(address: string): boolean {
+  return parsePhoneNumber(address) === address;
+}
+
+export function formatPhoneNumber(address: string): string {
+  if (address === WITHHELD_ADDRESS) return 'No caller ID';
+  const phoneNumber = parsePhoneNumberFromString(address, { extract: false });
+  if (!phoneNumber) return address;
+  return phoneNumber.countryCallingCode === '1'
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational();
+}
+
+export function isEmergencyNumber(typed: string): boolean {
+  return /^1?(911|988)$/.test(typed.normalize('NFKC').replace(/\D/g, ''));
+}
+
+/** Returns the user-facing reason why `e164` may not be called or texted, or null if it may. */
+export function getBarredReason(e164: string, allowedCountries: readonly string[]): string | null {
+  const phoneNumber = parsePhoneNumberFromString(e164);
+  if (phoneNumber?.getType() === 'PREMIUM_RATE') {
+    return 'Premium-rate numbers can’t be called or texted.';
+  }
+  if (!phoneNumber?.country || !allowedCountries.includes(phoneNumber.country)) {
+    return 'That number is in a country your business number can’t call or text.';
+  }
+  return null;
+}
