@@ -1,0 +1,105 @@
+import { contactSchema, type Contact } from '@inbox/core/models/contact';
+import { isEmailAddress } from '@inbox/core/rules/contact-names';
+import { getContactSearchText } from '@inbox/core/rules/search';
+import { sql } from 'kysely';
+import { v7 as generateId } from 'uuid';
+import type { Database } from '../../platform/db/database';
+import { createNotFoundError } from '../../platform/http/api-error';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
+
+export const CONTACT_COLUMNS = Object.keys(contactSchema.entries) as (keyof Contact)[];
+
+export type ContactFields = Partial<Omit<Contact, 'workspaceId' | 'sequence' | 'updatedAt'>>;
+
+export async function findContacts(
+  db: Database,
+  workspaceId: string,
+  contactIds: string[],
+): Promise<Contact[]> {
+  if (contactIds.length === 0) return [];
+  return db
+    .selectFrom('contacts')
+    .select(CONTACT_COLUMNS)
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', sql<string>`any(${contactIds})`)
+    .execute();
+}
+
+export async function getContact(
+  db: Database,
+  workspaceId: string,
+  contactId: string,
+): Promise<Contact> {
+  const [contact] = await findContacts(db, workspaceId, [contactId]);
+  if (!contact) throw createNotFoundError('contact');
+  return contact;
+}
+
+/** `address` is in stored form: a normalized sender or a lower-case email address. */
+export function findContactByAddress(
+  db: Database,
+  workspaceId: string,
+  address: string,
+): Promise<Contact | undefined> {
+  const contactId = db
+    .selectFrom('contactAddresses')
+    .select('contactId')
+    .where('workspaceId', '=', workspaceId)
+    .where('address', '=', address);
+  return db
+    .selectFrom('contacts')
+    .select(CONTACT_COLUMNS)
+    .where('id', '=', contactId)
+    .executeTakeFirst();
+}
+
+/**
+ * Inserts a contact, or replaces the whole contact `fields.id`. The caller must have checked that
+ * no other contact holds one of its addresses.
+ */
+export async function saveContact(
+  { tx, workspace, sequence, now }: WorkspaceWrite,
+  fields: ContactFields,
+): Promise<Contact> {
+  const contact: Contact = {
+    id: generateId(),
+    name: null,
+    phones: [],
+    emails: [],
+    note: null,
+    optedOutPhones: [],
+    blockedAddresses: [],
+    ...fields,
+    workspaceId: workspace.id,
+    sequence,
+    updatedAt: now.toISOString(),
+  };
+  const row = { ...contact, searchText: getContactSearchText(contact) };
+  await tx
+    .insertInto('contacts')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+
+  if (fields.id)
+    await tx.deleteFrom('contactAddresses').where('contactId', '=', contact.id).execute();
+  const addressRows = [...contact.phones, ...contact.emails].map((address) => ({
+    workspaceId: workspace.id,
+    address,
+    contactId: contact.id,
+  }));
+  if (addressRows.length > 0) await tx.insertInto('contactAddresses').values(addressRows).execute();
+  return contact;
+}
+
+/** Matches `address` exactly, or creates a contact without a name for it. */
+export async function findOrCreateContact(
+  write: WorkspaceWrite,
+  address: string,
+): Promise<Contact> {
+  const contact = await findContactByAddress(write.tx, write.workspace.id, address);
+  return (
+    contact ??
+    saveContact(write, isEmailAddress(address) ? { emails: [address] } : { phones: [address] })
+  );
+}

@@ -1,0 +1,115 @@
+import type { Contact } from '@inbox/core/models/contact';
+import { ITEM_DEFAULTS, itemSchema, type Item } from '@inbox/core/models/item';
+import { getItemSearchTokens } from '@inbox/core/rules/search';
+import { sql, type RawBuilder } from 'kysely';
+import { v7 as generateId } from 'uuid';
+import type { Database } from '../../platform/db/database';
+import type { ConversationRow } from '../../platform/db/tables/inbox';
+import { createIdConflictError, createNotFoundError } from '../../platform/http/api-error';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
+import { findConversation, getConversation, saveConversation } from './conversation-store';
+import { applyItemState, applyNewItem, createConversation } from './conversation-summary';
+
+export const ITEM_COLUMNS = Object.keys(itemSchema.entries) as (keyof Item)[];
+
+// Keeps the vector below PostgreSQL's 1 MB limit even if every token has its maximum length.
+const MAX_SEARCH_TOKEN_COUNT = 5000;
+
+type RequiredItemFields = Pick<Item, 'kind' | 'direction' | 'status' | 'fromAddr' | 'toAddr'>;
+
+export type ItemChanges = Partial<Omit<Item, 'id' | 'conversationId' | 'sequence'>>;
+export type NewItem = RequiredItemFields &
+  ItemChanges & { id?: string; dedupeKey?: Buffer; sendKey?: string };
+
+type ItemValues = Omit<Item, 'attachments' | 'email'> & {
+  attachments: string;
+  email: string | null;
+  searchVector: RawBuilder<string>;
+};
+
+function toItemValues(item: Item): ItemValues {
+  const searchTokens = getItemSearchTokens(item).slice(0, MAX_SEARCH_TOKEN_COUNT);
+  return {
+    ...item,
+    attachments: JSON.stringify(item.attachments),
+    email: item.email && JSON.stringify(item.email),
+    searchVector: sql`array_to_tsvector(${searchTokens}::text[])`,
+  };
+}
+
+/** Returns `now`, moved past the last activity if clocks disagree or the millisecond is the same. */
+export function getNextOccurredAt(conversation: ConversationRow | undefined, now: Date): string {
+  const earliestMs = conversation ? Date.parse(conversation.lastActivityAt) + 1 : 0;
+  return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
+}
+
+export function findItem(
+  db: Database,
+  workspaceId: string,
+  itemId: string,
+): Promise<Item | undefined> {
+  return db
+    .selectFrom('items')
+    .select(ITEM_COLUMNS)
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', itemId)
+    .executeTakeFirst();
+}
+
+export async function getItem(db: Database, workspaceId: string, itemId: string): Promise<Item> {
+  const item = await findItem(db, workspaceId, itemId);
+  if (!item) throw createNotFoundError('message');
+  return item;
+}
+
+/** Appends an item to the contact's timeline. Without `occurredAt` it becomes the newest item. */
+export async function insertItem(
+  write: WorkspaceWrite,
+  contact: Contact,
+  newItem: NewItem,
+): Promise<Item> {
+  const { tx, workspace, sequence, now } = write;
+  const conversation = await findConversation(tx, workspace.id, contact.id);
+  const {
+    id = generateId(),
+    occurredAt = getNextOccurredAt(conversation, now),
+    dedupeKey,
+    sendKey,
+    ...fields
+  } = newItem;
+  const item: Item = {
+    ...ITEM_DEFAULTS,
+    ...fields,
+    id,
+    occurredAt,
+    conversationId: contact.id,
+    sequence,
+  };
+
+  await saveConversation(
+    write,
+    applyNewItem(conversation ?? createConversation(contact, item), item),
+  );
+  await tx
+    .insertInto('items')
+    .values({ ...toItemValues(item), workspaceId: workspace.id, dedupeKey, sendKey })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createIdConflictError());
+  return item;
+}
+
+/** Changes an item that was read in the same write, and its conversation's summary. */
+export async function updateItem(
+  write: WorkspaceWrite,
+  previous: Item,
+  changes: ItemChanges,
+): Promise<Item> {
+  const item: Item = { ...previous, ...changes, sequence: write.sequence };
+  await write.tx.updateTable('items').set(toItemValues(item)).where('id', '=', item.id).execute();
+  await saveConversation(
+    write,
+    applyItemState(await getConversation(write, item.conversationId), item),
+  );
+  return item;
+}

@@ -1,0 +1,49 @@
+import type { Alert } from '@inbox/core/models/alert';
+import { sql } from 'kysely';
+import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
+
+export interface SubscribedDevice {
+  deviceId: string;
+  memberId: string;
+  pushToken: string | null;
+}
+
+/** Returns every device of the active members who have not turned `topic` off. */
+export function listSubscribedDevices(
+  db: Database,
+  workspaceId: string,
+  topic: Alert['topic'],
+): Promise<SubscribedDevice[]> {
+  return db
+    .selectFrom('members')
+    .innerJoin('sessions', 'sessions.userId', 'members.userId')
+    .select(['sessions.id as deviceId', 'members.id as memberId', 'pushToken'])
+    .where('workspaceId', '=', workspaceId)
+    .where('status', '=', 'active')
+    .where(sql<boolean>`${topic} != all(muted_topics)`)
+    .execute();
+}
+
+/** Best effort: call it after the commit. One device's failure does not affect the others. */
+export async function sendAlert(
+  { db, providers, backgroundTasks }: ServerContext,
+  workspaceId: string,
+  alert: Alert,
+): Promise<void> {
+  for (const { deviceId, pushToken } of await listSubscribedDevices(db, workspaceId, alert.topic)) {
+    if (!pushToken) continue;
+    backgroundTasks.start('send-alert', async () => {
+      const result = await providers.push.sendAlert({ deviceId, pushToken }, alert);
+      if (result === 'invalid_token') await clearPushToken(db, pushToken);
+    });
+  }
+}
+
+export async function clearPushToken(db: Database, pushToken: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ pushToken: null })
+    .where('pushToken', '=', pushToken)
+    .execute();
+}

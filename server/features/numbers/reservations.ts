@@ -1,0 +1,112 @@
+import type { Reservation } from '@inbox/core/contract/numbers';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
+import { ApiError } from '../../platform/http/api-error';
+import { addMilliseconds, MINUTE_MS } from '../../platform/time';
+import { isAvailableAt } from './inventory';
+
+const RESERVATION_DURATION_MS = 15 * MINUTE_MS;
+
+export function createNumberTakenError(): ApiError {
+  return new ApiError(409, {
+    code: 'number_taken',
+    field: 'e164',
+    message: 'That number is no longer available. Pick another one.',
+  });
+}
+
+/** Moves the user's single reservation to `e164`. The previous one expires at once. */
+async function claimNumber(
+  tx: Database,
+  userId: string,
+  e164: string,
+  now: Date,
+): Promise<Reservation> {
+  await tx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
+  await tx
+    .updateTable('phoneNumbers')
+    .set({ reservedByUserId: null, heldUntil: now })
+    .where('reservedByUserId', '=', userId)
+    .execute();
+
+  const type = parsePhoneNumberFromString(e164)?.getType() === 'TOLL_FREE' ? 'toll_free' : 'local';
+  await tx
+    .insertInto('phoneNumbers')
+    .values({ e164, type, status: 'available' })
+    .onConflict((conflict) => conflict.column('e164').doNothing())
+    .execute();
+
+  const heldUntil = addMilliseconds(now, RESERVATION_DURATION_MS);
+  await tx
+    .updateTable('phoneNumbers')
+    .set({ status: 'reserved', reservedByUserId: userId, heldUntil })
+    .where('e164', '=', e164)
+    .where(isAvailableAt(now))
+    .returning('id')
+    .executeTakeFirstOrThrow(() => createNumberTakenError());
+  return { e164, expiresAt: heldUntil.toISOString() };
+}
+
+export async function reserveNumber(
+  { db, clock, providers }: ServerContext,
+  userId: string,
+  e164: string,
+): Promise<Reservation> {
+  const reservation = await db
+    .transaction()
+    .execute((tx) => claimNumber(tx, userId, e164, clock.now()));
+  const carrierReservation = await providers.telephony.reserve(e164);
+  if (!carrierReservation) {
+    await db
+      .deleteFrom('phoneNumbers')
+      .where('e164', '=', e164)
+      .where('reservedByUserId', '=', userId)
+      .execute();
+    throw createNumberTakenError();
+  }
+  await db
+    .updateTable('phoneNumbers')
+    .set({ providerRef: carrierReservation.providerRef })
+    .where('e164', '=', e164)
+    .execute();
+  return reservation;
+}
+
+export async function findReservation(
+  { db, clock }: ServerContext,
+  userId: string,
+): Promise<Reservation | null> {
+  const row = await db
+    .selectFrom('phoneNumbers')
+    .select(['e164', 'heldUntil'])
+    .where('reservedByUserId', '=', userId)
+    .where('providerRef', 'is not', null)
+    .where('heldUntil', '>', clock.now().toISOString())
+    .executeTakeFirst();
+  return row?.heldUntil ? { e164: row.e164, expiresAt: row.heldUntil } : null;
+}
+
+export async function releaseExpiredReservations({
+  db,
+  clock,
+  providers,
+}: ServerContext): Promise<void> {
+  const now = clock.now();
+  // Extending the hold keeps users from reserving a number while the carrier releases it.
+  const expiredNumbers = await db
+    .updateTable('phoneNumbers')
+    .set({ reservedByUserId: null, heldUntil: addMilliseconds(now, RESERVATION_DURATION_MS) })
+    .where('status', '=', 'reserved')
+    .where('heldUntil', '<=', now.toISOString())
+    .returning(['e164', 'providerRef'])
+    .execute();
+  for (const { e164, providerRef } of expiredNumbers) {
+    if (providerRef) await providers.telephony.release({ e164, providerRef });
+    await db
+      .updateTable('phoneNumbers')
+      .set({ status: 'available', providerRef: null, heldUntil: null })
+      .where('e164', '=', e164)
+      .execute();
+  }
+}

@@ -1,0 +1,54 @@
+import type { onboardingRoutes } from '@inbox/core/contract/onboarding';
+import type { RouteInput, RouteOutput } from '@inbox/core/contract/route';
+import type { ServerContext } from '../../platform/context';
+import { ApiError } from '../../platform/http/api-error';
+import { claimFreeAddress } from '../addresses/free-addresses';
+import { insertDefaultHours } from '../hours/business-hours';
+import { activateReservedNumber } from '../numbers/business-numbers';
+import { insertDefaultSignature } from '../signature/signatures';
+import { insertOwnerMember } from '../team/members';
+
+type CreateRoute = typeof onboardingRoutes.createWorkspace;
+
+export function createWorkspace(
+  { db, clock, settings }: ServerContext,
+  userId: string,
+  { name, localPart, timeZone }: RouteInput<CreateRoute>,
+): Promise<RouteOutput<CreateRoute>> {
+  return db.transaction().execute(async (tx) => {
+    // The user's row lock serializes repeated submissions; there is no workspace to lock yet.
+    const { email } = await tx
+      .selectFrom('users')
+      .select('email')
+      .where('id', '=', userId)
+      .forUpdate()
+      .executeTakeFirstOrThrow();
+    const membership = await tx
+      .selectFrom('members')
+      .select('id')
+      .where('userId', '=', userId)
+      .where('status', '=', 'active')
+      .executeTakeFirst();
+    if (membership) {
+      throw new ApiError(409, {
+        code: 'has_workspace',
+        message: 'Your business is already set up.',
+      });
+    }
+
+    const workspace = await tx
+      .insertInto('workspaces')
+      .values({ name, timeZone, ownerId: userId, createdAt: clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    const number = await activateReservedNumber(tx, userId, workspace.id);
+    const address = await claimFreeAddress(tx, workspace.id, {
+      localPart,
+      mailDomain: settings.mailDomain,
+    });
+    await insertOwnerMember(tx, workspace, email);
+    await insertDefaultHours(tx, workspace);
+    await insertDefaultSignature(tx, workspace);
+    return { number, address };
+  });
+}

@@ -1,0 +1,28 @@
+import { MEGABYTE } from '@inbox/core/limits';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from './api-error';
+
+function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    const limit = Math.round(request.routeOptions.bodyLimit / MEGABYTE);
+    return new ApiError(413, { code: 'too_large', message: `That is over the ${limit} MB limit.` });
+  }
+  if (status < 500) return new ApiError(status, { code: 'bad_request', message: error.message });
+
+  request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
+  return new ApiError(500, {
+    code: 'internal',
+    message: 'Something went wrong on our side. Try again.',
+  });
+}
+
+export function handleError(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, body } = toApiError(error, request);
+  reply.code(status).type('application/json').send(body);
+}

@@ -1,0 +1,3 @@
+import type { Closable } from './provider-context';
+
+export type Payments = Closable;

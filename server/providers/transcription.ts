@@ -1,0 +1,6 @@
+import type { Closable } from './provider-context';
+
+export interface Transcription extends Closable {
+  /** Returns empty text for audio without speech. Throws if the audio cannot be transcribed. */
+  transcribe: (audio: { content: Buffer; contentType: string }) => Promise<{ text: string }>;
+}

@@ -1,0 +1,5 @@
+import type { Transcription } from '@inbox/server/providers/transcription';
+
+export function createFakeTranscription(): Transcription {
+  return { transcribe: () => Promise.resolve({ text: '' }) };
+}
