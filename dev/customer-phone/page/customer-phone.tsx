@@ -1,0 +1,60 @@
+import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
+import { useState, type ReactElement } from 'react';
+import type { BusinessListing } from '../page-models';
+import { EmailPanel } from './email-panel';
+import { usePolledList } from './requests';
+import { TextPanel } from './text-panel';
+
+export function CustomerPhone(): ReactElement {
+  const businesses = usePolledList<BusinessListing>('/businesses');
+  const [businessNumber, setBusinessNumber] = useState('');
+  const [customerNumber, setCustomerNumber] = useState('(415) 555-0123');
+  const [customerEmail, setCustomerEmail] = useState('customer@example.com');
+  const business = businesses.find(({ number }) => number === businessNumber) ?? businesses[0];
+
+  return (
+    <main className="customer-phone">
+      <header>
+        <h1>Customer’s phone</h1>
+        <p className="secondary">Play the customer. Nothing here leaves this computer.</p>
+      </header>
+      <div className="card identity">
+        <label>
+          Business
+          <select
+            value={business?.number}
+            onChange={(event) => setBusinessNumber(event.target.value)}
+          >
+            {businesses.map(({ name, number }) => (
+              <option key={number} value={number}>
+                {name} · {formatPhoneNumber(number)}
+              </option>
+            ))}
+          </select>
+        </label>
+        <label>
+          Your number
+          <input
+            type="tel"
+            value={customerNumber}
+            onChange={(event) => setCustomerNumber(event.target.value)}
+          />
+        </label>
+        <label>
+          Your email
+          <input
+            type="email"
+            value={customerEmail}
+            onChange={(event) => setCustomerEmail(event.target.value)}
+          />
+        </label>
+      </div>
+      {business && (
+        <div className="panels">
+          <TextPanel customerNumber={customerNumber} business={business} />
+          <EmailPanel customerEmail={customerEmail} business={business} />
+        </div>
+      )}
+    </main>
+  );
+}
