@@ -1,0 +1,3 @@
+export function useStartCall(): (typedNumber: string) => void {
+  return () => undefined;
+}

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { spacing } from './tokens';
+import { Touchable } from './touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current setting, shown at the trailing edge. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Colors the title and icon of a row that performs an action. */
+  color?: 'accent' | 'danger';
+  /** When defined, the row is a radio option, with a check mark while selected. */
+  isSelected?: boolean;
+  /** Defaults to true for a pressable row that is neither an action nor an option. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  color,
+  isSelected,
+  hasChevron = color === undefined && isSelected === undefined,
+  isDisabled,
+  accessibilityLabel,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
+      <View style={styles.labels}>
+        <Text color={color}>{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="callout" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {isSelected && <Icon name="checkmark" color="accent" />}
+      {onPress && hasChevron && <Icon name="chevron-forward" size={16} color="secondaryText" />}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  labels: { flex: 1, paddingVertical: spacing.xs },
+  value: { maxWidth: '50%' },
+});

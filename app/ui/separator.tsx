@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from './theme';
+
+export function Separator({ inset = 0 }: { inset?: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{
+        height: StyleSheet.hairlineWidth,
+        marginStart: inset,
+        backgroundColor: colors.separator,
+      }}
+    />
+  );
+}
