@@ -22,6 +22,8 @@ export const businessHoursSchema = v.object({
   ringOutsideHours: v.boolean(),
   missedCallTextEnabled: v.boolean(),
   missedCallText: v.string(),
+  /** The inbox no longer offers to turn the missed-call text on. */
+  textBackOfferDismissed: v.boolean(),
   urgentEnabled: v.boolean(),
   /** The current or most recent "On a job" period. It is in force while now < busyUntil. */
   busySince: v.nullable(v.string()),

@@ -30,6 +30,12 @@ export function isOvernight({ start, end }: OpeningWindow): boolean {
   return end < start;
 }
 
+/** A second window starts later on the day on which the first one ends. Closed days are exempt. */
+export function hasValidSecondWindow({ open, start, end, secondWindow }: BusinessDay): boolean {
+  if (!open || !secondWindow) return true;
+  return start < end && end <= secondWindow.start && !isAllDay(secondWindow);
+}
+
 /** Start is inclusive and end exclusive. An overnight window stops at a closed day's midnight. */
 export function isOpenAt(schedule: Schedule, instant: Date): boolean {
   const localTime = toLocalTime(schedule, instant);

@@ -53,6 +53,23 @@ export function findContactByAddress(
     .executeTakeFirst();
 }
 
+/** Returns the contacts that hold any of `addresses`, which are in stored form. */
+export async function findContactsByAddresses(
+  db: Database,
+  workspaceId: string,
+  addresses: string[],
+): Promise<Contact[]> {
+  if (addresses.length === 0) return [];
+  const rows = await db
+    .selectFrom('contactAddresses')
+    .select('contactId')
+    .where('workspaceId', '=', workspaceId)
+    .where('address', '=', sql<string>`any(${addresses})`)
+    .execute();
+  const contactIds = rows.map((row) => row.contactId);
+  return findContacts(db, workspaceId, contactIds);
+}
+
 /**
  * Inserts a contact, or replaces the whole contact `fields.id`. The caller must have checked that
  * no other contact holds one of its addresses.

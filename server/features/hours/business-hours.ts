@@ -1,5 +1,6 @@
 import type { BusinessHours } from '@inbox/core/models/business-hours';
 import type { Database, Row } from '../../platform/db/database';
+import { markBusinessChanged, type WorkspaceWrite } from '../../platform/workspace-write';
 
 export async function insertDefaultHours(
   tx: Database,
@@ -19,6 +20,7 @@ export async function insertDefaultHours(
       ringOutsideHours: false,
       missedCallTextEnabled: false,
       missedCallText: `Sorry we missed your call. This is ${name}. Text us what you need and we'll get right back to you.`,
+      textBackOfferDismissed: false,
       urgentEnabled: false,
     })
     .execute();
@@ -29,5 +31,23 @@ export function getBusinessHours(db: Database, workspaceId: string): Promise<Bus
     .selectFrom('businessHours')
     .selectAll()
     .where('workspaceId', '=', workspaceId)
+    .executeTakeFirstOrThrow();
+}
+
+export async function updateBusinessHours(
+  write: WorkspaceWrite,
+  { days, ...changes }: Partial<Omit<BusinessHours, 'workspaceId'>>,
+): Promise<BusinessHours> {
+  await markBusinessChanged(write);
+  return write.tx
+    .updateTable('businessHours')
+    .set({
+      ...changes,
+      days: days && JSON.stringify(days),
+      // An owner who has turned the text on, and later off, is not offered it again.
+      ...(changes.missedCallTextEnabled && { textBackOfferDismissed: true }),
+    })
+    .where('workspaceId', '=', write.workspace.id)
+    .returningAll()
     .executeTakeFirstOrThrow();
 }

@@ -1,5 +1,30 @@
+import { hoursRoutes } from '@inbox/core/contract/hours';
+import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
+import { bindRoutes } from '../../platform/http/bind-routes';
+import { writeWorkspace } from '../../platform/workspace-write';
+import { getBusinessHours, updateBusinessHours } from './business-hours';
+import {
+  dismissWaitingCustomers,
+  endBusyPeriod,
+  listWaitingCustomers,
+  startBusyPeriod,
+} from './busy-period';
 
-export function createHoursFeature(): Feature {
-  return {};
+export function createHoursFeature(context: ServerContext): Feature {
+  return {
+    routes: bindRoutes(hoursRoutes, {
+      getBusinessHours: ({ actor }) => getBusinessHours(context.db, actor.workspaceId),
+      updateBusinessHours: ({ input, actor }) =>
+        writeWorkspace(context, actor.workspaceId, (write) => updateBusinessHours(write, input)),
+      startBusyPeriod: ({ input, actor }) =>
+        writeWorkspace(context, actor.workspaceId, (write) => startBusyPeriod(write, input.until)),
+      endBusyPeriod: ({ actor }) => writeWorkspace(context, actor.workspaceId, endBusyPeriod),
+      listWaitingCustomers: async ({ actor }) => ({
+        customers: await listWaitingCustomers(context.db, actor.workspaceId),
+      }),
+      dismissWaitingCustomers: ({ actor }) =>
+        writeWorkspace(context, actor.workspaceId, dismissWaitingCustomers),
+    }),
+  };
 }

@@ -1,0 +1,79 @@
+import { parsePhoneNumber } from '@inbox/core/rules/phone-numbers';
+
+// This runs under the workspace lock. A sender's own details are near the start or the end.
+const SCANNED_EDGE_LENGTH = 2000;
+
+const DIGIT_WORDS = 'zero one two three four five six seven eight nine'.split(' ');
+const TEEN_WORDS =
+  'ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ');
+const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+const DIGITS_BY_WORD = new Map<string, string>([
+  ...[...DIGIT_WORDS, ...TEEN_WORDS].map((word, value) => [word, String(value)] as const),
+  ...TENS_WORDS.map((word, index) => [word, `${index + 2}0`] as const),
+  ['oh', '0'],
+  ['o', '0'],
+  ['hundred', '00'],
+  ['thousand', '000'],
+]);
+
+const COMPOUND_NUMBER = new RegExp(
+  `\\b(${TENS_WORDS.join('|')})[ -](${DIGIT_WORDS.slice(1).join('|')})\\b`,
+  'g',
+);
+const DIGIT_RUN = /\+?\d+(?:[\s().,\u2010-\u2015-]{1,3}\d+)*/g;
+const NORTH_AMERICAN_DIGIT_COUNT = 10;
+const EMAIL_ADDRESS = /\w[\w.%+'-]{0,63}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63})+/g;
+
+/** Rewrites "four fifteen, triple five, oh one twenty-three" as "4 15, 555, 0 1 23". */
+function replaceNumberWords(text: string): string {
+  return text
+    .replace(
+      COMPOUND_NUMBER,
+      (_, tens: string, ones: string) =>
+        `${TENS_WORDS.indexOf(tens) + 2}${DIGIT_WORDS.indexOf(ones)}`,
+    )
+    .replace(/[a-z]+/g, (word) => DIGITS_BY_WORD.get(word) ?? word)
+    .replace(/double[ -](\d)/g, '$1$1')
+    .replace(/triple[ -](\d)/g, '$1$1$1');
+}
+
+/** A run can hold other digits around a number, as in "unit 12, 415 555 0123". */
+function listNumberCandidates(digitRun: string): string[] {
+  const groups = digitRun.match(/\d+/g) ?? [];
+  const candidates = [digitRun.replace(/[^+\d]/g, '')];
+  for (const startIndex of groups.keys()) {
+    let digits = '';
+    for (const group of groups.slice(startIndex, startIndex + NORTH_AMERICAN_DIGIT_COUNT)) {
+      digits += group;
+      if (digits.length === NORTH_AMERICAN_DIGIT_COUNT) candidates.push(digits);
+    }
+  }
+  return candidates;
+}
+
+function findPhoneNumbers(text: string): string[] {
+  const digitRuns = replaceNumberWords(text).match(DIGIT_RUN) ?? [];
+  return digitRuns
+    .flatMap(listNumberCandidates)
+    .flatMap((digits) => parsePhoneNumber(digits) ?? []);
+}
+
+/** Also finds spoken addresses, such as "jo at example dot com". */
+function findEmailAddresses(text: string): string[] {
+  const textWithSymbols = text.replaceAll(' dot ', '.').replace(/ at (?=[a-z\d-]+\.[a-z])/g, '@');
+  return [text, textWithSymbols].flatMap((variant) => variant.match(EMAIL_ADDRESS) ?? []);
+}
+
+/**
+ * Returns the phone numbers and email addresses that `text` may hold, in stored form. A false
+ * positive is harmless, because the caller keeps only the addresses of known contacts.
+ */
+export function findMentionedAddresses(text: string): string[] {
+  const edges =
+    text.length > 2 * SCANNED_EDGE_LENGTH
+      ? [text.slice(0, SCANNED_EDGE_LENGTH), text.slice(-SCANNED_EDGE_LENGTH)]
+      : [text];
+  const scannedText = edges.join('\n').toLowerCase();
+  return [...new Set([...findPhoneNumbers(scannedText), ...findEmailAddresses(scannedText)])];
+}
