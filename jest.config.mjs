@@ -8,7 +8,6 @@ const ESM_ONLY_PACKAGES = [
   'domelementtype',
   'domhandler',
   'domutils',
-  'email-reply-parser',
   'entities',
   'file-type',
   'htmlparser2',

@@ -68,6 +68,10 @@ const SETTING_DEFINITIONS = {
   smtpTlsCertFile: ['SMTP_TLS_CERT_FILE', v.optional(v.string())],
   smtpTlsKeyFile: ['SMTP_TLS_KEY_FILE', v.optional(v.string())],
   mxHostname: ['MX_HOSTNAME', hostnameSchema],
+  postmasterAddress: [
+    'POSTMASTER_ADDRESS',
+    v.optional(v.pipe(v.string(), v.toLowerCase(), v.email('must be an email address'))),
+  ],
   dnsServers: ['DNS_SERVERS', v.optional(listSchema, '')],
   allowedCountries: [
     'ALLOWED_COUNTRIES',

@@ -7,7 +7,7 @@ import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import type { Feature } from '../../platform/feature';
-import { findFiles } from '../../platform/files/file-store';
+import { deleteExpiredFiles, findFiles } from '../../platform/files/file-store';
 import {
   assertPlanNotCanceled,
   requireMembership,
@@ -16,6 +16,7 @@ import {
 } from '../../platform/http/access';
 import { createNotFoundError, parseInput } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
+import { createRecurringJob } from '../../platform/jobs/jobs';
 import { createSessionFinder } from '../auth/sessions';
 import { createFileLink, verifyFileLink } from './file-links';
 import { sendFile } from './send-file';
@@ -77,6 +78,11 @@ export function createAttachmentsFeature(context: ServerContext): Feature {
         return createFileLink(context, actor.workspaceId, file.id);
       },
     }),
+    jobs: [
+      createRecurringJob('delete-expired-uploads', '37 3 * * *', () =>
+        deleteExpiredFiles(context.db, context.clock.now()),
+      ),
+    ],
     registerHttp: (scope) => registerFileRoutes(scope, context),
   };
 }

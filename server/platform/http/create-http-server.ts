@@ -55,7 +55,13 @@ export async function createHttpServer(
   await http.register(helmet, { contentSecurityPolicy: false, crossOriginResourcePolicy: false });
   // Any origin is safe: the API takes only Bearer tokens, and CORS credentials stay disallowed.
   await http.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
-  await http.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
+  await http.register(websocket, {
+    options: { maxPayload: LIMITS.socketMessageBytes },
+    errorHandler(error, socket, request) {
+      request.log.info({ err: error }, 'Socket protocol error');
+      socket.terminate();
+    },
+  });
 
   const openApiDocument = buildOpenApiDocument(apiContract);
   http.get('/openapi.json', () => openApiDocument);
