@@ -7,4 +7,6 @@ export interface Push {
   onAlertReceived: (listener: (alert: Alert) => void) => Unsubscribe;
   /** Called when the user taps an alert, including the one that launched the app. */
   onAlertOpened: (listener: (alert: Alert) => void) => Unsubscribe;
+  /** An alert that arrives in the foreground is not presented if `shouldSuppress` returns true. */
+  suppressAlerts: (shouldSuppress: (alert: Alert) => boolean) => Unsubscribe;
 }

@@ -1,0 +1,87 @@
+import type { Calling } from '../providers/calling';
+import type { Lane, Unsubscribe } from '../providers/lane';
+import type { ProviderFactories } from '../providers/providers';
+import type { Push } from '../providers/push';
+import { createHttpClient } from './api/create-http-client';
+import { createStore, type AppStore } from './create-store';
+import { startDraftRekeying } from './drafts/start-draft-rekeying';
+import { deleteUnusedFiles } from './files/local-files';
+import { combineUnsubscribes } from './observe-state';
+import { createOutboxActions, type OutboxActions } from './outbox/create-outbox-actions';
+import { createOutboxSender } from './outbox/create-outbox-sender';
+import { startSendToasts } from './outbox/start-send-toasts';
+import type { DataPlatform } from './platform/platform';
+import type { RuntimeContext } from './runtime-context';
+import { createSessionActions, type SessionActions } from './session/create-session-actions';
+import { connectivityChanged } from './session/device-slice';
+import { sessionExpired } from './session/session-slice';
+import { loadSavedState } from './storage/load-saved-state';
+import { startPersistence } from './storage/start-persistence';
+import { createSynchronizer } from './sync/create-synchronizer';
+
+export interface DataRuntimeOptions {
+  /** The server's origin, such as "https://api.example.com". */
+  apiUrl: string;
+  providers: ProviderFactories;
+  platform: DataPlatform;
+}
+
+export interface Providers {
+  calling: Calling | undefined;
+  push: Push | undefined;
+}
+
+export interface DataRuntime extends RuntimeContext {
+  providers: Providers;
+  session: SessionActions;
+  outbox: OutboxActions;
+  getLane: (name: string) => Lane;
+  catchUp: () => Promise<void>;
+  /** Starts saving, syncing and sending. The returned function stops them. */
+  start: () => Unsubscribe;
+}
+
+export function createDataRuntime(options: DataRuntimeOptions): DataRuntime {
+  const { providers, platform } = options;
+  const apiUrl = options.apiUrl.replace(/\/+$/, '');
+  const httpClient = createHttpClient({
+    apiUrl,
+    getToken: () => store.getState().session.token,
+    onReachabilityChange(isOnline) {
+      if (isOnline !== store.getState().device.isOnline) {
+        store.dispatch(connectivityChanged(isOnline));
+      }
+    },
+    onUnauthorized() {
+      store.dispatch(sessionExpired());
+      void platform.tokenStore.deleteToken();
+    },
+  });
+  const pullChanges = (): Promise<void> => synchronizer.pullChanges();
+  const store: AppStore = createStore({ httpClient, pullChanges }, loadSavedState(platform));
+  const context = { apiUrl, store, platform, httpClient };
+  const synchronizer = createSynchronizer(context);
+  const sender = createOutboxSender(context, pullChanges);
+
+  return {
+    ...context,
+    providers: {
+      calling: providers.calling?.({ lane: synchronizer.getLane('telephony') }),
+      push: providers.push?.({ lane: synchronizer.getLane('push') }),
+    },
+    session: createSessionActions(context, synchronizer),
+    outbox: createOutboxActions(context, sender),
+    getLane: synchronizer.getLane,
+    catchUp: synchronizer.catchUp,
+    start() {
+      void deleteUnusedFiles(context);
+      return combineUnsubscribes([
+        startPersistence(context),
+        startDraftRekeying(context),
+        startSendToasts(context),
+        synchronizer.start(),
+        sender.start(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { apiContract } from '@inbox/core/contract/api-contract';
+import { getFileId } from '@inbox/core/models/file-urls';
+import { useCallback, useEffect, useState } from 'react';
+import { useAppSelector, useRuntime } from '../data-provider';
+import type { ImageSource } from './image-source';
+import { selectLocalFileIds } from './local-files';
+import { useRemoteImageSource } from './use-remote-image-source';
+
+function useLocalImageSource(fileId: string | null): ImageSource | undefined {
+  const { fileStore } = useRuntime().platform;
+  const [result, setResult] = useState<{ fileId: string; source?: ImageSource }>();
+  useEffect(() => {
+    if (fileId === null) return;
+    fileStore.getFileUri(fileId).then(
+      (uri) => setResult({ fileId, source: { uri } }),
+      () => setResult({ fileId }),
+    );
+  }, [fileStore, fileId]);
+  return result?.fileId === fileId ? result.source : undefined;
+}
+
+/** Returns the source of a server file or a local attachment, or undefined while it loads. */
+export function useImageSource(fileUrl: string | null | undefined): ImageSource | undefined {
+  const fileId = fileUrl ? getFileId(fileUrl) : null;
+  const isLocal = useAppSelector(
+    (state) => fileId !== null && selectLocalFileIds(state).has(fileId),
+  );
+  const localSource = useLocalImageSource(isLocal ? fileId : null);
+  const remoteSource = useRemoteImageSource(fileUrl && !isLocal ? fileUrl : null);
+  return localSource ?? remoteSource;
+}
+
+/** The function resolves to an absolute signed URL, or to the URI of a local attachment. */
+export function useGetFileLink(): (fileUrl: string) => Promise<string> {
+  const { apiUrl, store, platform, httpClient } = useRuntime();
+  return useCallback(
+    async (fileUrl) => {
+      const id = getFileId(fileUrl);
+      if (selectLocalFileIds(store.getState()).has(id)) return platform.fileStore.getFileUri(id);
+      const link = await httpClient.callRoute(apiContract.getFileLink, { id });
+      return apiUrl + link.url;
+    },
+    [apiUrl, store, platform, httpClient],
+  );
+}

@@ -1,0 +1,39 @@
+export { api } from './api/api';
+export { OFFLINE_ERROR, toApiError, type ApiError } from './api/api-error';
+export { createDataRuntime, type DataRuntime } from './create-data-runtime';
+export { DataProvider, useApiUrl, useCatchUp, useLane, useProviders } from './data-provider';
+export { useDraft, useDraftChannel, useDraftPreview } from './drafts/draft-hooks';
+export type { Draft, DraftChannel } from './drafts/drafts-slice';
+export { useGetFileLink, useImageSource } from './files/file-hooks';
+export type { PickedFile } from './outbox/create-outbox-actions';
+export { useIsInOutbox, useOutbox, useOutboxItems, useUnsentCount } from './outbox/outbox-hooks';
+export type { OutgoingMessage } from './outbox/outbox-slice';
+export { createDevicePlatform } from './platform/create-device-platform';
+export type { DataPlatform } from './platform/platform';
+export type { ConversationUpdate } from './replica/pending-updates-slice';
+export {
+  useContact,
+  useContactByAddress,
+  useConversation,
+  useConversationCount,
+  useItem,
+  useUnreadCount,
+} from './replica/replica-hooks';
+export { useConversationList, type ConversationList } from './replica/use-conversation-list';
+export { useTimeline, type Timeline, type TimelineTarget } from './replica/use-timeline';
+export {
+  useVisibleConversation,
+  useVisibleConversationId,
+} from './replica/use-visible-conversation';
+export {
+  useAccount,
+  useBusiness,
+  useCurrentMember,
+  useIsForeground,
+  useIsOnline,
+  useIsOwner,
+  useIsReadOnly,
+  useSession,
+  useStoredValue,
+} from './session/session-hooks';
+export type { SessionStatus } from './session/session-selectors';

@@ -1,0 +1,123 @@
+import { apiContract } from '@inbox/core/contract/api-contract';
+import type { Item } from '@inbox/core/models/item';
+import type { Unsubscribe } from '../../providers/lane';
+import { OFFLINE_ERROR, RequestError, toApiError, type ApiError } from '../api/api-error';
+import type { AppState } from '../create-store';
+import { deleteFilesIfUnused } from '../files/local-files';
+import { combineUnsubscribes, observeState } from '../observe-state';
+import { rowsReceived } from '../replica/replica-slice';
+import { resolveContactId } from '../replica/replica-state';
+import type { RuntimeContext } from '../runtime-context';
+import { selectSessionStatus } from '../session/session-selectors';
+import { createSerialTask } from '../sync/create-serial-task';
+import { getAttachments, selectOutboxEntry } from './outbox-selectors';
+import { entryFailed, entryRemoved, type OutboxEntry } from './outbox-slice';
+
+/** After this many 5xx responses an entry fails, so that it cannot block the queue for good. */
+const MAX_SERVER_ERROR_COUNT = 5;
+
+export interface OutboxSender {
+  /** Whether the request that creates the entry's item is in flight or has succeeded. */
+  isSubmitting: (entryId: string) => boolean;
+  removeEntry: (entry: OutboxEntry) => Promise<void>;
+  start: () => Unsubscribe;
+}
+
+function selectNextEntry(state: AppState): OutboxEntry | undefined {
+  const canSend = state.device.isOnline && selectSessionStatus(state) === 'signedIn';
+  return canSend ? state.outbox.find((entry) => entry.failureReason === null) : undefined;
+}
+
+async function uploadAttachments(context: RuntimeContext, entry: OutboxEntry): Promise<void> {
+  for (const attachment of getAttachments(entry.message)) {
+    const content = await context.platform.fileStore.readFile(attachment.id);
+    if (!content) {
+      const message = `“${attachment.name}” is no longer on this phone. Attach it again.`;
+      throw new RequestError({ status: 400, code: 'file_missing', message });
+    }
+    await context.httpClient.uploadFile(attachment, content);
+  }
+}
+
+function submitEntry({ store, httpClient }: RuntimeContext, entry: OutboxEntry): Promise<Item> {
+  const { id, message } = entry;
+  if (message.kind === 'note') {
+    const conversationId = resolveContactId(store.getState().replica, message.conversationId);
+    return httpClient.callRoute(apiContract.addNote, { id, conversationId, body: message.body });
+  }
+  const { kind, attachments = [], ...fields } = message;
+  const route = kind === 'sms' ? apiContract.sendText : apiContract.sendEmail;
+  const attachmentIds = attachments.map((attachment) => attachment.id);
+  return httpClient.callRoute(route, { id, ...fields, attachmentIds });
+}
+
+/** Sends the outbox's entries one at a time, oldest first, whenever the server is reachable. */
+export function createOutboxSender(
+  context: RuntimeContext,
+  pullChanges: () => Promise<void>,
+): OutboxSender {
+  const { store, platform } = context;
+  const serverErrorCounts = new WeakMap<OutboxEntry, number>();
+  let submittingEntryId: string | null = null;
+
+  function removeEntry({ id, message }: OutboxEntry): Promise<void> {
+    store.dispatch(entryRemoved(id));
+    const fileIds = getAttachments(message).map((attachment) => attachment.id);
+    return deleteFilesIfUnused(context, fileIds);
+  }
+
+  async function sendEntry(entry: OutboxEntry): Promise<void> {
+    await uploadAttachments(context, entry);
+    const wasCancelled = !selectOutboxEntry(store.getState(), entry.id);
+    if (wasCancelled) return;
+
+    submittingEntryId = entry.id;
+    const { generation } = store.getState().replica;
+    const item = await submitEntry(context, entry);
+    // The feed brings the item together with its conversation, which may be new.
+    await pullChanges();
+    store.dispatch(rowsReceived({ generation, rows: { items: [item] } }));
+  }
+
+  function shouldRetry(entry: OutboxEntry, { status, code }: ApiError): boolean {
+    if (code === OFFLINE_ERROR.code || status === 401) return true;
+    if (status >= 400 && status < 500) return false;
+    const errorCount = (serverErrorCounts.get(entry) ?? 0) + 1;
+    serverErrorCounts.set(entry, errorCount);
+    return errorCount < MAX_SERVER_ERROR_COUNT;
+  }
+
+  async function processEntry(entry: OutboxEntry): Promise<void> {
+    try {
+      // The replica has the item if only the response to an earlier attempt was lost.
+      if (!store.getState().replica.items[entry.id]) await sendEntry(entry);
+      await removeEntry(entry);
+    } catch (error) {
+      const apiError = toApiError(error);
+      if (!selectOutboxEntry(store.getState(), entry.id)) return;
+      if (shouldRetry(entry, apiError)) throw error;
+      store.dispatch(entryFailed({ id: entry.id, reason: apiError.message }));
+      platform.showToast({ preset: 'error', title: 'Message failed', message: apiError.message });
+    } finally {
+      submittingEntryId = null;
+    }
+  }
+
+  const task = createSerialTask(async () => {
+    const entry = selectNextEntry(store.getState());
+    if (entry) await processEntry(entry);
+  });
+
+  return {
+    isSubmitting: (entryId) => entryId === submittingEntryId,
+    removeEntry,
+    start() {
+      task.setEnabled(true);
+      void task.run();
+      return combineUnsubscribes([
+        observeState(store, selectNextEntry, () => void task.run()),
+        () => task.setEnabled(false),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import NetInfo from '@react-native-community/netinfo';
+import { toast } from 'burnt';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { createMMKV } from 'react-native-mmkv';
+import type { Unsubscribe } from '../../providers/lane';
+import { createLocalFileStore } from './create-local-file-store';
+import { createTokenStore } from './create-token-store';
+import type { DataPlatform } from './platform';
+
+function onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe {
+  // NetInfo's own probe polls a Google URL. Only the reachability of our server matters.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let previousType: string | undefined;
+  // NetInfo also reports the initial state, and changes of signal strength.
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const currentType = isConnected === false ? 'none' : type;
+    if (previousType !== undefined && previousType !== currentType) listener(isConnected !== false);
+    previousType = currentType;
+  });
+}
+
+function onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}
+
+export function createDevicePlatform(): DataPlatform {
+  return {
+    storage: createMMKV({ id: 'inbox' }),
+    tokenStore: createTokenStore(),
+    fileStore: createLocalFileStore(),
+    createId: randomUUID,
+    createWebSocket: (url) => new WebSocket(url),
+    showToast(options) {
+      toast({ ...options, duration: options.preset === 'error' ? 5 : 1.5 });
+    },
+    onNetworkChange,
+    onForegroundChange,
+  };
+}

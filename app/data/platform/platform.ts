@@ -1,0 +1,42 @@
+import type { Unsubscribe } from '../../providers/lane';
+
+export interface KeyValueStorage {
+  getString: (key: string) => string | undefined;
+  set: (key: string, value: string) => void;
+}
+
+export interface TokenStore {
+  readToken: () => string | null;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+/** Durable copies of the attachments of drafts and queued messages. */
+export interface LocalFileStore {
+  /** Returns the size in bytes. */
+  importFile: (fileId: string, sourceUri: string) => Promise<number>;
+  /** Returns null if the file does not exist. */
+  readFile: (fileId: string) => Promise<ArrayBuffer | null>;
+  getFileUri: (fileId: string) => Promise<string>;
+  listFileIds: () => Promise<string[]>;
+  deleteFile: (fileId: string) => Promise<void>;
+}
+
+export interface Toast {
+  title: string;
+  message?: string;
+  preset: 'done' | 'error';
+}
+
+/** Everything that the data layer needs from the device. */
+export interface DataPlatform {
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  fileStore: LocalFileStore;
+  createId: () => string;
+  createWebSocket: (url: string) => WebSocket;
+  showToast: (toast: Toast) => void;
+  /** Called when the device loses, gains or switches its network. */
+  onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;
+  onForegroundChange: (listener: (isForeground: boolean) => void) => Unsubscribe;
+}

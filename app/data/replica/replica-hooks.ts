@@ -1,0 +1,43 @@
+import type { Contact } from '@inbox/core/models/contact';
+import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
+import type { Item } from '@inbox/core/models/item';
+import { useAppSelector } from '../data-provider';
+import { selectOutboxItems } from '../outbox/outbox-selectors';
+import {
+  selectContact,
+  selectContactsByAddress,
+  selectConversation,
+  selectConversationList,
+} from './replica-selectors';
+
+type OptionalKey = string | null | undefined;
+
+export function useConversation(id: OptionalKey): Conversation | undefined {
+  return useAppSelector((state) => (id ? selectConversation(state, id) : undefined));
+}
+
+export function useContact(id: OptionalKey): Contact | undefined {
+  return useAppSelector((state) => (id ? selectContact(state, id) : undefined));
+}
+
+export function useContactByAddress(address: OptionalKey): Contact | undefined {
+  return useAppSelector((state) =>
+    address ? selectContactsByAddress(state).get(address) : undefined,
+  );
+}
+
+export function useItem(id: OptionalKey): Item | undefined {
+  return useAppSelector((state) => {
+    if (!id) return undefined;
+    return state.replica.items[id] ?? selectOutboxItems(state).find((item) => item.id === id);
+  });
+}
+
+/** Counts cached conversations. The cache holds at least the newest 100 of each main filter. */
+export function useConversationCount(filter: InboxFilter): number {
+  return useAppSelector((state) => selectConversationList(state, filter).length);
+}
+
+export function useUnreadCount(): number {
+  return useConversationCount('unread');
+}

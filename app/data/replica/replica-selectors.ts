@@ -1,0 +1,72 @@
+import type { Contact } from '@inbox/core/models/contact';
+import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
+import type { Item } from '@inbox/core/models/item';
+import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
+import { createSelector } from '@reduxjs/toolkit';
+import type { AppState } from '../create-store';
+import { isCovered, sortNewestFirst } from './coverage';
+import { getListCoverage, resolveContactId } from './replica-state';
+
+/** The cached conversations, with the updates in flight applied. */
+export const selectConversationsById = createSelector(
+  [(state: AppState) => state.replica.conversations, (state: AppState) => state.pendingUpdates],
+  (storedConversations, pendingUpdates): Record<string, Conversation> => {
+    const conversations = { ...storedConversations };
+    for (const { update } of pendingUpdates) {
+      const conversation = conversations[update.id];
+      if (conversation) conversations[update.id] = { ...conversation, ...update };
+    }
+    return conversations;
+  },
+);
+
+export function selectConversation(state: AppState, id: string): Conversation | undefined {
+  return selectConversationsById(state)[resolveContactId(state.replica, id)];
+}
+
+export function selectContact({ replica }: AppState, id: string): Contact | undefined {
+  return replica.contacts[resolveContactId(replica, id)];
+}
+
+export const selectContactsByAddress = createSelector(
+  [(state: AppState) => state.replica.contacts],
+  (contacts): Map<string, Contact> => {
+    const contactsByAddress = new Map<string, Contact>();
+    for (const contact of Object.values(contacts)) {
+      for (const address of [...contact.phones, ...contact.emails]) {
+        contactsByAddress.set(address, contact);
+      }
+    }
+    return contactsByAddress;
+  },
+);
+
+/** Newest first. */
+export const selectConversationList = createSelector(
+  [
+    (state: AppState) => selectConversationsById(state),
+    (state: AppState, filter: InboxFilter) => getListCoverage(state.replica, filter),
+    (_: AppState, filter: InboxFilter) => filter,
+  ],
+  (conversations, coverage, filter): Conversation[] =>
+    sortNewestFirst(
+      Object.values(conversations).filter(
+        (row) => matchesInboxFilter(row, filter) && isCovered(row, coverage),
+      ),
+    ),
+);
+
+/** Oldest first. */
+export const selectStoredTimeline = createSelector(
+  [
+    (state: AppState) => state.replica.items,
+    (state: AppState, conversationId: string) => state.replica.timelineCoverage[conversationId],
+    (_: AppState, conversationId: string) => conversationId,
+  ],
+  (items, coverage, conversationId): Item[] =>
+    sortNewestFirst(
+      Object.values(items).filter(
+        (item) => item.conversationId === conversationId && isCovered(item, coverage),
+      ),
+    ).reverse(),
+);

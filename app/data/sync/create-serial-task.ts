@@ -1,0 +1,45 @@
+import { getBackoffDelay } from './get-backoff-delay';
+
+export interface SerialTask {
+  /** Resolves when an attempt that began after this call has ended. It never rejects. */
+  run: () => Promise<void>;
+  /** A disabled task, which is the initial state, makes no attempts. */
+  setEnabled: (isEnabled: boolean) => void;
+}
+
+/** Runs one `operation` at a time, coalesces the calls that wait, and retries with backoff. */
+export function createSerialTask(operation: () => Promise<void>): SerialTask {
+  let isEnabled = false;
+  let lastAttempt = Promise.resolve();
+  let hasWaitingAttempt = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  async function attemptOperation(): Promise<void> {
+    hasWaitingAttempt = false;
+    clearTimeout(retryTimer);
+    try {
+      if (isEnabled) await operation();
+      failureCount = 0;
+    } catch {
+      if (isEnabled) retryTimer = setTimeout(() => void run(), getBackoffDelay(failureCount));
+      failureCount += 1;
+    }
+  }
+
+  function run(): Promise<void> {
+    if (!hasWaitingAttempt) {
+      hasWaitingAttempt = true;
+      lastAttempt = lastAttempt.then(attemptOperation);
+    }
+    return lastAttempt;
+  }
+
+  return {
+    run,
+    setEnabled(value) {
+      isEnabled = value;
+      clearTimeout(retryTimer);
+    },
+  };
+}

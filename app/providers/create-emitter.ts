@@ -1,0 +1,21 @@
+import type { Unsubscribe } from './lane';
+
+export interface Emitter<Args extends unknown[]> {
+  subscribe: (listener: (...args: Args) => void) => Unsubscribe;
+  emit: (...args: Args) => void;
+}
+
+export function createEmitter<Args extends unknown[]>(): Emitter<Args> {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(...args) {
+      for (const listener of [...listeners]) listener(...args);
+    },
+  };
+}
