@@ -1,0 +1,3 @@
+export function AlertRouter(): null {
+  return null;
+}
