@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { WebSocket as NodeWebSocket } from 'ws';
+import type { DataPlatform, Toast } from '../../app/data/platform/platform';
+import { createEmitter } from '../../app/providers/create-emitter';
+
+interface FakePlatformOptions {
+  token?: string | null;
+  /** The initial content of the key-value storage. */
+  records?: Record<string, string>;
+}
+
+/** An in-memory device. Passing the same one to a second runtime simulates a restart. */
+export function createFakePlatform({ token = null, records = {} }: FakePlatformOptions = {}) {
+  let storedToken = token;
+  const storedRecords = new Map(Object.entries(records));
+  const files = new Map<string, ArrayBuffer>();
+  const toasts: Toast[] = [];
+  const networkChanges = createEmitter<[boolean]>();
+  const foregroundChanges = createEmitter<[boolean]>();
+
+  const platform: DataPlatform = {
+    storage: {
+      getString: (key) => storedRecords.get(key),
+      set: (key, value) => void storedRecords.set(key, value),
+    },
+    tokenStore: {
+      readToken: () => storedToken,
+      writeToken: async (newToken) => void (storedToken = newToken),
+      deleteToken: async () => void (storedToken = null),
+    },
+    fileStore: {
+      // The content of an imported file is its source URI.
+      async importFile(fileId, sourceUri) {
+        const content = new Uint8Array(Buffer.from(sourceUri));
+        files.set(fileId, content.buffer);
+        return content.byteLength;
+      },
+      readFile: async (fileId) => files.get(fileId) ?? null,
+      getFileUri: async (fileId) => `file:///outgoing-files/${fileId}`,
+      listFileIds: async () => [...files.keys()],
+      deleteFile: async (fileId) => void files.delete(fileId),
+    },
+    createId: randomUUID,
+    createWebSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
+    showToast: (toast) => void toasts.push(toast),
+    onNetworkChange: networkChanges.subscribe,
+    onForegroundChange: foregroundChanges.subscribe,
+  };
+  return {
+    ...platform,
+    records: storedRecords,
+    files,
+    toasts,
+    /** Only reports the change. `backend.setReachable(false)` makes requests fail. */
+    setConnected: networkChanges.emit,
+    setForeground: foregroundChanges.emit,
+  };
+}
+
+export type FakePlatform = ReturnType<typeof createFakePlatform>;
