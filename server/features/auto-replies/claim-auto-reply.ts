@@ -10,13 +10,18 @@ import { claimSlot } from './reply-slots';
 
 const URGENT_INVITATION = "If it can't wait, reply URGENT.";
 
+function canReceiveTexts(contact: Contact, phone: string): boolean {
+  return isDialable(phone) && !contact.optedOutPhones.includes(phone);
+}
+
 /** Returns an empty string if the inbound `item` gets no automatic reply. */
-function chooseReplyText(hours: BusinessHours, timeZone: string, item: Item): string {
-  const occurredAt = new Date(item.occurredAt);
-  const isOpen = isOpenAt({ ...hours, timeZone }, occurredAt);
+function chooseReplyText(write: WorkspaceWrite, hours: BusinessHours, item: Item): string {
+  const { timeZone } = write.workspace;
+  const isOpen = isOpenAt({ ...hours, timeZone }, new Date(item.occurredAt));
   if (item.kind === 'email') return isOpen ? '' : hours.afterHoursEmail;
 
-  const busyUntil = getBusyUntil(hours, occurredAt);
+  // Judged by the present, so that a delayed callback is not told a time that has already passed.
+  const busyUntil = getBusyUntil(hours, write.now);
   if (busyUntil) return formatBusyNotice(busyUntil, timeZone);
   if (item.kind !== 'sms') return hours.missedCallTextEnabled ? hours.missedCallText : '';
   if (isOpen) return '';
@@ -30,28 +35,17 @@ function chooseReplyText(hours: BusinessHours, timeZone: string, item: Item): st
  * contact's 12-hour slot, or returns null. The caller queues the reply in the same write.
  */
 export async function claimAutoReply(
-  { tx, workspace }: WorkspaceWrite,
+  write: WorkspaceWrite,
   contact: Contact,
   item: Item,
 ): Promise<string | null> {
+  const { tx, workspace } = write;
   if (workspace.planStatus === 'canceled' || isContactBlocked(contact)) return null;
-  const replyText = chooseReplyText(
-    await getBusinessHours(tx, workspace.id),
-    workspace.timeZone,
-    item,
-  );
-  if (replyText === '') return null;
-
   const slot = item.kind === 'email' ? 'email' : 'sms';
-  if (
-    slot === 'sms' &&
-    (!isDialable(item.fromAddr) || contact.optedOutPhones.includes(item.fromAddr))
-  )
-    return null;
-  const isClaimed = await claimSlot(tx, {
-    contactId: contact.id,
-    slot,
-    claimedAt: item.occurredAt,
-  });
-  return isClaimed ? replyText : null;
+  if (slot === 'sms' && !canReceiveTexts(contact, item.fromAddr)) return null;
+
+  const replyText = chooseReplyText(write, await getBusinessHours(tx, workspace.id), item);
+  if (replyText === '') return null;
+  const claim = { contactId: contact.id, slot, claimedAt: item.occurredAt } as const;
+  return (await claimSlot(tx, claim)) ? replyText : null;
 }

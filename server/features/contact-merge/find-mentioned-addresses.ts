@@ -24,6 +24,8 @@ const COMPOUND_NUMBER = new RegExp(
 const DIGIT_RUN = /\+?\d+(?:[\s().,\u2010-\u2015-]{1,3}\d+)*/g;
 const NORTH_AMERICAN_DIGIT_COUNT = 10;
 const EMAIL_ADDRESS = /\w[\w.%+'-]{0,63}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63})+/g;
+// In "me at jo at example.com", only the last "at" is part of the address.
+const SPOKEN_AT_SIGN = / at (?!\S+ at )/g;
 
 /** Rewrites "four fifteen, triple five, oh one twenty-three" as "4 15, 555, 0 1 23". */
 function replaceNumberWords(text: string): string {
@@ -61,7 +63,7 @@ function findPhoneNumbers(text: string): string[] {
 
 /** Also finds spoken addresses, such as "jo at example dot com". */
 function findEmailAddresses(text: string): string[] {
-  const textWithSymbols = text.replaceAll(' dot ', '.').replace(/ at (?=[a-z\d-]+\.[a-z])/g, '@');
+  const textWithSymbols = text.replaceAll(' dot ', '.').replace(SPOKEN_AT_SIGN, '@');
   return [text, textWithSymbols].flatMap((variant) => variant.match(EMAIL_ADDRESS) ?? []);
 }
 
