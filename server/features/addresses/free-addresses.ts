@@ -39,6 +39,7 @@ export async function claimFreeAddress(
   tx: Database,
   workspaceId: string,
   freeAddress: FreeAddress,
+  { isPrimary }: { isPrimary: boolean } = { isPrimary: true },
 ): Promise<string> {
   const unavailableReason = await getUnavailableReason(tx, freeAddress);
   if (unavailableReason) throw createAddressTakenError(unavailableReason);
@@ -47,7 +48,7 @@ export async function claimFreeAddress(
     .values({
       workspaceId,
       address: `${freeAddress.localPart}@${freeAddress.mailDomain}`,
-      isPrimary: true,
+      isPrimary,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('address')

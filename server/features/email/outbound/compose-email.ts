@@ -1,0 +1,58 @@
+import { getFileId } from '@inbox/core/models/file-urls';
+import type { Attachment, Item } from '@inbox/core/models/item';
+import { renderEmailHtml, renderEmailText } from '@inbox/core/rules/email-html';
+import type { Attachment as MimePart, SendMailOptions } from 'nodemailer';
+import type { Database } from '../../../platform/db/database';
+import { findFiles, readFile } from '../../../platform/files/file-store';
+import { getSignature } from '../../signature/signatures';
+import { findThreadHeaders, getMessageId } from './insert-outbound-email';
+
+const LOGO_CONTENT_ID = 'logo@signature';
+const AUTO_REPLY_HEADERS = { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-Suppress': 'All' };
+
+async function readMimePart(db: Database, { id, name, contentType }: Attachment): Promise<MimePart> {
+  return {
+    filename: name,
+    content: await readFile(db, id),
+    // Text formats such as .ics and .csv have no signature, so nodemailer types them by name.
+    contentType: contentType === 'application/octet-stream' ? undefined : contentType,
+    contentDisposition: 'attachment',
+    contentTransferEncoding: 'base64',
+  };
+}
+
+/** Builds an outbound item's message. The result has no random part, so a repeat is identical. */
+export async function composeEmail(
+  db: Database,
+  workspaceId: string,
+  item: Item,
+): Promise<SendMailOptions> {
+  const body = item.body ?? '';
+  const referenceIds = (await findThreadHeaders(db, item.id))?.referenceIds ?? [];
+  const signature = await getSignature(db, workspaceId);
+  const logoFileIds = signature.logoUrl ? [getFileId(signature.logoUrl)] : [];
+  const [logo] = await findFiles(db, workspaceId, logoFileIds);
+
+  const attachments: MimePart[] = [];
+  for (const attachment of item.attachments) attachments.push(await readMimePart(db, attachment));
+  if (logo) {
+    const logoPart = await readMimePart(db, logo);
+    attachments.push({ ...logoPart, cid: LOGO_CONTENT_ID, contentDisposition: 'inline' });
+  }
+
+  return {
+    from: { name: item.email?.fromName ?? '', address: item.fromAddr },
+    to: item.toAddr,
+    cc: item.email?.cc,
+    subject: item.subject ?? '',
+    date: new Date(item.occurredAt),
+    messageId: getMessageId(item),
+    inReplyTo: referenceIds.at(-1),
+    references: referenceIds,
+    headers: item.autoReply ? AUTO_REPLY_HEADERS : {},
+    text: renderEmailText({ body, signature }),
+    html: renderEmailHtml({ body, signature, logoSource: logo ? `cid:${LOGO_CONTENT_ID}` : null }),
+    attachments,
+    baseBoundary: item.id,
+  };
+}
