@@ -17,9 +17,13 @@ import { addExtraAddress, removeExtraAddress } from './extra-addresses';
 const CHECKS_PER_MINUTE = 30;
 
 /** Limits the DNS queries and RSA key generations that one workspace can cause. */
-async function assertCheckAllowed({ db, clock }: ServerContext, workspaceId: string): Promise<void> {
+async function assertCheckAllowed(
+  { db, clock }: ServerContext,
+  workspaceId: string,
+): Promise<void> {
   const key = `domain-checks:${workspaceId}`;
-  if (await consumeQuota(db, { key, limit: CHECKS_PER_MINUTE, windowMs: MINUTE_MS }, clock.now())) return;
+  if (await consumeQuota(db, { key, limit: CHECKS_PER_MINUTE, windowMs: MINUTE_MS }, clock.now()))
+    return;
   const message = 'That’s too many checks in a row. Try again in a minute.';
   throw new ApiError(429, { code: 'too_many_checks', message });
 }

@@ -22,7 +22,10 @@ function hasToken(txtValues: string[], token: string): boolean {
   return txtValues.some((value) => value.replace(/[\s"]/g, '').includes(token));
 }
 
-async function lookUpRecords(domain: Row<'domains'>, settings: Settings): Promise<PublishedRecords> {
+async function lookUpRecords(
+  domain: Row<'domains'>,
+  settings: Settings,
+): Promise<PublishedRecords> {
   const { mxHostname, mailDomain, dnsServers } = settings;
   const expected = getExpectedRecords(domain, settings);
   // A new resolver has an empty cache, so a record shows as soon as it is published.

@@ -35,7 +35,10 @@ export function getDomain(db: Database, workspaceId: string, id: string): Promis
     .executeTakeFirstOrThrow(() => createNotFoundError('domain'));
 }
 
-export function findVerifiedDomain(db: Database, name: string): Promise<Row<'domains'> | undefined> {
+export function findVerifiedDomain(
+  db: Database,
+  name: string,
+): Promise<Row<'domains'> | undefined> {
   return db
     .selectFrom('domains')
     .selectAll()

@@ -80,7 +80,11 @@ export async function removeExtraAddress(write: WorkspaceWrite, id: string): Pro
   if (address.domainId) {
     await tx.deleteFrom('emailAddresses').where('id', '=', id).execute();
   } else {
-    await tx.updateTable('emailAddresses').set({ workspaceId: null }).where('id', '=', id).execute();
+    await tx
+      .updateTable('emailAddresses')
+      .set({ workspaceId: null })
+      .where('id', '=', id)
+      .execute();
   }
   await markBusinessChanged(write);
 }

@@ -49,7 +49,8 @@ function getQuoteRole({ tagName, attribs }: Tag): 'container' | 'header' | null 
 /** `max-width` does not shrink a table or its cells, so their wide fixed widths must be replaced. */
 function fitToScreen({ tagName, attribs }: Tag): Attributes {
   const { width = '', style = '' } = attribs;
-  const widthPx = /(?:^|;)\s*width:\s*(\d+)[.\d]*p[xt]/i.exec(style) ?? /^(\d+)(?:px)?$/.exec(width);
+  const widthPx =
+    /(?:^|;)\s*width:\s*(\d+)[.\d]*p[xt]/i.exec(style) ?? /^(\d+)(?:px)?$/.exec(width);
   if (tagName === 'img' || Number(widthPx?.[1] ?? 0) <= NARROWEST_SCREEN_PX) return attribs;
   const fluidWidth = tagName === 'table' ? '100%' : 'auto';
   return { ...attribs, style: `${style};width:${fluidWidth} !important` };

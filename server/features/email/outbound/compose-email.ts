@@ -10,7 +10,10 @@ import { findThreadHeaders, getMessageId } from './insert-outbound-email';
 const LOGO_CONTENT_ID = 'logo@signature';
 const AUTO_REPLY_HEADERS = { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-Suppress': 'All' };
 
-async function readMimePart(db: Database, { id, name, contentType }: Attachment): Promise<MimePart> {
+async function readMimePart(
+  db: Database,
+  { id, name, contentType }: Attachment,
+): Promise<MimePart> {
   return {
     filename: name,
     content: await readFile(db, id),

@@ -29,7 +29,8 @@ export async function deliverEmail(
   let refusal: NodemailerError | undefined;
   try {
     // If only some recipients are refused, a retry would send the others a second copy.
-    [refusal] = (await mailer.sendMail({ ...message, envelope }, customDomain)).rejectedErrors ?? [];
+    [refusal] =
+      (await mailer.sendMail({ ...message, envelope }, customDomain)).rejectedErrors ?? [];
   } catch (error) {
     refusal = error as NodemailerError;
     if ((refusal.responseCode ?? 0) < 500) throw error;

@@ -18,7 +18,10 @@ export function getMessageId(item: Item): string {
   return `<${item.id}@${splitAddress(item.fromAddr).domainName}>`;
 }
 
-export function findThreadHeaders(db: Database, itemId: string): Promise<ThreadHeaders | undefined> {
+export function findThreadHeaders(
+  db: Database,
+  itemId: string,
+): Promise<ThreadHeaders | undefined> {
   return db
     .selectFrom('emailMessages')
     .select(['messageId', 'referenceIds'])

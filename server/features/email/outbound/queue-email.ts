@@ -76,7 +76,8 @@ async function findThread(write: WorkspaceWrite, input: EmailInput): Promise<Thr
 }
 
 function chooseSubject(typedSubject: string, parent: Item | undefined): string {
-  const continuesTopic = parent && (typedSubject === '' || isSameTopic(typedSubject, parent.subject));
+  const continuesTopic =
+    parent && (typedSubject === '' || isSameTopic(typedSubject, parent.subject));
   return continuesTopic
     ? toReplySubject(parent.subject)
     : toSingleLine(typedSubject, LIMITS.emailSubjectLength);

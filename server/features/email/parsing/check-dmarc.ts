@@ -1,4 +1,4 @@
-import { authenticate, type DNSResolver } from 'mailauth';
+import { authenticate } from 'mailauth';
 import { createResolver } from '../../../platform/dns/resolver';
 import { awaitWithTimeout, SECOND_MS } from '../../../platform/time';
 
@@ -27,7 +27,7 @@ export async function checkDmarc({
   const resolver = createResolver(dnsServers);
   const authentication = authenticate(Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength), {
     ...client,
-    resolver: resolver.resolve.bind(resolver) as DNSResolver,
+    resolver: resolver.resolve.bind(resolver),
     disableArc: true,
     disableBimi: true,
   });

@@ -2,7 +2,8 @@ import { toStorableText } from '@inbox/core/rules/storable-text';
 import { compile } from 'html-to-text';
 
 const MAX_TEXT_LENGTH = 50_000;
-const TRUNCATION_NOTE = '[This email is too long to show here. Download the original to read it all.]';
+const TRUNCATION_NOTE =
+  '[This email is too long to show here. Download the original to read it all.]';
 
 // Newsletters pad their preview text with long runs of invisible characters.
 const INVISIBLE_PADDING = /(?:(?:\u034F|\u200B|\u200C|\u00AD|\uFEFF)[ \u00A0\u2007]*){3,}/g;

@@ -60,13 +60,15 @@ export interface ParsedMail {
 }
 
 function toHeaderText(text = ''): string {
-  return toStorableText(text.slice(0, MAX_HEADER_TEXT_LENGTH)).replace(/\p{Cc}+/gu, ' ').trim();
+  return toStorableText(text.slice(0, MAX_HEADER_TEXT_LENGTH))
+    .replace(/\p{Cc}+/gu, ' ')
+    .trim();
 }
 
 function listMailboxes(addresses: (Address | undefined)[] = []): Mailbox[] {
   return addresses
     .flatMap((entry) => entry?.group ?? entry ?? [])
-    .map(({ name, address = '' }) => ({
+    .map(({ name, address }) => ({
       name: toSingleLine(toHeaderText(name), 200),
       address: toStorableText(address).toLowerCase(),
     }))

@@ -95,7 +95,10 @@ function findFoldableQuote(lines: string[]): LineRange | null {
 }
 
 function joinLines(lines: string[]): string {
-  return lines.join('\n').replace(/\n{3,}/g, '\n\n').trim();
+  return lines
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
 }
 
 /** Every non-blank line of `text` ends up in exactly one of the two results. */
