@@ -61,7 +61,7 @@ export const itemSchema = v.object({
   transcriptStatus: v.nullable(v.picklist(['pending', 'done', 'failed'])),
   handledByMemberId: v.nullable(v.string()),
   autoReply: v.boolean(),
-  /** A user-facing sentence, set while status is "failed". */
+  /** A user-facing sentence, set on a failed message or an outbound call that did not connect. */
   failureReason: v.nullable(v.string()),
   /** Set while a queued item is scheduled for later and can still be cancelled. */
   sendAt: v.nullable(v.string()),

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { toConnectionError } from '@inbox/server/platform/db/database';
-import { getErrorCode } from '@inbox/server/platform/startup-error';
+import { getErrorCode, StartupError } from '@inbox/server/platform/startup-error';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'business_phone_inbox_dev';
@@ -11,6 +11,9 @@ const UNKNOWN_DATABASE = '3D000';
 /** Returns DATABASE_URL, or else the address that psql would use with no arguments. */
 export function getLocalDatabaseUrl(): string {
   const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  if (DATABASE_URL && !URL.canParse(DATABASE_URL)) {
+    throw new StartupError('DATABASE_URL must look like postgres://USER@HOST:5432/DATABASE.');
+  }
   if (DATABASE_URL) return DATABASE_URL;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.${PGPORT}`),

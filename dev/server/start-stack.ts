@@ -33,6 +33,8 @@ export interface StackOptions {
   /** Settings that override the local defaults. */
   environment?: Environment;
   clock?: Clock;
+  /** The JSON file in which published DNS records persist. Without it they stay in memory. */
+  dnsZoneFile?: string;
 }
 
 export interface StackProviders extends Pick<ProviderFactories, 'push' | 'transcription'> {
@@ -52,7 +54,7 @@ export interface Stack {
 
 /** Starts the real server with the stand-ins for texts, outbound mail, DNS and payments. */
 export function startStack(
-  { databaseUrl, addresses, environment, clock }: StackOptions,
+  { databaseUrl, addresses, environment, clock, dnsZoneFile }: StackOptions,
   providers: StackProviders,
 ): Promise<Stack> {
   const { host, publicHost, ports } = addresses;
@@ -61,7 +63,11 @@ export function startStack(
   return startWithCleanup(async (cleanups) => {
     const mailCatcher = await startMailCatcher();
     cleanups.add(mailCatcher.stop);
-    const dnsServer = await startDnsServer({ host, pagePort: ports.dnsPage });
+    const dnsServer = await startDnsServer({
+      host,
+      pagePort: ports.dnsPage,
+      zoneFile: dnsZoneFile,
+    });
     cleanups.add(dnsServer.stop);
     const paymentService = await startPaymentService({ host, publicHost, port: ports.payments });
     cleanups.add(paymentService.stop);

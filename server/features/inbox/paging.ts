@@ -1,8 +1,9 @@
+import { encodePageCursor } from '@inbox/core/contract/page-cursor';
 import { idSchema, timestampSchema } from '@inbox/core/fields/common';
 import { PAGE_SIZE } from '@inbox/core/limits';
 import { sql, type RawBuilder } from 'kysely';
 import * as v from 'valibot';
-import { decodeCursor, encodeCursor } from '../../platform/http/cursor';
+import { decodeCursor } from '../../platform/http/cursor';
 
 /** One row more than a page, which shows whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
@@ -26,6 +27,6 @@ export function toPage<Row extends { id: string }>(
   const lastRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     rows: rows.slice(0, PAGE_SIZE),
-    nextCursor: lastRow ? encodeCursor([getTime(lastRow), lastRow.id]) : null,
+    nextCursor: lastRow ? encodePageCursor({ time: getTime(lastRow), id: lastRow.id }) : null,
   };
 }

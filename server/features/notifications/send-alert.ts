@@ -26,18 +26,30 @@ export function listSubscribedDevices(
 }
 
 /** Best effort: call it after the commit. One device's failure does not affect the others. */
-export async function sendAlert(
+export function sendAlertToDevices(
   { db, providers, backgroundTasks }: ServerContext,
-  workspaceId: string,
+  devices: SubscribedDevice[],
   alert: Alert,
-): Promise<void> {
-  for (const { deviceId, pushToken } of await listSubscribedDevices(db, workspaceId, alert.topic)) {
+): void {
+  for (const { deviceId, pushToken } of devices) {
     if (!pushToken) continue;
     backgroundTasks.start('send-alert', async () => {
       const result = await providers.push.sendAlert({ deviceId, pushToken }, alert);
       if (result === 'invalid_token') await clearPushToken(db, pushToken);
     });
   }
+}
+
+export async function sendAlert(
+  context: ServerContext,
+  workspaceId: string,
+  alert: Alert,
+): Promise<void> {
+  sendAlertToDevices(
+    context,
+    await listSubscribedDevices(context.db, workspaceId, alert.topic),
+    alert,
+  );
 }
 
 export async function clearPushToken(db: Database, pushToken: string): Promise<void> {
