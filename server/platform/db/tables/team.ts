@@ -1,1 +1,3 @@
-export type TeamTables = object;
+export interface TeamTables {
+  inviteCodes: { codeHash: Buffer; memberId: string };
+}
