@@ -18,8 +18,10 @@ export {
   useConversationCount,
   useItem,
   useUnreadCount,
+  useUpdateConversation,
 } from './replica/replica-hooks';
 export { useConversationList, type ConversationList } from './replica/use-conversation-list';
+export { useInboxSearch } from './replica/use-inbox-search';
 export { useTimeline, type Timeline, type TimelineTarget } from './replica/use-timeline';
 export {
   useVisibleConversation,

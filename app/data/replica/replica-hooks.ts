@@ -1,8 +1,11 @@
 import type { Contact } from '@inbox/core/models/contact';
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
-import { useAppSelector } from '../data-provider';
+import { useCallback } from 'react';
+import { api } from '../api/api';
+import { useAppSelector, useRuntime } from '../data-provider';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
+import type { ConversationUpdate } from './pending-updates-slice';
 import {
   selectContact,
   selectContactsByAddress,
@@ -40,4 +43,14 @@ export function useConversationCount(filter: InboxFilter): number {
 
 export function useUnreadCount(): number {
   return useConversationCount('unread');
+}
+
+/** Unlike the mutation hook, it does not re-render its caller, and works after the caller unmounts. */
+export function useUpdateConversation(): (update: ConversationUpdate) => Promise<Conversation> {
+  const { store } = useRuntime();
+  return useCallback(
+    (update) =>
+      store.dispatch(api.endpoints.updateConversation.initiate(update, { track: false })).unwrap(),
+    [store],
+  );
 }

@@ -1,3 +1,50 @@
+import { useEffect } from 'react';
+import {
+  useCatchUp,
+  useIsForeground,
+  useProviders,
+  useUnreadCount,
+  useVisibleConversationId,
+} from '../../data';
+import { useOpenConversation } from '../../navigation/use-open-conversation';
+import { usePermissionSync } from './notification-permission';
+import { setAppBadge } from './system-notifications';
+import { usePushRegistration } from './use-push-registration';
+
+function useAppBadge(): void {
+  const unreadCount = useUnreadCount();
+  useEffect(() => void setAppBadge(unreadCount), [unreadCount]);
+  useEffect(() => () => void setAppBadge(0), []);
+}
+
+/** Mounted while signed in. An alert with a `callId` belongs to the calls feature's ring screen. */
 export function AlertRouter(): null {
+  const { push } = useProviders();
+  const catchUp = useCatchUp();
+  const openConversation = useOpenConversation();
+  const visibleConversationId = useVisibleConversationId();
+  const isForeground = useIsForeground();
+  usePermissionSync();
+  usePushRegistration();
+  useAppBadge();
+
+  useEffect(() => push?.onAlertReceived(() => void catchUp()), [push, catchUp]);
+
+  useEffect(
+    () =>
+      push?.onAlertOpened(({ conversationId, callId }) => {
+        if (callId === undefined) openConversation({ conversationId });
+      }),
+    [push, openConversation],
+  );
+
+  useEffect(
+    () =>
+      push?.suppressAlerts(({ conversationId, callId }) =>
+        callId === undefined ? conversationId === visibleConversationId : isForeground,
+      ),
+    [push, visibleConversationId, isForeground],
+  );
+
   return null;
 }

@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { NotificationsScreen } from './notifications-screen';
 
-export const notificationsScreens: ScreenDefinition[] = [];
+export const notificationsScreens: ScreenDefinition[] = [
+  { name: 'Notifications', component: NotificationsScreen, options: { title: 'Notifications' } },
+];

@@ -1,0 +1,122 @@
+import type { Contact } from '@inbox/core/models/contact';
+import type { Conversation } from '@inbox/core/models/conversation';
+import type { Item, ItemKind } from '@inbox/core/models/item';
+import { formatAddress, getContactName } from '@inbox/core/rules/contact-names';
+import { getItemSnippet, SNIPPET_LENGTH } from '@inbox/core/rules/snippets';
+import { toSingleLine } from '@inbox/core/rules/storable-text';
+import type { Draft } from '../../data';
+import type { ColorName, IconName } from '../../ui';
+import { formatActivityTime, formatFutureTime, formatWaitingTime } from './format-times';
+
+interface Label {
+  text: string;
+  color: ColorName;
+}
+
+interface IconLabel extends Label {
+  icon: IconName;
+}
+
+export interface RowSource {
+  /** Undefined for a first message to an address, until the server has accepted it. */
+  conversation?: Conversation;
+  contact?: Contact;
+  /** The conversation's message that is still in the outbox. */
+  unsentItem?: Item;
+  draft?: Draft;
+  /** The text that matched a search. */
+  excerpt?: string;
+  assigneeName?: string;
+  now: number;
+}
+
+export interface RowDescription {
+  name: string;
+  time: string;
+  isUnread: boolean;
+  channel: IconLabel;
+  prefix?: Label;
+  snippet: string;
+  tags: IconLabel[];
+}
+
+const CHANNELS: Record<ItemKind, Omit<IconLabel, 'color'>> = {
+  call: { text: 'Call', icon: 'call' },
+  voicemail: { text: 'Voicemail', icon: 'recording' },
+  sms: { text: 'Text', icon: 'chatbubble' },
+  email: { text: 'Email', icon: 'mail' },
+  note: { text: 'Note', icon: 'lock-closed' },
+};
+
+const PREFIXES = {
+  failed: { text: 'Not sent:', color: 'danger' },
+  queued: { text: 'Queued:', color: 'warning' },
+  draft: { text: 'Draft:', color: 'accent' },
+  outbound: { text: 'You:', color: 'secondaryText' },
+} satisfies Record<string, Label>;
+
+function getPreview(source: RowSource): Pick<RowDescription, 'prefix' | 'snippet'> {
+  const { conversation, unsentItem, draft, excerpt } = source;
+  if (excerpt !== undefined) return { snippet: excerpt };
+
+  const snippet = unsentItem ? getItemSnippet(unsentItem) : (conversation?.snippet ?? '');
+  const status = unsentItem?.status ?? conversation?.lastItemStatus;
+  const isCall = !unsentItem && conversation?.lastItemKind === 'call';
+  if (status === 'failed' && !isCall) return { prefix: PREFIXES.failed, snippet };
+  if (draft) {
+    const draftText = draft.body.trim() || draft.subject.trim() || 'Attachment';
+    return { prefix: PREFIXES.draft, snippet: toSingleLine(draftText, SNIPPET_LENGTH) };
+  }
+  if (unsentItem) return { prefix: PREFIXES.queued, snippet };
+  const isOutbound = conversation?.lastItemDirection === 'out' && !isCall;
+  return { prefix: isOutbound ? PREFIXES.outbound : undefined, snippet };
+}
+
+function getChannel({ conversation, unsentItem }: RowSource): IconLabel {
+  const kind = unsentItem?.kind ?? conversation?.lastItemKind ?? 'sms';
+  const isMissedCall =
+    kind === 'call' &&
+    conversation?.lastItemDirection === 'in' &&
+    conversation.lastItemStatus === 'missed';
+  return { ...CHANNELS[kind], color: isMissedCall ? 'danger' : 'secondaryText' };
+}
+
+function listTags({ conversation, assigneeName, now }: RowSource): IconLabel[] {
+  const tags: IconLabel[] = [];
+  if (conversation?.isUrgent) tags.push({ text: 'Urgent', icon: 'alert-circle', color: 'danger' });
+  if (conversation?.snoozedUntil) {
+    const text = `Snoozed until ${formatFutureTime(conversation.snoozedUntil, now)}`;
+    tags.push({ text, icon: 'alarm-outline', color: 'secondaryText' });
+  } else if (conversation?.waitingSince) {
+    const text = formatWaitingTime(conversation.waitingSince, now);
+    tags.push({ text, icon: 'time-outline', color: 'warning' });
+  }
+  if (assigneeName !== undefined) {
+    tags.push({
+      text: `Assigned to ${assigneeName}`,
+      icon: 'person-outline',
+      color: 'secondaryText',
+    });
+  }
+  return tags;
+}
+
+export function describeRow(source: RowSource): RowDescription {
+  const { conversation, contact, unsentItem, now } = source;
+  const activityAt = unsentItem?.occurredAt ?? conversation?.lastActivityAt;
+  return {
+    name: contact ? getContactName(contact) : formatAddress(unsentItem?.toAddr ?? ''),
+    time: activityAt ? formatActivityTime(activityAt, now) : '',
+    isUnread: Boolean(conversation?.unreadCount),
+    channel: getChannel(source),
+    ...getPreview(source),
+    tags: listTags(source),
+  };
+}
+
+/** For example "Unread, Dana Lee, Text, Are you open Saturday?, 9:41 AM, Waiting 5 min". */
+export function getAccessibilityLabel(row: RowDescription): string {
+  const preview = row.prefix ? `${row.prefix.text} ${row.snippet}` : row.snippet;
+  const parts = [row.name, row.channel.text, preview, row.time, ...row.tags.map((tag) => tag.text)];
+  return (row.isUnread ? ['Unread', ...parts] : parts).join(', ');
+}

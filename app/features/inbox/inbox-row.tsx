@@ -1,0 +1,84 @@
+import { memo, useState, type ReactNode } from 'react';
+import {
+  useBusiness,
+  useContact,
+  useConversation,
+  useCurrentMember,
+  useDraftPreview,
+  useIsReadOnly,
+} from '../../data';
+import type { ConversationTarget } from '../../navigation/routes';
+import { createThemedStyles, Touchable } from '../../ui';
+import { describeRow, getAccessibilityLabel } from './describe-row';
+import { getEntryTarget, type InboxEntry } from './inbox-entries';
+import { InboxRowContent } from './inbox-row-content';
+import { SwipeableRow } from './swipeable-row';
+import type { TriageMenuState } from './triage-menu';
+import { getTriageMenuActions, listMenuActions } from './triage-menu-actions';
+import { useTriageActions } from './use-triage-actions';
+
+interface InboxRowProps extends InboxEntry {
+  now: number;
+  isSelected: boolean;
+  onOpen: (target: ConversationTarget) => void;
+  onOpenMenu: (state: TriageMenuState) => void;
+}
+
+function useAssigneeName(assigneeId: string | null | undefined): string | undefined {
+  const { members } = useBusiness();
+  if (useCurrentMember().id === assigneeId) return 'you';
+  return members.find(({ id, status }) => id === assigneeId && status === 'active')?.displayName;
+}
+
+/** Subscribes to its own conversation, so that a change re-renders no other row. */
+export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode {
+  const { conversationId, unsentItem, excerpt, now, isSelected, onOpen, onOpenMenu } = props;
+  const styles = useStyles();
+  const conversation = useConversation(conversationId);
+  const contact = useContact(conversationId);
+  const draft = useDraftPreview(conversationId);
+  const assigneeName = useAssigneeName(conversation?.assigneeId);
+  const isReadOnly = useIsReadOnly();
+  const triage = useTriageActions();
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  const row = describeRow({ conversation, contact, unsentItem, draft, excerpt, assigneeName, now });
+  const openActionMenu = (): void => onOpenMenu({ conversationId, openSheet: 'actions' });
+  const openSnoozeSheet = (): void => onOpenMenu({ conversationId, openSheet: 'snooze' });
+  const actions =
+    conversation && !isReadOnly
+      ? getTriageMenuActions(conversation, triage, openSnoozeSheet)
+      : null;
+  const menuActions = actions ? listMenuActions(actions) : [];
+
+  const button = (
+    <Touchable
+      testID="inbox-row"
+      aria-label={getAccessibilityLabel(row)}
+      accessibilityActions={menuActions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        menuActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+      }
+      onPress={isSwiping ? undefined : () => onOpen(getEntryTarget(props))}
+      onLongPress={actions && !isSwiping ? openActionMenu : undefined}
+      style={isSelected && styles.selected}
+    >
+      <InboxRowContent row={row} contactName={contact?.name ?? null} />
+    </Touchable>
+  );
+  if (!actions) return button;
+  return (
+    <SwipeableRow
+      leadingAction={actions.toggleUnread}
+      trailingAction={actions.done ?? actions.toggleSnooze}
+      isSwiping={isSwiping}
+      onSwipingChange={setIsSwiping}
+    >
+      {button}
+    </SwipeableRow>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  selected: { backgroundColor: colors.accentSoft },
+}));

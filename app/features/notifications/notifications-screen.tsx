@@ -1,0 +1,72 @@
+import type { NotificationPrefs } from '@inbox/core/contract/notifications';
+import { useState, type ReactNode } from 'react';
+import { api, useIsOnline } from '../../data';
+import {
+  Banner,
+  ErrorState,
+  FormScreen,
+  getErrorMessage,
+  ListSection,
+  LoadingState,
+  SwitchRow,
+  useSnackbar,
+  type IconName,
+} from '../../ui';
+import { PermissionBanner } from './permission-banner';
+
+type Topic = keyof NotificationPrefs;
+
+const TOGGLES: { topic: Topic; title: string; icon: IconName }[] = [
+  { topic: 'calls', title: 'Calls', icon: 'call-outline' },
+  { topic: 'sms', title: 'Texts', icon: 'chatbubble-outline' },
+  { topic: 'email', title: 'Email', icon: 'mail-outline' },
+  { topic: 'voicemail', title: 'Voicemail', icon: 'recording-outline' },
+];
+
+const FOOTER =
+  'These apply to you, on every phone you’re signed in on. With Calls off, your phone doesn’t ring. Everything still arrives in the inbox.';
+
+export function NotificationsScreen(): ReactNode {
+  const { data: savedPrefs, error, isLoading, refetch } = api.useGetNotificationPrefsQuery({});
+  return (
+    <FormScreen>
+      <PermissionBanner />
+      {savedPrefs && <Toggles savedPrefs={savedPrefs} />}
+      {isLoading && <LoadingState />}
+      {!savedPrefs && !isLoading && <ErrorState error={error} onRetry={refetch} />}
+    </FormScreen>
+  );
+}
+
+function Toggles({ savedPrefs }: { savedPrefs: NotificationPrefs }): ReactNode {
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+  const [updatePrefs] = api.useUpdateNotificationPrefsMutation();
+  // A switch moves at once, and moves back if its save fails.
+  const [changes, setChanges] = useState<Partial<NotificationPrefs>>({});
+
+  async function saveToggle(topic: Topic, isEnabled: boolean): Promise<void> {
+    setChanges((previous) => ({ ...previous, [topic]: isEnabled }));
+    const { error } = await updatePrefs({ [topic]: isEnabled });
+    if (!error) return;
+    setChanges((previous) => ({ ...previous, [topic]: undefined }));
+    showSnackbar({ message: getErrorMessage(error) });
+  }
+
+  return (
+    <>
+      {!isOnline && <Banner tone="warning" message="You’re offline. Reconnect to change these." />}
+      <ListSection title="Alert me about" footer={FOOTER}>
+        {TOGGLES.map(({ topic, ...labels }) => (
+          <SwitchRow
+            key={topic}
+            {...labels}
+            value={changes[topic] ?? savedPrefs[topic]}
+            isDisabled={!isOnline}
+            onValueChange={(isEnabled) => void saveToggle(topic, isEnabled)}
+          />
+        ))}
+      </ListSection>
+    </>
+  );
+}
