@@ -14,7 +14,7 @@ function onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe 
   let previousType: string | undefined;
   // NetInfo also reports the initial state, and changes of signal strength.
   return NetInfo.addEventListener(({ type, isConnected }) => {
-    const currentType = isConnected === false ? 'none' : type;
+    const currentType: string = isConnected === false ? 'none' : type;
     if (previousType !== undefined && previousType !== currentType) listener(isConnected !== false);
     previousType = currentType;
   });
