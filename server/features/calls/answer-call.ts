@@ -1,0 +1,41 @@
+import type { ServerContext } from '../../platform/context';
+import type { MemberActor } from '../../platform/http/access';
+import { ApiError } from '../../platform/http/api-error';
+import { writeWorkspace } from '../../platform/workspace-write';
+import type { CallTicket } from '../../providers/call-control';
+import { listMembers } from '../team/members';
+import { isHeld } from './call-machine';
+import { getCall } from './call-store';
+import { applyCallEvent } from './call-transitions';
+import { requestTicket } from './request-ticket';
+import { declineRingingCalls } from './ringing-calls';
+
+function createCallEndedError(): ApiError {
+  return new ApiError(409, { code: 'call_ended', message: 'That call is no longer ringing.' });
+}
+
+/** The workspace lock orders simultaneous answers, and every one but the first gets a 409. */
+export async function answerCall(
+  context: ServerContext,
+  { workspaceId, memberId, deviceId }: MemberActor,
+  callId: string,
+): Promise<CallTicket> {
+  const call = await writeWorkspace(context, workspaceId, async (write) => {
+    const previous = await getCall(write, callId);
+    const next = await applyCallEvent(context, write, previous, { type: 'answer', deviceId });
+    if (!isHeld(next)) throw createCallEndedError();
+    if (next.deviceId !== deviceId) {
+      const members = await listMembers(write.tx, workspaceId);
+      const name = members.find((member) => member.id === next.memberId)?.displayName;
+      const message = `Answered by ${name ?? 'a teammate'}`;
+      throw new ApiError(409, { code: 'answered_elsewhere', message });
+    }
+    await declineRingingCalls(context, write, memberId);
+    return next;
+  });
+
+  const { telephony } = context.providers;
+  const ticket = await requestTicket(context, call, () => telephony.admit({ callId }));
+  if (!ticket) throw createCallEndedError();
+  return ticket;
+}
