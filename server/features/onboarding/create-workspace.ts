@@ -3,10 +3,11 @@ import type { RouteInput, RouteOutput } from '@inbox/core/contract/route';
 import type { ServerContext } from '../../platform/context';
 import { ApiError } from '../../platform/http/api-error';
 import { claimFreeAddress } from '../addresses/free-addresses';
+import { insertTrialSubscription } from '../billing/subscriptions';
 import { insertDefaultHours } from '../hours/business-hours';
 import { activateReservedNumber } from '../numbers/business-numbers';
 import { insertDefaultSignature } from '../signature/signatures';
-import { insertOwnerMember } from '../team/members';
+import { insertOwnerMember, lockUser } from '../team/members';
 
 type CreateRoute = typeof onboardingRoutes.createWorkspace;
 
@@ -16,20 +17,8 @@ export function createWorkspace(
   { name, localPart, timeZone }: RouteInput<CreateRoute>,
 ): Promise<RouteOutput<CreateRoute>> {
   return db.transaction().execute(async (tx) => {
-    // The user's row lock serializes repeated submissions; there is no workspace to lock yet.
-    const { email } = await tx
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .forUpdate()
-      .executeTakeFirstOrThrow();
-    const membership = await tx
-      .selectFrom('members')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('status', '=', 'active')
-      .executeTakeFirst();
-    if (membership) {
+    const { email, hasMembership } = await lockUser(tx, userId);
+    if (hasMembership) {
       throw new ApiError(409, {
         code: 'has_workspace',
         message: 'Your business is already set up.',
@@ -49,6 +38,7 @@ export function createWorkspace(
     await insertOwnerMember(tx, workspace, email);
     await insertDefaultHours(tx, workspace);
     await insertDefaultSignature(tx, workspace);
+    await insertTrialSubscription(tx, workspace, settings.trialDays);
     return { number, address };
   });
 }

@@ -1,0 +1,74 @@
+import { PLAN_NAMES } from '@inbox/core/rules/plans';
+import { v7 as generateId } from 'uuid';
+import type { Database } from '../../platform/db/database';
+import type { ChargeRow, SubscriptionRow } from '../../platform/db/tables/billing';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
+import type { Quote } from './quotes';
+
+export function isCheckout({ kind }: Quote): boolean {
+  return kind === 'checkout' || kind === 'card_change';
+}
+
+export function describeCharge({ kind, plan }: Quote): string {
+  if (kind === 'card_change') return 'New card for future payments';
+  return kind === 'upgrade' ? `Upgrade to ${PLAN_NAMES[plan]}` : `${PLAN_NAMES[plan]}, one month`;
+}
+
+export function insertPendingCharge(
+  { tx, now }: WorkspaceWrite,
+  subscription: SubscriptionRow,
+  quote: Quote,
+): Promise<ChargeRow> {
+  return tx
+    .insertInto('charges')
+    .values({
+      ...quote,
+      id: generateId(),
+      workspaceId: subscription.workspaceId,
+      status: 'pending',
+      providerRef: isCheckout(quote) ? null : subscription.providerRef,
+      createdAt: now.toISOString(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** A workspace has at most one pending charge, which is what rules out paying twice. */
+export function findPendingCharge(
+  db: Database,
+  workspaceId: string,
+): Promise<ChargeRow | undefined> {
+  return db
+    .selectFrom('charges')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+}
+
+/** Returns false if another request or process has settled the charge first. */
+export async function updatePendingCharge(
+  db: Database,
+  chargeId: string,
+  changes: Partial<ChargeRow>,
+): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('charges')
+    .set(changes)
+    .where('id', '=', chargeId)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}
+
+/** Returns every paid or declined amount, newest first. */
+export function listBillingHistory(db: Database, workspaceId: string): Promise<ChargeRow[]> {
+  return db
+    .selectFrom('charges')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .where('status', 'in', ['paid', 'declined'])
+    .where('kind', '!=', 'card_change')
+    .orderBy('createdAt', 'desc')
+    .execute();
+}
