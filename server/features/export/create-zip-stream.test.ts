@@ -1,0 +1,66 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import { MEGABYTE } from '@inbox/core/limits';
+import { readZip } from '../../../test/support/read-zip';
+import { waitUntil } from '../../../test/support/wait-until';
+import { createZipStream } from './create-zip-stream';
+
+/** Generates `entryCount` entries on demand, and records how far it has been read. */
+function createEntrySource(entryCount: number, getContent: (index: number) => Buffer | string) {
+  const progress = { startedCount: 0, isClosed: false };
+  async function* generateContent(index: number) {
+    yield getContent(index);
+  }
+  async function* generateEntries() {
+    try {
+      for (let index = 0; index < entryCount; index += 1) {
+        progress.startedCount += 1;
+        yield {
+          path: `${index}.bin`,
+          modifiedAt: new Date(),
+          shouldCompress: false,
+          content: generateContent(index),
+        };
+      }
+    } finally {
+      progress.isClosed = true;
+    }
+  }
+  return { progress, entries: generateEntries() };
+}
+
+test('writes every entry, empty ones included', async () => {
+  const { entries } = createEntrySource(3, (index) => 'é'.repeat(index));
+
+  const files = readZip(await buffer(createZipStream(entries)));
+
+  expect(files.map((file) => file.content.toString())).toEqual(['', 'é', 'éé']);
+});
+
+test('reads only a few entries ahead of the consumer', async () => {
+  const { entries, progress } = createEntrySource(40, () => Buffer.alloc(MEGABYTE));
+  let consumedBytes = 0;
+
+  for await (const chunk of createZipStream(entries)) {
+    expect(progress.startedCount - consumedBytes / MEGABYTE).toBeLessThan(5);
+    consumedBytes += chunk.length;
+    await new Promise(setImmediate);
+  }
+});
+
+test('stops reading entries when the consumer disconnects', async () => {
+  const { entries, progress } = createEntrySource(Infinity, () => Buffer.alloc(MEGABYTE));
+  const zip = createZipStream(entries);
+  await once(zip, 'readable');
+  zip.destroy();
+
+  await waitUntil(() => expect(progress.isClosed).toBe(true));
+});
+
+test('fails instead of ending when an entry fails', async () => {
+  const { entries } = createEntrySource(1, () => {
+    throw new Error('Connection terminated');
+  });
+
+  await expect(buffer(createZipStream(entries))).rejects.toThrow('Connection terminated');
+});

@@ -1,0 +1,56 @@
+import type { ItemKind } from '@inbox/core/models/item';
+import { formatAddress } from '@inbox/core/rules/contact-names';
+import { stringify } from 'csv-stringify/sync';
+import { listArchivedFiles } from './archive-paths';
+import type { ExportedItem } from './iterate-rows';
+
+// Excel reads a file without a byte order mark in the system's legacy encoding.
+const BYTE_ORDER_MARK = '\uFEFF';
+
+const KIND_NAMES: Record<ItemKind, string> = {
+  call: 'Call',
+  voicemail: 'Voicemail',
+  sms: 'Text',
+  email: 'Email',
+  note: 'Note',
+};
+
+type Cell = string | number | null;
+
+const COLUMNS: Record<string, (item: ExportedItem) => Cell> = {
+  Date: (item) => item.localDate,
+  Time: (item) => item.localTime,
+  Type: (item) => KIND_NAMES[item.kind],
+  Direction: (item) => item.direction,
+  Status: (item) => item.status,
+  Contact: (item) => item.contactName,
+  From: (item) => formatAddress(item.fromAddr),
+  To: (item) => formatAddress(item.toAddr),
+  Subject: (item) => item.subject,
+  Message: (item) => item.body ?? item.transcript,
+  Seconds: (item) => item.durationSec,
+  'Handled by': (item) => (item.autoReply ? 'Auto-reply' : item.memberName),
+  Files: (item) =>
+    listArchivedFiles(item)
+      .map((file) => file.path)
+      .join(' '),
+  'UTC time': (item) => item.occurredAt,
+};
+
+/** Quotes every string, because spreadsheets in some locales split unquoted text at semicolons. */
+function formatRecord(cells: Cell[]): string {
+  return stringify([cells], {
+    escape_formulas: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  });
+}
+
+export async function* generateHistoryCsv(
+  items: AsyncIterable<ExportedItem>,
+): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + formatRecord(Object.keys(COLUMNS));
+  for await (const item of items) {
+    yield formatRecord(Object.values(COLUMNS).map((getCell) => getCell(item)));
+  }
+}
