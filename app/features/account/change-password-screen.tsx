@@ -1,0 +1,60 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { authRoutes } from '@inbox/core/contract/auth';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { api } from '../../data';
+import {
+  Button,
+  FormError,
+  FormPasswordField,
+  FormScreen,
+  setServerError,
+  showToast,
+  useUnsavedChangesGuard,
+} from '../../ui';
+
+export function ChangePasswordScreen(): ReactNode {
+  const [changePassword] = api.useChangePasswordMutation();
+  const form = useForm({
+    resolver: valibotResolver(authRoutes.changePassword.input),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
+
+  const submitForm = form.handleSubmit(async (passwords) => {
+    try {
+      await changePassword(passwords).unwrap();
+      showToast('Password changed');
+      leaveScreen();
+    } catch (error) {
+      setServerError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      footer={<Button label="Save password" isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <FormError control={form.control} />
+      <FormPasswordField
+        control={form.control}
+        name="currentPassword"
+        label="Current password"
+        autoComplete="current-password"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
+      />
+      <FormPasswordField
+        control={form.control}
+        name="newPassword"
+        label="New password"
+        hint="At least 8 characters. Your other devices will be signed out."
+        autoComplete="new-password"
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,84 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { accountDeletionRoutes } from '@inbox/core/contract/account-deletion';
+import { listDeletionEffects, type AccountBusiness } from '@inbox/core/rules/account-deletion';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { api, useSession } from '../../data';
+import {
+  Button,
+  confirmAction,
+  FormError,
+  FormPasswordField,
+  FormScreen,
+  Icon,
+  ListRow,
+  ListSection,
+  setServerError,
+  showToast,
+} from '../../ui';
+import { useOpenWebAccount } from '../plan/use-open-web-account';
+
+/** `business` is null for a user who has not finished onboarding. */
+export function DeleteAccountForm({ business }: { business: AccountBusiness | null }): ReactNode {
+  const [deleteAccount] = api.useDeleteAccountMutation();
+  const { signOut } = useSession();
+  const openWebAccount = useOpenWebAccount();
+  const form = useForm({
+    resolver: valibotResolver(accountDeletionRoutes.deleteAccount.input),
+    defaultValues: { password: '' },
+  });
+  const isOwner = business?.role === 'owner';
+
+  const submitForm = form.handleSubmit(async ({ password }) => {
+    const isConfirmed = await confirmAction({
+      title: isOwner ? `Delete ${business.name}?` : 'Delete your account?',
+      message: 'This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await deleteAccount({ password }).unwrap();
+      await signOut();
+      showToast('Account deleted');
+    } catch (error) {
+      setServerError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <Button
+          label="Delete account"
+          variant="destructive"
+          isLoading={form.formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ListSection title="What happens">
+        {listDeletionEffects(business).map((effect) => (
+          <ListRow key={effect} title={effect} leading={<Icon name="close" color="danger" />} />
+        ))}
+        {isOwner && (
+          <ListRow
+            title="Export your data first"
+            icon="open-outline"
+            color="accent"
+            onPress={openWebAccount}
+          />
+        )}
+      </ListSection>
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label="Your password"
+        autoComplete="current-password"
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <FormError control={form.control} />
+    </FormScreen>
+  );
+}
