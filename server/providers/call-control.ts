@@ -10,7 +10,7 @@ export type CallEndReason =
 /** `callId` is a UUID, chosen by the provider for inbound calls and by the server for outbound. */
 export type CallEvent =
   | { type: 'incoming'; callId: string; from: string; to: string }
-  /** The callee answered an outbound call. */
+  /** Both parties are connected: the admitted device joined, or the callee answered. */
   | { type: 'answered'; callId: string }
   /** The last event of every call. `recording` is set if the caller stayed past the beep. */
   | { type: 'ended'; callId: string; reason: CallEndReason; recording?: VoicemailRecording };
@@ -29,7 +29,10 @@ export interface CallControl {
   onCallEvent: (handler: (event: CallEvent) => Promise<void>) => void;
   /** Dials `to` once a device has joined with the returned ticket. */
   placeCall: (call: { callId: string; from: string; to: string }) => Promise<CallTicket>;
-  /** Connects an inbound caller to the device that joins. Returns null if the call has ended. */
+  /**
+   * Connects an inbound caller to the device that joins, and invalidates any earlier ticket.
+   * Returns null if the call has ended or is in voicemail.
+   */
   admit: (call: { callId: string }) => Promise<CallTicket | null>;
   /** Idempotent. Speaks `greeting` as plain text, beeps and records. Invalidates any ticket. */
   sendToVoicemail: (call: {
