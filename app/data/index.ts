@@ -2,20 +2,22 @@ export { api } from './api/api';
 export { OFFLINE_ERROR, toApiError, type ApiError } from './api/api-error';
 export { createDataRuntime, type DataRuntime } from './create-data-runtime';
 export { DataProvider, useApiUrl, useCatchUp, useLane, useProviders } from './data-provider';
-export { useDraft, useDraftChannel, useDraftPreview } from './drafts/draft-hooks';
-export type { Draft, DraftChannel } from './drafts/drafts-slice';
-export { useGetFileLink, useImageSource } from './files/file-hooks';
-export type { PickedFile } from './outbox/create-outbox-actions';
+export { useDraft, useDraftChannel, useDraftPreview, type DraftEditor } from './drafts/draft-hooks';
+export { hasDraftContent, type Draft, type DraftChannel } from './drafts/drafts-slice';
+export { useGetFileLink, useImageSource, useUploadFile } from './files/file-hooks';
+export type { PickedFile } from './files/local-files';
 export { useIsInOutbox, useOutbox, useOutboxItems, useUnsentCount } from './outbox/outbox-hooks';
 export type { OutgoingMessage } from './outbox/outbox-slice';
 export { createDevicePlatform } from './platform/create-device-platform';
 export type { DataPlatform } from './platform/platform';
 export type { ConversationUpdate } from './replica/pending-updates-slice';
 export {
+  useCachedContacts,
   useContact,
   useContactByAddress,
   useConversation,
   useConversationCount,
+  useHasMissedCall,
   useItem,
   useUnreadCount,
   useUpdateConversation,

@@ -55,6 +55,9 @@ export function createDefaultHandlers(
   const listItems = (conversationId: string) =>
     [...data.items.values()].filter((item) => item.conversationId === conversationId);
 
+  const findContact = (address: string) =>
+    [...data.contacts.values()].find((row) => [...row.phones, ...row.emails].includes(address));
+
   function updateConversation({ id, ...changes }: Partial<Conversation> & { id: string }) {
     publish({ conversations: [{ ...getRow(data.conversations, id), ...changes }] });
     return getRow(data.conversations, id);
@@ -67,9 +70,7 @@ export function createDefaultHandlers(
     const { id, to, body, attachmentIds, sendAt = null } = input;
     if (data.items.has(id)) return getRow(data.items, id);
     const contact =
-      [...data.contacts.values()].find(({ phones, emails }) =>
-        [...phones, ...emails].includes(to),
-      ) ?? (isEmailAddress(to) ? { phones: [], emails: [to] } : { phones: [to] });
+      findContact(to) ?? (isEmailAddress(to) ? { phones: [], emails: [to] } : { phones: [to] });
     const item: Partial<Item> = {
       ...fields,
       id,
@@ -115,6 +116,7 @@ export function createDefaultHandlers(
         nextCursor,
       };
     },
+    findContactByAddress: ({ address }) => ({ contact: findContact(address) ?? null }),
     markConversationRead: ({ id }) => updateConversation({ id, unreadCount: 0 }),
     updateConversation,
     sendText: (input) => acceptSend(input, { kind: 'sms', fromAddr: data.business.number }),

@@ -42,6 +42,7 @@ export function createFakePlatform({ token = null, records = {} }: FakePlatformO
     },
     createId: randomUUID,
     createWebSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
+    clearImageCache: async () => undefined,
     showToast: (toast) => void toasts.push(toast),
     onNetworkChange: networkChanges.subscribe,
     onForegroundChange: foregroundChanges.subscribe,

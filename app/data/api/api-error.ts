@@ -22,17 +22,23 @@ export const UNEXPECTED_ERROR: ApiError = {
 };
 
 /** The thrown form of an ApiError. */
-export class RequestError extends Error {
-  readonly apiError: ApiError;
+export class RequestError extends Error implements ApiError {
+  readonly status: number;
+  readonly code: string;
+  readonly field: ApiError['field'];
+  readonly details: ApiError['details'];
 
-  constructor(apiError: ApiError) {
-    super(apiError.message);
-    this.apiError = apiError;
+  constructor({ status, code, message, field, details }: ApiError) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.field = field;
+    this.details = details;
   }
 }
 
-/** Accepts anything that a request threw or that a query holds as `error`. */
+/** Returns a plain object for anything that a request threw or that a query holds as `error`. */
 export function toApiError(error: unknown): ApiError {
-  if (error instanceof RequestError) return error.apiError;
-  return v.is(errorWithStatusSchema, error) ? error : UNEXPECTED_ERROR;
+  const result = v.safeParse(errorWithStatusSchema, error);
+  return result.success ? result.output : UNEXPECTED_ERROR;
 }

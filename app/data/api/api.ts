@@ -15,6 +15,8 @@ export const SERVER_STATE_TAG = 'ServerState';
 /** No write changes the response of these routes. */
 const IMMUTABLE_ROUTES: Route[] = [apiContract.getEmailHtml, apiContract.getFileLink];
 
+const CALLS_PATH = '/v1/calls';
+
 /** The store's thunk argument. */
 export interface ApiServices {
   httpClient: HttpClient;
@@ -34,7 +36,8 @@ const baseQuery: BaseQuery = async ({ route, input }, { extra, type }) => {
   const { httpClient, pullChanges } = extra as ApiServices;
   try {
     const data = await httpClient.callRoute(route, input);
-    if (type === 'mutation') await pullChanges();
+    // Answering a call must not wait for another round trip. Its changes follow on the socket.
+    if (type === 'mutation' && !route.path.startsWith(CALLS_PATH)) await pullChanges();
     return { data };
   } catch (error) {
     return { error: toApiError(error) };

@@ -1,9 +1,15 @@
 import { apiContract } from '@inbox/core/contract/api-contract';
 import { getFileId } from '@inbox/core/models/file-urls';
+import type { Attachment } from '@inbox/core/models/item';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useRuntime } from '../data-provider';
 import type { ImageSource } from './image-source';
-import { selectLocalFileIds } from './local-files';
+import {
+  importAttachment,
+  selectLocalFileIds,
+  uploadAttachment,
+  type PickedFile,
+} from './local-files';
 import { useRemoteImageSource } from './use-remote-image-source';
 
 function useLocalImageSource(fileId: string | null): ImageSource | undefined {
@@ -41,5 +47,21 @@ export function useGetFileLink(): (fileUrl: string) => Promise<string> {
       return apiUrl + link.url;
     },
     [apiUrl, store, platform, httpClient],
+  );
+}
+
+/** The function uploads a file at once, outside the outbox, and rejects while offline. */
+export function useUploadFile(): (file: PickedFile) => Promise<Attachment> {
+  const runtime = useRuntime();
+  return useCallback(
+    async (file) => {
+      const attachment = await importAttachment(runtime.platform, file);
+      try {
+        return await uploadAttachment(runtime, attachment);
+      } finally {
+        await runtime.platform.fileStore.deleteFile(attachment.id);
+      }
+    },
+    [runtime],
   );
 }

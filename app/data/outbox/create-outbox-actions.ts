@@ -1,20 +1,11 @@
-import { getFileUrl } from '@inbox/core/models/file-urls';
 import type { Attachment } from '@inbox/core/models/item';
 import { api } from '../api/api';
 import { toApiError } from '../api/api-error';
+import { importAttachment, type PickedFile } from '../files/local-files';
 import type { RuntimeContext } from '../runtime-context';
 import type { OutboxSender } from './create-outbox-sender';
 import { selectOutboxEntry } from './outbox-selectors';
 import { entryQueued, entryRetried, type OutboxEntry, type OutgoingMessage } from './outbox-slice';
-
-export interface PickedFile {
-  uri: string;
-  name: string;
-  contentType: string;
-  /** In pixels, for an image. */
-  width?: number;
-  height?: number;
-}
 
 export interface OutboxActions {
   /** Saves the message to storage before it returns the new item's ID. */
@@ -78,11 +69,6 @@ export function createOutboxActions(
       await sender.removeEntry(entry);
       return true;
     },
-    async importAttachment({ uri, name, contentType, width, height }) {
-      const id = platform.createId();
-      const size = await platform.fileStore.importFile(id, uri);
-      const image = width && height ? { width, height, thumbnailId: id } : null;
-      return { id, name, size, contentType, url: getFileUrl(id), image };
-    },
+    importAttachment: (file) => importAttachment(platform, file),
   };
 }

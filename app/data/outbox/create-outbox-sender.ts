@@ -1,9 +1,9 @@
 import { apiContract } from '@inbox/core/contract/api-contract';
 import type { Item } from '@inbox/core/models/item';
 import type { Unsubscribe } from '../../providers/lane';
-import { OFFLINE_ERROR, RequestError, toApiError, type ApiError } from '../api/api-error';
+import { OFFLINE_ERROR, toApiError, type ApiError } from '../api/api-error';
 import type { AppState } from '../create-store';
-import { deleteFilesIfUnused } from '../files/local-files';
+import { deleteFilesIfUnused, uploadAttachment } from '../files/local-files';
 import { combineUnsubscribes, observeState } from '../observe-state';
 import { rowsReceived } from '../replica/replica-slice';
 import { resolveContactId } from '../replica/replica-state';
@@ -28,17 +28,6 @@ function selectNextEntry(state: AppState): OutboxEntry | undefined {
   return canSend ? state.outbox.find((entry) => entry.failureReason === null) : undefined;
 }
 
-async function uploadAttachments(context: RuntimeContext, entry: OutboxEntry): Promise<void> {
-  for (const attachment of getAttachments(entry.message)) {
-    const content = await context.platform.fileStore.readFile(attachment.id);
-    if (!content) {
-      const message = `“${attachment.name}” is no longer on this phone. Attach it again.`;
-      throw new RequestError({ status: 400, code: 'file_missing', message });
-    }
-    await context.httpClient.uploadFile(attachment, content);
-  }
-}
-
 function submitEntry({ store, httpClient }: RuntimeContext, entry: OutboxEntry): Promise<Item> {
   const { id, message } = entry;
   if (message.kind === 'note') {
@@ -59,6 +48,8 @@ export function createOutboxSender(
   const { store, platform } = context;
   const serverErrorCounts = new WeakMap<OutboxEntry, number>();
   let submittingEntryId: string | null = null;
+  const hasItem = ({ id }: OutboxEntry): boolean => id in store.getState().replica.items;
+  const isCancelled = ({ id }: OutboxEntry): boolean => !selectOutboxEntry(store.getState(), id);
 
   function removeEntry({ id, message }: OutboxEntry): Promise<void> {
     store.dispatch(entryRemoved(id));
@@ -67,9 +58,10 @@ export function createOutboxSender(
   }
 
   async function sendEntry(entry: OutboxEntry): Promise<void> {
-    await uploadAttachments(context, entry);
-    const wasCancelled = !selectOutboxEntry(store.getState(), entry.id);
-    if (wasCancelled) return;
+    for (const attachment of getAttachments(entry.message)) {
+      await uploadAttachment(context, attachment);
+      if (isCancelled(entry)) return;
+    }
 
     submittingEntryId = entry.id;
     const { generation } = store.getState().replica;
@@ -87,17 +79,23 @@ export function createOutboxSender(
     return errorCount < MAX_SERVER_ERROR_COUNT;
   }
 
+  async function failEntry(entry: OutboxEntry, { code, message }: ApiError): Promise<void> {
+    // An earlier attempt may have succeeded unseen. Its item may since have been cancelled.
+    await pullChanges();
+    if (hasItem(entry) || code === 'id_conflict') return removeEntry(entry);
+    store.dispatch(entryFailed({ id: entry.id, reason: message }));
+    platform.showToast({ preset: 'error', title: 'Message failed', message });
+  }
+
   async function processEntry(entry: OutboxEntry): Promise<void> {
     try {
       // The replica has the item if only the response to an earlier attempt was lost.
-      if (!store.getState().replica.items[entry.id]) await sendEntry(entry);
+      if (!hasItem(entry)) await sendEntry(entry);
       await removeEntry(entry);
     } catch (error) {
-      const apiError = toApiError(error);
-      if (!selectOutboxEntry(store.getState(), entry.id)) return;
-      if (shouldRetry(entry, apiError)) throw error;
-      store.dispatch(entryFailed({ id: entry.id, reason: apiError.message }));
-      platform.showToast({ preset: 'error', title: 'Message failed', message: apiError.message });
+      if (isCancelled(entry)) return;
+      if (shouldRetry(entry, toApiError(error))) throw error;
+      await failEntry(entry, toApiError(error));
     } finally {
       submittingEntryId = null;
     }

@@ -76,10 +76,12 @@ export const selectOutboxItems = createSelector(
   (entries, replica, memberId, contactsByAddress): Item[] => {
     const { business, items } = replica;
     if (!business) return [];
-    const getConversationId = ({ message }: OutboxEntry): string =>
-      message.kind === 'note'
-        ? resolveContactId(replica, message.conversationId)
-        : (contactsByAddress.get(message.to)?.id ?? '');
+    function getConversationId({ message }: OutboxEntry): string {
+      if (message.kind === 'note') return resolveContactId(replica, message.conversationId);
+      // A reply stays in its conversation even if it goes to a different Reply-To address.
+      const repliedItem = message.kind === 'email' ? items[message.replyToItemId ?? ''] : undefined;
+      return repliedItem?.conversationId ?? contactsByAddress.get(message.to)?.id ?? '';
+    }
     return entries
       .filter((entry) => !items[entry.id])
       .map((entry) => toOptimisticItem(entry, business, getConversationId(entry), memberId));

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
-import { AppState } from 'react-native';
+import { Image } from 'expo-image';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Unsubscribe } from '../../providers/lane';
 import { createLocalFileStore } from './create-local-file-store';
@@ -32,8 +33,10 @@ export function createDevicePlatform(): DataPlatform {
     fileStore: createLocalFileStore(),
     createId: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
+    clearImageCache: () => Image.clearDiskCache(),
     showToast(options) {
       toast({ ...options, duration: options.preset === 'error' ? 5 : 1.5 });
+      AccessibilityInfo.announceForAccessibility(options.title);
     },
     onNetworkChange,
     onForegroundChange,

@@ -35,6 +35,7 @@ export interface DataPlatform {
   fileStore: LocalFileStore;
   createId: () => string;
   createWebSocket: (url: string) => WebSocket;
+  clearImageCache: () => Promise<unknown>;
   showToast: (toast: Toast) => void;
   /** Called when the device loses, gains or switches its network. */
   onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;

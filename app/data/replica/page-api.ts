@@ -59,6 +59,15 @@ export const pageApi = api.injectEndpoints({
           return null;
         }),
     }),
+    loadContactByAddress: build.query<null, { generation: number; address: string }>({
+      keepUnusedDataFor: 0,
+      queryFn: ({ generation, address }, { dispatch, extra }) =>
+        runQuery(extra, async ({ callRoute }) => {
+          const { contact } = await callRoute(apiContract.findContactByAddress, { address });
+          if (contact) dispatch(rowsReceived({ generation, rows: { contacts: [contact] } }));
+          return null;
+        }),
+    }),
     searchInbox: build.infiniteQuery<SearchPage, SearchRequest, string | null>({
       keepUnusedDataFor: 0,
       providesTags: [SERVER_STATE_TAG],

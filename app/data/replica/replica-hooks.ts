@@ -2,6 +2,7 @@ import type { Contact } from '@inbox/core/models/contact';
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
 import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
 import { api } from '../api/api';
 import { useAppSelector, useRuntime } from '../data-provider';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
@@ -11,6 +12,7 @@ import {
   selectContactsByAddress,
   selectConversation,
   selectConversationList,
+  selectHasMissedCall,
 } from './replica-selectors';
 
 type OptionalKey = string | null | undefined;
@@ -27,6 +29,14 @@ export function useContactByAddress(address: OptionalKey): Contact | undefined {
   return useAppSelector((state) =>
     address ? selectContactsByAddress(state).get(address) : undefined,
   );
+}
+
+export function useCachedContacts(): Contact[] {
+  return useAppSelector((state) => Object.values(state.replica.contacts), shallowEqual);
+}
+
+export function useHasMissedCall(): boolean {
+  return useAppSelector(selectHasMissedCall);
 }
 
 export function useItem(id: OptionalKey): Item | undefined {

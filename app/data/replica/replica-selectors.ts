@@ -70,3 +70,12 @@ export const selectStoredTimeline = createSelector(
       ),
     ).reverse(),
 );
+
+export const selectHasMissedCall = createSelector(
+  [(state: AppState) => state.replica.items],
+  (items): boolean =>
+    Object.values(items).some(
+      ({ kind, direction, status }) =>
+        direction === 'in' && (kind === 'voicemail' || status === 'missed'),
+    ),
+);

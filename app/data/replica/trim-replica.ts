@@ -68,7 +68,8 @@ function copyNewestItems(source: Replica, target: Replica): void {
 
 /** Returns the newest part of `replica`, bounded in size, with its coverage narrowed to match. */
 export function trimReplica(replica: Replica): Replica {
-  const trimmed = { ...createEmptyReplica(), cursor: replica.cursor, business: replica.business };
+  const { cursor, business, replacements } = replica;
+  const trimmed = { ...createEmptyReplica(), cursor, business, replacements };
   copyNewestConversations(replica, trimmed);
   copyNewestItems(replica, trimmed);
   return trimmed;

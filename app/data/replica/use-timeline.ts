@@ -46,12 +46,12 @@ function selectTimelineItems(state: AppState, target: TimelineTarget): Item[] {
   return [...(id ? selectStoredTimeline(state, id) : []), ...outboxItems];
 }
 
-/** Loads the uncached conversation of `address`, if there is one. Returns whether it is loading. */
+/** Loads the uncached contact of `address`, if there is one. Returns whether it is loading. */
 function useAddressLookup(address: string | undefined): boolean {
   const isOnline = useIsOnline();
   const generation = useAppSelector((state) => state.replica.generation);
-  return pageApi.useSearchInboxInfiniteQuery(
-    address && isOnline ? { generation, filter: 'all', query: address } : skipToken,
+  return pageApi.useLoadContactByAddressQuery(
+    address && isOnline ? { generation, address } : skipToken,
   ).isLoading;
 }
 

@@ -31,7 +31,11 @@ export function createSessionActions(
       store.dispatch(signedOut());
       store.dispatch(localDataReset({ memberId: null }));
       store.dispatch(api.util.resetApiState());
-      await Promise.all([platform.tokenStore.deleteToken(), deleteUnusedFiles(context)]);
+      await Promise.all([
+        platform.tokenStore.deleteToken(),
+        platform.clearImageCache(),
+        deleteUnusedFiles(context),
+      ]);
     },
   };
 }

@@ -3,6 +3,8 @@ import { getBackoffDelay } from './get-backoff-delay';
 export interface SerialTask {
   /** Resolves when an attempt that began after this call has ended. It never rejects. */
   run: () => Promise<void>;
+  /** Runs the task after `delayMs`, unless an attempt begins sooner. */
+  runAfter: (delayMs: number) => void;
   /** A disabled task, which is the initial state, makes no attempts. */
   setEnabled: (isEnabled: boolean) => void;
 }
@@ -22,7 +24,7 @@ export function createSerialTask(operation: () => Promise<void>): SerialTask {
       if (isEnabled) await operation();
       failureCount = 0;
     } catch {
-      if (isEnabled) retryTimer = setTimeout(() => void run(), getBackoffDelay(failureCount));
+      runAfter(getBackoffDelay(failureCount));
       failureCount += 1;
     }
   }
@@ -35,8 +37,14 @@ export function createSerialTask(operation: () => Promise<void>): SerialTask {
     return lastAttempt;
   }
 
+  function runAfter(delayMs: number): void {
+    clearTimeout(retryTimer);
+    if (isEnabled) retryTimer = setTimeout(() => void run(), delayMs);
+  }
+
   return {
     run,
+    runAfter,
     setEnabled(value) {
       isEnabled = value;
       clearTimeout(retryTimer);

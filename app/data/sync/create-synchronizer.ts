@@ -8,6 +8,8 @@ import { connectivityChanged, foregroundChanged } from '../session/device-slice'
 import { createChangePuller } from './create-change-puller';
 import { createSocket } from './create-socket';
 
+const REACHABILITY_CHECK_DELAY_MS = 1000;
+
 export interface Synchronizer {
   /** Resolves after one attempt and never rejects. A failed attempt is retried with backoff. */
   pullChanges: () => Promise<void>;
@@ -70,8 +72,9 @@ export function createSynchronizer(context: RuntimeContext): Synchronizer {
       socket.resume();
       refetchQueries();
     } else {
-      // The puller's retries detect the server's return.
-      void puller.run();
+      // The puller detects the server's return. Without the delay, one request that always fails
+      // would be repeated in a tight loop.
+      puller.runAfter(REACHABILITY_CHECK_DELAY_MS);
     }
   }
 

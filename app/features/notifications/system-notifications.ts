@@ -30,5 +30,6 @@ export async function requestNotificationPermission(): Promise<boolean> {
 }
 
 export async function setAppBadge(count: number): Promise<void> {
-  await Notifications.setBadgeCountAsync(count);
+  // Android derives the badge from the notifications, and setting it to 0 would dismiss them all.
+  if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
 }
