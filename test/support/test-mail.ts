@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sendMail } from '@inbox/dev/client/send-mail';
 import { LOOPBACK_HOST } from '@inbox/dev/server/ports';
 import type { Stack } from '@inbox/dev/server/start-stack';
@@ -16,6 +17,14 @@ export function receiveEmail(stack: Pick<Stack, 'smtpPort'>, message: SendMailOp
     { host: LOOPBACK_HOST, port: stack.smtpPort },
     { from: CUSTOMER_EMAIL, subject: 'Leaking tap', text: 'Can you come on Friday?', ...message },
   );
+}
+
+/** Queues an email from the business to the customer. */
+export function sendEmail(
+  { api }: Pick<TestBusiness, 'api'>,
+  input: Partial<Parameters<TestBusiness['api']['sendEmail']>[0]> = {},
+) {
+  return api.sendEmail({ id: randomUUID(), to: CUSTOMER_EMAIL, body: 'Friday works.', ...input });
 }
 
 /** Returns the parsed messages that the server has sent from `address`, oldest first. */

@@ -7,7 +7,7 @@ import { toSingleLine } from '@inbox/core/rules/storable-text';
 import type { ServerContext } from '../../../platform/context';
 import type { Database } from '../../../platform/db/database';
 import type { MemberActor } from '../../../platform/http/access';
-import { ApiError, createFieldError } from '../../../platform/http/api-error';
+import { ApiError, createFieldError, createNotFoundError } from '../../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../../platform/workspace-write';
 import { listSenderAddresses } from '../../addresses/business-addresses';
 import { claimUploads } from '../../attachments/uploads';
@@ -15,7 +15,7 @@ import { findOrCreateContact, getContact } from '../../contacts/contact-store';
 import { acceptSend } from '../../inbox/accept-send';
 import { getItem, ITEM_COLUMNS } from '../../inbox/item-store';
 import { insertOutboundEmail } from './insert-outbound-email';
-import { isSameTopic, toReplySubject } from './subjects';
+import { hasReplyPrefix, isSameTopic, toReplySubject } from './subjects';
 
 const RECENT_EMAIL_COUNT = 10;
 
@@ -54,10 +54,17 @@ function getReplyAddress(item: Item): string {
   return item.direction === 'in' ? (item.email?.replyTo ?? item.fromAddr) : item.toAddr;
 }
 
+/** The business's own email is continued only with "Re:", since each invoice has the same subject. */
+function isReplySubject(subject: string, item: Item): boolean {
+  if (subject === '') return true;
+  return isSameTopic(subject, item.subject) && (item.direction === 'in' || hasReplyPrefix(subject));
+}
+
 async function findThread(write: WorkspaceWrite, input: EmailInput): Promise<Thread> {
   const { tx, workspace } = write;
   const { to, subject, replyToItemId } = input;
   const chosenParent = replyToItemId ? await getItem(tx, workspace.id, replyToItemId) : undefined;
+  if (chosenParent && chosenParent.kind !== 'email') throw createNotFoundError('email');
   if (chosenParent && [chosenParent.fromAddr, getReplyAddress(chosenParent)].includes(to)) {
     return {
       contact: await getContact(tx, workspace.id, chosenParent.conversationId),
@@ -68,9 +75,7 @@ async function findThread(write: WorkspaceWrite, input: EmailInput): Promise<Thr
   }
   const contact = await findOrCreateContact(write, to);
   const recentEmails = await listRecentEmails(tx, contact.id);
-  const parent =
-    chosenParent ??
-    recentEmails.find((item) => subject === '' || isSameTopic(subject, item.subject));
+  const parent = chosenParent ?? recentEmails.find((item) => isReplySubject(subject, item));
   const businessAddress = getBusinessAddress(parent ?? recentEmails[0]);
   return { contact, toAddr: to, parent, businessAddress };
 }

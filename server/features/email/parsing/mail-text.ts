@@ -1,5 +1,6 @@
 import { toStorableText } from '@inbox/core/rules/storable-text';
 import { compile } from 'html-to-text';
+import { repairEncoding } from './repair-encoding';
 
 const MAX_TEXT_LENGTH = 50_000;
 const TRUNCATION_NOTE =
@@ -39,7 +40,7 @@ export function getMailText(textPart: string, html: string | null): string {
   const isUsable = textPart.trim() !== '' && !/^\s*<(!doctype|html)/i.test(textPart);
   const text = html && !isUsable ? convertHtmlToText(html) : textPart;
   const boundedText = text.slice(0, 4 * MAX_TEXT_LENGTH);
-  return toStorableText(boundedText).replace(INVISIBLE_PADDING, '');
+  return toStorableText(repairEncoding(boundedText)).replace(INVISIBLE_PADDING, '');
 }
 
 /** Bounds what is stored in the item, which every device of the workspace downloads. */

@@ -5,6 +5,7 @@ import PostalMime, { type Address, type Attachment, type Email, type Mailbox } f
 import { hasAutomaticMarker } from './automatic-mail';
 import { parseDeliveryReport, type DeliveryReport } from './delivery-report';
 import { getMailText, truncateMailText } from './mail-text';
+import { repairEncoding } from './repair-encoding';
 import { splitQuotedText } from './split-quoted-text';
 
 const MAX_HTML_LENGTH = 2_000_000;
@@ -60,7 +61,7 @@ export interface ParsedMail {
 }
 
 function toHeaderText(text = ''): string {
-  return toStorableText(text.slice(0, MAX_HEADER_TEXT_LENGTH))
+  return toStorableText(repairEncoding(text.slice(0, MAX_HEADER_TEXT_LENGTH)))
     .replace(/\p{Cc}+/gu, ' ')
     .trim();
 }
@@ -87,7 +88,7 @@ function listMessageIds(header = ''): string[] {
 
 function toMailAttachment({ filename, mimeType, content, contentId }: Attachment): MailAttachment {
   return {
-    name: filename ?? DEFAULT_FILE_NAMES.get(mimeType),
+    name: filename ? repairEncoding(filename) : DEFAULT_FILE_NAMES.get(mimeType),
     content: new Uint8Array(content as ArrayBuffer),
     contentId: contentId ? toHeaderText(contentId).replace(/^<|>$/g, '') : null,
   };
@@ -117,7 +118,9 @@ function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
   const [from = null] = listMailboxes([email.from, email.sender]);
   const [replyTo = null] = listAddresses(email.replyTo);
   const subject = toHeaderText(email.subject);
-  const html = email.html?.trim() ? toStorableText(email.html.slice(0, MAX_HTML_LENGTH)) : null;
+  const html = email.html?.trim()
+    ? toStorableText(repairEncoding(email.html.slice(0, MAX_HTML_LENGTH)))
+    : null;
   const text = getMailText(email.text ?? '', html);
   const { newText, quotedText } = splitQuotedText(text, subject);
   const notes = email.attachments.length > MAX_ATTACHMENT_COUNT ? [MORE_FILES_NOTE] : [];

@@ -7,6 +7,9 @@ const MAX_MARKER_LENGTH = 300;
 const MAX_ATTRIBUTION_LINE_COUNT = 3;
 const MAX_HEADER_BLOCK_LINE_COUNT = 10;
 
+const TIME = /\d:\d\d/;
+const DATE = /\b(19|20)\d\d\b|\d[./]\d\d?[./]\d\d/;
+const UNFINISHED_QUOTE_LINE = /^>.{64,}[\p{L},]$/u;
 const FORWARD_SUBJECT = /^\[?(fwd?|wg|tr|rv|enc|doorst|转发|転送) ?[:：]/i;
 const FORWARD_MARKER =
   /^[-> ]*(begin forwarded message|forwarded message|weitergeleitete nachricht|message transféré|mensaje reenviado)[-: ]*$/i;
@@ -45,7 +48,7 @@ const isPlainLine = (line: string): boolean => line !== '' && !isQuoteLine(line)
 
 /** True for "On <date>, <sender> wrote:" in any language: two of a date, an address and a verb. */
 function isAttribution(text: string): boolean {
-  const signals = [/\d:\d\d|\b(19|20)\d\d\b/, /\S@\S/, ATTRIBUTION_VERB];
+  const signals = [DATE, /\S@\S/, ATTRIBUTION_VERB];
   return /[:：]$/.test(text) && signals.filter((signal) => signal.test(text)).length >= 2;
 }
 
@@ -53,12 +56,14 @@ function isAttribution(text: string): boolean {
 function findAttributionStart(lines: string[], quoteStart: number): number {
   const end = lines.slice(0, quoteStart).findLastIndex(Boolean) + 1;
   for (let start = end - 1; start >= Math.max(0, end - MAX_ATTRIBUTION_LINE_COUNT); start--) {
-    if (!isPlainLine(lines[start] ?? '')) break;
-    const hasDate = /\d:\d\d|\b(19|20)\d\d\b|\d\/\d\d?\//.test(lines[start] ?? '');
-    if (hasDate && isAttribution(lines.slice(start, end).join(' '))) return start;
+    const line = lines[start] ?? '';
+    if (!isPlainLine(line)) break;
+    const hasTimestamp = DATE.test(line) && TIME.test(line);
+    if (hasTimestamp && isAttribution(lines.slice(start, end).join(' '))) return start;
   }
   const lastLine = lines[end - 1] ?? '';
-  return lastLine.endsWith(':') && ATTRIBUTION_VERB.test(lastLine) ? end - 1 : -1;
+  const isShortAttribution = lastLine.endsWith(':') && ATTRIBUTION_VERB.test(lastLine);
+  return isShortAttribution || isAttribution(lastLine) ? end - 1 : -1;
 }
 
 function isAppendedHistoryStart(line: string, index: number, lines: string[]): boolean {
@@ -94,6 +99,16 @@ function findFoldableQuote(lines: string[]): LineRange | null {
   return { start: attributionStart === -1 ? quoteStart : attributionStart, end };
 }
 
+/** Returns the lines as the patterns read them, with ">" restored where a client's wrapping lost it. */
+function normalizeLines(sourceLines: string[]): string[] {
+  const lines = sourceLines.map((line) => line.trimStart().slice(0, MAX_MARKER_LENGTH));
+  return lines.map((line, index) => {
+    const continuesQuote =
+      UNFINISHED_QUOTE_LINE.test(lines[index - 1] ?? '') && isQuoteLine(lines[index + 1] ?? '');
+    return isPlainLine(line) && continuesQuote ? `> ${line}` : line;
+  });
+}
+
 function joinLines(lines: string[]): string {
   return lines
     .join('\n')
@@ -104,16 +119,17 @@ function joinLines(lines: string[]): string {
 /** Every non-blank line of `text` ends up in exactly one of the two results. */
 export function splitQuotedText(text: string, subject: string): SplitText {
   const sourceLines = text.split(/\r?\n/).map((line) => line.trimEnd());
-  const lines = sourceLines.map((line) => line.trimStart().slice(0, MAX_MARKER_LENGTH));
+  const lines = normalizeLines(sourceLines);
   const historyStart = findAppendedHistoryStart(lines);
   const quote = findFoldableQuote(lines.slice(0, historyStart));
   const isQuoted = (index: number): boolean =>
     index >= historyStart || (quote !== null && index >= quote.start && index < quote.end);
 
   const newText = joinLines(sourceLines.filter((_, index) => !isQuoted(index)));
+  const firstQuotedIndex = lines.findIndex((line, index) => line !== '' && isQuoted(index));
   const isForward =
     FORWARD_SUBJECT.test(subject) ||
-    lines.some((line, index) => !isQuoted(index) && FORWARD_MARKER.test(line));
+    lines.slice(0, firstQuotedIndex + 1).some((line) => FORWARD_MARKER.test(line));
   if (isForward || newText === '') return { newText: joinLines(sourceLines), quotedText: null };
   return {
     newText,

@@ -1,0 +1,141 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { createInterface } from 'node:readline';
+import { LIMITS, MEGABYTE } from '@inbox/core/limits';
+import { sql } from 'kysely';
+import type { TestBusiness } from '../../../../test/support/test-business';
+import { receiveEmail } from '../../../../test/support/test-mail';
+import { setUpTestServer } from '../../../../test/support/test-server';
+
+const server = setUpTestServer({ POSTMASTER_ADDRESS: 'operator@inbox.test' });
+let business: TestBusiness;
+let client: Awaited<ReturnType<typeof connectSmtpClient>>;
+
+async function connectSmtpClient() {
+  const socket = connect(server.smtpPort, '127.0.0.1');
+  const lines = createInterface({ input: socket })[Symbol.asyncIterator]();
+
+  async function readReply(): Promise<string> {
+    const { value } = await lines.next();
+    return value[3] === '-' ? `${value}\n${await readReply()}` : value;
+  }
+
+  /** Returns the reply to the last command. */
+  async function sendCommands(...commands: string[]) {
+    let reply = '';
+    for (const command of commands) {
+      socket.write(`${command}\r\n`);
+      reply = await readReply();
+    }
+    return reply;
+  }
+
+  await readReply();
+  const extensions = await sendCommands('EHLO client.example.org');
+  await sendCommands('MAIL FROM:<jo@example.org>');
+  return { socket, extensions, sendCommands };
+}
+
+beforeEach(async () => {
+  business = await server.createBusiness();
+  client = await connectSmtpClient();
+});
+
+afterEach(() => client.socket.destroy());
+
+const sendRecipient = (address: string) => client.sendCommands(`RCPT TO:<${address}>`);
+
+function sendData(content: string) {
+  return client.sendCommands(`RCPT TO:<${business.address}>`, 'DATA', `${content}\r\n.`);
+}
+
+function createMessageOfSize(sizeBytes: number) {
+  return `Subject: Large\r\n\r\n`.padEnd(sizeBytes - '\r\n'.length, `${'x'.repeat(998)}\r\n`);
+}
+
+test('refuses an unknown address at RCPT', async () => {
+  expect(await sendRecipient('nobody@inbox.test')).toMatch(/^550 /);
+});
+
+test('does not relay', async () => {
+  expect(await sendRecipient('sam@example.net')).toMatch(/^550 /);
+});
+
+test('refuses a return path that it did not issue', async () => {
+  expect(await sendRecipient(`bounce+${'0'.repeat(56)}@inbox.test`)).toMatch(/^550 /);
+});
+
+test('accepts an address in capitals with a +tag', async () => {
+  await receiveEmail(server, { to: business.address.replace('@', '+quotes@').toUpperCase() });
+
+  expect(await business.listNewestItems()).toMatchObject([{ toAddr: business.address }]);
+});
+
+test('delivers mail for the bare postmaster to POSTMASTER_ADDRESS', async () => {
+  const operator = await server.createBusiness({ localPart: 'operator' });
+  await client.sendCommands('RCPT TO:<Postmaster>', 'DATA', 'Subject: Your server\r\n\r\nHi\r\n.');
+
+  expect(await operator.listNewestItems()).toMatchObject([{ subject: 'Your server' }]);
+});
+
+test('defers the 101st recipient', async () => {
+  const replyCodes = [];
+  for (let index = 0; index <= LIMITS.inboundMailRecipients; index++) {
+    const reply = await sendRecipient(business.address.replace('@', `+${index}@`));
+    replyCodes.push(reply.slice(0, 3));
+  }
+
+  expect(replyCodes.slice(-2)).toEqual(['250', '452']);
+});
+
+test('offers neither STARTTLS nor AUTH without a certificate', () => {
+  expect(client.extensions).not.toMatch(/STARTTLS|AUTH/);
+});
+
+test('accepts a message of exactly 35 MB', async () => {
+  expect(await sendData(createMessageOfSize(LIMITS.inboundMailBytes))).toMatch(/^250 /);
+});
+
+test('refuses a message one byte over 35 MB, and names the limit', async () => {
+  expect(await sendData(createMessageOfSize(LIMITS.inboundMailBytes + 1))).toMatch(/^552 .*35 MB/);
+});
+
+test('stores simultaneous large messages intact', async () => {
+  const contents = [1, 2, 3].map(() => randomBytes(MEGABYTE));
+  await Promise.all(
+    contents.map((content, index) =>
+      receiveEmail(server, {
+        to: business.address,
+        subject: `${index}`,
+        attachments: [{ content }],
+      }),
+    ),
+  );
+
+  const items = await business.listNewestItems();
+  expect(items).toHaveLength(3);
+  for (const { subject, attachments } of items) {
+    const response = await business.api.fetchPath(attachments[0]!.url);
+    expect(Buffer.from(await response.arrayBuffer()).equals(contents[Number(subject)]!)).toBe(true);
+  }
+});
+
+test('answers 451 when the database fails, and stores the retry once', async () => {
+  await sql`alter table email_messages rename to unavailable`.execute(server.context.db);
+  const reply = await sendData('Subject: Hello\r\n\r\nHi');
+  await sql`alter table unavailable rename to email_messages`.execute(server.context.db);
+  expect(reply).toMatch(/^451 /);
+
+  await client.sendCommands('MAIL FROM:<jo@example.org>');
+  await sendData('Subject: Hello\r\n\r\nHi');
+  expect(await business.listNewestItems()).toHaveLength(1);
+});
+
+test('stores nothing from a connection that ends during DATA', async () => {
+  await client.sendCommands(`RCPT TO:<${business.address}>`, 'DATA');
+  await once(client.socket.end('Subject: Partial\r\n\r\nHal'), 'close');
+  await receiveEmail(server, { to: business.address, subject: 'Complete' });
+
+  expect(await business.listNewestItems()).toMatchObject([{ subject: 'Complete' }]);
+});
