@@ -47,7 +47,12 @@ export default {
       testMatch: ['<rootDir>/test/**/*.browser.test.ts'],
       globalSetup: '<rootDir>/test/browser/global-setup.ts',
     },
-    { ...nodeDefaults, displayName: 'interop', testMatch: ['<rootDir>/test/**/*.interop.test.ts'] },
+    {
+      ...nodeDefaults,
+      displayName: 'interop',
+      globalSetup: '<rootDir>/test/browser/global-setup.ts',
+      testMatch: ['<rootDir>/test/**/*.interop.test.ts'],
+    },
     ...appProjects,
   ],
 };

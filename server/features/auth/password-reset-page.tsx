@@ -1,26 +1,15 @@
 import formbody from '@fastify/formbody';
+import { WEB_ACCOUNT_PATH } from '@inbox/core/contract/billing';
 import { newPasswordSchema } from '@inbox/core/fields/passwords';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import { ApiError, parseInput } from '../../platform/http/api-error';
-import { sendPage } from '../../platform/pages/send-page';
+import { sendCardPage } from '../../platform/pages/send-card-page';
 import { isResetTokenValid, RESET_PAGE_PATH, resetPassword } from './password-reset';
 
 const tokenQuerySchema = v.object({ token: v.fallback(v.string(), '') });
 const resetFormSchema = v.object({ password: newPasswordSchema });
-
-function sendCardPage(reply: FastifyReply, title: string, content: ReactNode): FastifyReply {
-  return sendPage(
-    reply,
-    title,
-    <main className="card narrow">
-      <h1>{title}</h1>
-      {content}
-    </main>,
-  );
-}
 
 function sendResetForm(reply: FastifyReply, errorMessage?: string): FastifyReply {
   return sendCardPage(
@@ -81,7 +70,12 @@ export async function registerPasswordResetPage(
     return sendCardPage(
       reply,
       'Password saved',
-      <p className="secondary">Go back to the app and sign in with your new password.</p>,
+      <>
+        <p className="secondary">Go back to the app and sign in with your new password.</p>
+        <a className="button plain" href={WEB_ACCOUNT_PATH}>
+          Open your web account
+        </a>
+      </>,
     );
   });
 }

@@ -14,6 +14,9 @@ import { isBeforeCursor, PAGE_QUERY_LIMIT, toPage } from './paging';
 
 const RECENT_ITEM_COUNT = 3000;
 
+// Snoozing hides a conversation from the list, not from a search.
+const SEARCH_PREDICATES = { ...FILTER_PREDICATES, all: sql`not is_blocked` };
+
 type SearchQuery = ConversationQuery & { text: string };
 type Match = Conversation & { matchedAt: string; matchedItemId: string | null };
 
@@ -44,7 +47,7 @@ async function findMatches(
     )
     select ${sql.join(CONVERSATION_COLUMNS.map((column) => sql.ref(column)))}, matched_at, matched_item_id
     from matches join conversations on id = conversation_id
-    where ${FILTER_PREDICATES[filter]} and ${isBeforeCursor('matchedAt', cursor)}
+    where ${SEARCH_PREDICATES[filter]} and ${isBeforeCursor('matchedAt', cursor)}
     order by matched_at desc, id desc
     limit ${PAGE_QUERY_LIMIT}`.execute(db);
   return rows;
