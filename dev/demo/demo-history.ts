@@ -174,7 +174,7 @@ export const DEMO_CUSTOMERS: DemoCustomer[] = [
       {
         time: { minutesAgo: 38 },
         type: 'voicemail',
-        body: 'Hello, my neighbor gave me your number. The faucet in our garden is leaking and I would like to get it fixed this week. Thank you.',
+        body: 'Hello, I got your number from a friend. A pipe under our kitchen sink is leaking and I would like to get it fixed this week. Thank you.',
       },
     ],
   },
