@@ -95,7 +95,14 @@ export const addressRoutes = {
     path: '/v1/addresses',
     summary: 'Add an extra address on a custom domain or the default domain (Business plan)',
     access: 'owner',
-    input: v.object({ localPart: localPartSchema, domainId: v.nullish(idSchema, null) }),
+    input: v.object({
+      localPart: v.pipe(
+        v.string('Choose an address.'),
+        v.excludes('@', 'Enter only the part before the @.'),
+        localPartSchema,
+      ),
+      domainId: v.nullish(idSchema, null),
+    }),
     output: emailAddressRowSchema,
   },
   removeAddress: {
@@ -112,6 +119,14 @@ export const addressRoutes = {
     summary: 'Add a custom domain and get its DNS records (Business plan)',
     access: 'owner',
     input: v.object({ name: domainNameSchema }),
+    output: domainSchema,
+  },
+  getDomain: {
+    method: 'GET',
+    path: '/v1/domains/:id',
+    summary: 'Get a domain with the result of its last check',
+    access: 'member',
+    input: idInputSchema,
     output: domainSchema,
   },
   checkDomain: {

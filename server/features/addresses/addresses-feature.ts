@@ -53,6 +53,8 @@ export function createAddressesFeature(context: ServerContext): Feature {
         const domain = await addDomain(context, workspaceId, input.name);
         return toDomain(await checkDomain(context, domain), settings);
       },
+      getDomain: async ({ input, actor }) =>
+        toDomain(await getDomain(db, actor.workspaceId, input.id), settings),
       async checkDomain({ input, actor: { workspaceId } }) {
         await assertCheckAllowed(context, workspaceId);
         const domain = await getDomain(db, workspaceId, input.id);

@@ -1,0 +1,75 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { addressRoutes } from '@inbox/core/contract/addresses';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { api } from '../../data';
+import type { RootScreenProps } from '../../navigation/routes';
+import {
+  Button,
+  FormError,
+  FormScreen,
+  FormTextField,
+  ListRow,
+  ListSection,
+  setServerError,
+  showToast,
+  useUnsavedChangesGuard,
+} from '../../ui';
+import { AddressSettingsLoader } from './address-settings-loader';
+
+export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): ReactNode {
+  const form = useForm({
+    resolver: valibotResolver(addressRoutes.addAddress.input),
+    defaultValues: { localPart: '', domainId: route.params.domainId ?? null },
+  });
+  const selectedDomainId = useWatch({ control: form.control, name: 'domainId' });
+  const [addAddress] = api.useAddAddressMutation();
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    try {
+      await addAddress(values).unwrap();
+      showToast('Address added');
+      leaveScreen();
+    } catch (error) {
+      setServerError(form, error);
+    }
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <Button label="Add address" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="localPart"
+        label="Name before the @"
+        placeholder="hello"
+        hint="For example hello, support or bookings."
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <AddressSettingsLoader>
+        {({ domains, defaultDomain }) => (
+          <ListSection title="Domain">
+            {[...domains, { id: null, name: defaultDomain }].map(({ id, name }) => (
+              <ListRow
+                key={name}
+                title={`@${name}`}
+                isSelected={id === selectedDomainId}
+                onPress={() => form.setValue('domainId', id)}
+              />
+            ))}
+          </ListSection>
+        )}
+      </AddressSettingsLoader>
+      <FormError control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { addressRoutes } from '@inbox/core/contract/addresses';
+import { useEffect, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { api } from '../../data';
+import type { RootScreenProps } from '../../navigation/routes';
+import {
+  Button,
+  FormError,
+  FormScreen,
+  FormTextField,
+  setServerError,
+  useUnsavedChangesGuard,
+} from '../../ui';
+
+export function AddDomainScreen({ navigation }: RootScreenProps<'AddDomain'>): ReactNode {
+  const form = useForm({
+    resolver: valibotResolver(addressRoutes.addDomain.input),
+    defaultValues: { name: '' },
+  });
+  const [addDomain, { data: addedDomain }] = api.useAddDomainMutation();
+  useUnsavedChangesGuard(form.formState.isDirty && !addedDomain);
+
+  // An effect, so that the guard is off before the screen is replaced.
+  useEffect(() => {
+    if (addedDomain) navigation.replace('Domain', { domainId: addedDomain.id });
+  }, [addedDomain, navigation]);
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const { error } = await addDomain(values);
+    if (error) setServerError(form, error);
+  });
+
+  return (
+    <FormScreen
+      footer={
+        <Button label="Add domain" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Domain"
+        placeholder="yourbusiness.com"
+        hint="A domain that you already own. Adding it here changes nothing about your website or your current email."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <FormError control={form.control} />
+    </FormScreen>
+  );
+}
