@@ -1,3 +1,28 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { PictureScreen } from '../attachments/picture-screen';
+import { ConversationScreen } from './conversation-screen';
+import { FormattedEmailScreen } from './email/formatted-email-screen';
 
-export const conversationScreens: ScreenDefinition[] = [];
+declare module '../../navigation/routes' {
+  interface RootRoutes {
+    FormattedEmail: { itemId: string };
+    /** `index` counts the item's pictures only. */
+    Picture: { itemId: string; index: number };
+  }
+}
+
+export const conversationScreens: ScreenDefinition[] = [
+  { name: 'Conversation', component: ConversationScreen, options: { title: 'Conversation' } },
+  { name: 'FormattedEmail', component: FormattedEmailScreen, options: { title: 'Email' } },
+  {
+    name: 'Picture',
+    component: PictureScreen,
+    // A full-screen back gesture would compete with panning a zoomed picture.
+    options: {
+      title: 'Picture',
+      headerShown: false,
+      animation: 'fade',
+      fullScreenGestureEnabled: false,
+    },
+  },
+];

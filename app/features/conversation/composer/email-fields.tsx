@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness, type DraftEditor } from '../../../data';
+import { spacing } from '../../../ui';
+import { AddressPicker } from './address-picker';
+import { CcField } from './cc-field';
+
+interface EmailFieldsProps extends Omit<DraftEditor, 'clearDraft'> {
+  recipientOptions: string[];
+}
+
+/** The To of an email draft, and its Cc and From when there is something to choose. */
+export function EmailFields({ draft, updateDraft, recipientOptions }: EmailFieldsProps): ReactNode {
+  const { address, senderAddresses } = useBusiness();
+  return (
+    <View style={styles.fields}>
+      <AddressPicker
+        label="To"
+        value={draft.to ?? ''}
+        options={recipientOptions}
+        onChange={(to) => updateDraft({ to, replyToItemId: undefined })}
+      />
+      {draft.cc.length > 0 && (
+        <CcField addresses={draft.cc} onChange={(cc) => updateDraft({ cc })} />
+      )}
+      {senderAddresses.length > 1 && (
+        <AddressPicker
+          label="From"
+          value={draft.from ?? address}
+          options={senderAddresses}
+          onChange={(from) => updateDraft({ from })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

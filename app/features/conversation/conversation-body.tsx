@@ -1,0 +1,79 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useIsReadOnly, type Timeline } from '../../data';
+import { Banner } from '../../ui';
+import type { Customer } from './addressing';
+import { Composer, type ComposerHandle } from './composer/composer';
+import { ConversationNotices } from './conversation-notices';
+import { AddressMenu } from './timeline/address-menu';
+import { EmptyTimeline } from './timeline/empty-timeline';
+import { TimelineActionsContext, type TimelineActions } from './timeline/timeline-actions';
+import { TimelineList, type TimelineListHandle } from './timeline/timeline-list';
+import { TypingIndicator } from './typing-indicator';
+
+interface ConversationBodyProps {
+  timeline: Timeline;
+  /** Undefined until the contact of an uncached conversation has loaded. */
+  customer: Customer | undefined;
+  preferredAddress: string | undefined;
+  onEditContact: () => void;
+}
+
+/** Everything below the header: notices, the timeline and the composer. */
+export function ConversationBody({
+  timeline,
+  customer,
+  ...composerProps
+}: ConversationBodyProps): ReactNode {
+  const { conversationId, contact, conversation, items } = timeline;
+  const isReadOnly = useIsReadOnly();
+  const listRef = useRef<TimelineListHandle>(null);
+  const composerRef = useRef<ComposerHandle>(null);
+  const [addressMenu, setAddressMenu] = useState({ address: '', isVisible: false });
+  const timelineActions = useMemo<TimelineActions>(
+    () => ({
+      startReply: (channel, addressing) => composerRef.current?.startReply(channel, addressing),
+      restoreDraft: (item) => composerRef.current?.restoreDraft(item),
+      showAddressMenu: (address) => setAddressMenu({ address, isVisible: true }),
+    }),
+    [],
+  );
+
+  return (
+    <>
+      <ConversationNotices contact={contact} conversation={conversation} />
+      <TimelineActionsContext value={timelineActions}>
+        {items.length > 0 ? (
+          <TimelineList ref={listRef} timeline={timeline} />
+        ) : (
+          <EmptyTimeline timeline={timeline} />
+        )}
+      </TimelineActionsContext>
+      {conversationId !== undefined && (
+        // The key clears the indicator when the reply that was being typed arrives.
+        <TypingIndicator key={items.at(-1)?.id} conversationId={conversationId} />
+      )}
+      {isReadOnly && (
+        <Banner
+          isFullWidth
+          tone="neutral"
+          icon="lock-closed-outline"
+          message="The plan is canceled, so this conversation is read-only."
+        />
+      )}
+      {customer && !isReadOnly && (
+        <Composer
+          ref={composerRef}
+          conversationId={conversationId}
+          customer={customer}
+          items={items}
+          onSend={() => listRef.current?.scrollToNewest()}
+          {...composerProps}
+        />
+      )}
+      <AddressMenu
+        {...addressMenu}
+        onClose={() => setAddressMenu({ ...addressMenu, isVisible: false })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatAddress, getContactName } from '@inbox/core/rules/contact-names';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
+import type { Customer } from './addressing';
+import { isWithheld } from './composer/send-restriction';
+
+// A navigation bar has a fixed height.
+const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+interface ConversationTitleProps {
+  customer: Customer;
+  /** The number that the call button dials. */
+  phone: string | undefined;
+  onPress: () => void;
+}
+
+export function ConversationTitle({ customer, phone, onPress }: ConversationTitleProps): ReactNode {
+  const address = phone ?? customer.emails[0] ?? customer.phones[0];
+  const content = (
+    <>
+      <Avatar name={customer.name} size={34} />
+      <View style={styles.labels}>
+        <Text role="heading" variant="headline" {...TITLE_PROPS}>
+          {getContactName(customer)}
+        </Text>
+        {customer.name !== null && address !== undefined && (
+          <Text variant="caption" color="secondaryText" {...TITLE_PROPS}>
+            {formatAddress(address)}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  if (isWithheld(customer)) return <View style={styles.title}>{content}</View>;
+  return (
+    <Touchable accessibilityHint="Opens the contact" style={styles.title} onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_SIZE },
+  labels: { flexShrink: 1 },
+});

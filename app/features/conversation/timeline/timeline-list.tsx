@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import type { Timeline } from '../../../data';
+import { FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
+import { formatDay } from '../../scheduling/time-labels';
+import { OlderItemsStatus } from './older-items-status';
+import { TimelineItem } from './timeline-item';
+import { buildTimelineRows, type TimelineRow } from './timeline-rows';
+
+const SCROLL_ANCHORING = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  // An animated scroll would trail the keyboard, which resizes the list on every frame.
+  animateAutoScrollToBottom: false,
+};
+
+export interface TimelineListHandle {
+  scrollToNewest: () => void;
+}
+
+interface TimelineListProps {
+  timeline: Timeline;
+  ref: Ref<TimelineListHandle>;
+}
+
+function Divider({ label }: { label: string }): ReactNode {
+  return (
+    <Text
+      role="heading"
+      variant="caption"
+      weight="600"
+      color="secondaryText"
+      align="center"
+      style={styles.divider}
+    >
+      {label}
+    </Text>
+  );
+}
+
+function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>): ReactElement {
+  if (row.type === 'day-divider') return <Divider label={formatDay(row.timestamp)} />;
+  if (row.type === 'scheduled-divider') return <Divider label="Sending later" />;
+  const { type, key, ...itemProps } = row;
+  return <TimelineItem {...itemProps} />;
+}
+
+const getRowKey = (row: TimelineRow): string => row.key;
+const getRowType = (row: TimelineRow): string => (row.type === 'item' ? row.item.kind : row.type);
+
+function isFarFromEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd > layoutMeasurement.height / 2;
+}
+
+export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
+  const { items, hasOlder, loadOlder } = timeline;
+  const rows = useMemo(() => buildTimelineRows(items, hasOlder), [items, hasOlder]);
+  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+
+  const scrollToNewest = (): void => listRef.current?.scrollToEnd({ animated: false });
+  useImperativeHandle(ref, () => ({ scrollToNewest }));
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="timeline"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onStartReached={loadOlder}
+        onStartReachedThreshold={1}
+        ListHeaderComponent={<OlderItemsStatus timeline={timeline} />}
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
+        keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+      />
+      {isScrolledBack && (
+        <IconButton
+          icon="arrow-down"
+          label="Go to the newest message"
+          iconSize={20}
+          background="surface"
+          style={styles.newestButton}
+          onPress={scrollToNewest}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  divider: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  newestButton: {
+    position: 'absolute',
+    end: spacing.lg,
+    bottom: spacing.md,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

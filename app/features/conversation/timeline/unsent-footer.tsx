@@ -1,0 +1,80 @@
+import type { Item } from '@inbox/core/models/item';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsInOutbox, useIsOnline, useIsReadOnly, useOutbox } from '../../../data';
+import { Button, spacing, Text, useSnackbar, type ColorName } from '../../../ui';
+import { formatDayAndTime } from '../../scheduling/time-labels';
+import { useTimelineActions } from './timeline-actions';
+
+function describeStatus(item: Item, isWaitingOffline: boolean): { text: string; color: ColorName } {
+  if (item.status === 'failed') {
+    return { text: `Not sent. ${item.failureReason ?? ''}`.trim(), color: 'danger' };
+  }
+  const sendTime = item.sendAt && formatDayAndTime(item.sendAt);
+  if (isWaitingOffline) {
+    const text = sendTime
+      ? `Queued · ${sendTime}, if you’re back online`
+      : 'Queued · Sends when you’re back online';
+    return { text, color: 'warning' };
+  }
+  return { text: sendTime ? `Scheduled · ${sendTime}` : 'Sending…', color: 'secondaryText' };
+}
+
+/** The status and actions of a queued, scheduled or failed item. */
+export function UnsentFooter({ item }: { item: Item }): ReactNode {
+  const { retryMessage, cancelMessage } = useOutbox();
+  const { restoreDraft } = useTimelineActions();
+  const showSnackbar = useSnackbar();
+  const isOnline = useIsOnline();
+  const isReadOnly = useIsReadOnly();
+  const isInOutbox = useIsInOutbox(item.id);
+
+  const isFailed = item.status === 'failed';
+  const isWaitingOffline = isInOutbox && !isOnline;
+  const isUploading = isInOutbox && item.attachments.length > 0;
+  const isCancellable = isFailed || item.sendAt !== null || isWaitingOffline || isUploading;
+  const { text, color } = describeStatus(item, isWaitingOffline);
+
+  async function cancelItem(): Promise<void> {
+    if (!(await cancelMessage(item.id))) return;
+    const canEdit = Boolean(item.body) && !isReadOnly;
+    showSnackbar({
+      message: isFailed ? 'Message deleted' : 'Message canceled',
+      action: canEdit ? { label: 'Edit as draft', onPress: () => restoreDraft(item) } : undefined,
+    });
+  }
+
+  return (
+    <View style={styles.footer}>
+      <Text variant="caption" color={color} align="right" style={styles.status}>
+        {text}
+      </Text>
+      <View style={styles.actions}>
+        {isCancellable && (isInOutbox || !isReadOnly) && (
+          <Button
+            label={isFailed ? 'Delete' : 'Cancel'}
+            accessibilityLabel={isFailed ? 'Delete message' : 'Cancel message'}
+            variant="plain"
+            size="compact"
+            onPress={cancelItem}
+          />
+        )}
+        {isFailed && !isReadOnly && (
+          <Button
+            label="Retry"
+            icon="refresh"
+            variant="plain"
+            size="compact"
+            onPress={() => retryMessage(item.id)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'flex-end' },
+  status: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  actions: { flexDirection: 'row' },
+});

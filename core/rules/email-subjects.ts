@@ -1,0 +1,16 @@
+const REPLY_PREFIXES = /^(?:(?:re|aw|sv|antw|odp|回复)(?:\[\d+\])? ?[:：]\s*)+/i;
+
+function removeReplyPrefixes(subject: string | null): string {
+  return (subject ?? '').replace(REPLY_PREFIXES, '');
+}
+
+/** Returns the subject with exactly one "Re:". */
+export function toReplySubject(subject: string | null): string {
+  return `Re: ${removeReplyPrefixes(subject) || 'your email'}`;
+}
+
+export function isSameTopic(subject: string | null, otherSubject: string | null): boolean {
+  const getTopic = (text: string | null): string =>
+    removeReplyPrefixes(text).replace(/\s+/g, ' ').toLowerCase();
+  return getTopic(subject) === getTopic(otherSubject);
+}
