@@ -11,6 +11,19 @@ export type ConversationTarget = { conversationId: string } | { address: string 
 /** React Navigation requires an implicit index signature, which interfaces lack. */
 export type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
 
+/** The screens of a user who is not yet in a business. `Start` is sign-in or onboarding. */
+export type EntryStackParamList = ParamList<{
+  Start: undefined;
+  SignUp: { email: string };
+  ForgotPassword: { email: string };
+  JoinTeam: { code?: string } | undefined;
+}>;
+
+export type EntryScreenProps<Name extends keyof EntryStackParamList> = NativeStackScreenProps<
+  EntryStackParamList,
+  Name
+>;
+
 export type TabParamList = ParamList<{
   /** `target` is the conversation shown beside the list in the wide layout. */
   Inbox: { target?: ConversationTarget } | undefined;
@@ -26,6 +39,8 @@ export interface RootRoutes {
   Contacts: undefined;
   Contact: { contactId?: string; phone?: string; email?: string };
   Blocked: undefined;
+  BusinessDetails: undefined;
+  DisplayName: undefined;
   BusinessHours: undefined;
   SavedReplies: undefined;
   SavedReply: { savedReplyId?: string };

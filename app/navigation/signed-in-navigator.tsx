@@ -10,6 +10,7 @@ import { AlertRouter } from '../features/notifications/alert-router';
 import { notificationsScreens } from '../features/notifications/screens';
 import { planScreens } from '../features/plan/screens';
 import { savedRepliesScreens } from '../features/saved-replies/screens';
+import { settingsScreens } from '../features/settings/screens';
 import { signatureScreens } from '../features/signature/screens';
 import { teamScreens } from '../features/team/screens';
 import type { RootStackParamList, ScreenDefinition } from './routes';
@@ -28,6 +29,7 @@ const SCREENS: ScreenDefinition[] = [
   ...notificationsScreens,
   ...planScreens,
   ...savedRepliesScreens,
+  ...settingsScreens,
   ...signatureScreens,
   ...teamScreens,
 ];

@@ -3,11 +3,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useUnreadCount } from '../data';
 import { DialerScreen } from '../features/dialer/dialer-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { Icon, useTheme } from '../ui';
 import { InboxTab } from './inbox-tab';
 import type { TabParamList } from './routes';
+
+const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -25,7 +28,16 @@ function createTabIcon(
   };
 }
 
+function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
+  };
+}
+
 export function TabNavigator(): ReactNode {
+  const unreadCount = useUnreadCount();
   const { colors } = useTheme();
   return (
     <Tab.Navigator
@@ -34,7 +46,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Inbox"
         component={InboxTab}
-        options={{ tabBarIcon: createTabIcon('file-tray') }}
+        options={{ tabBarIcon: createTabIcon('file-tray'), ...getUnreadOptions(unreadCount) }}
       />
       <Tab.Screen
         name="Dialer"

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { createThemedStyles } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './touchable';
 
@@ -38,6 +39,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps): ReactNode {
+  const styles = useStyles();
   const content = (
     <>
       {leading}
@@ -68,14 +70,14 @@ export function ListRow({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isSelected && styles.selected]}
     >
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,4 +88,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1, paddingVertical: spacing.xs },
   value: { maxWidth: '50%' },
-});
+  selected: { backgroundColor: colors.accentSoft },
+}));

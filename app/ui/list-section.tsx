@@ -8,10 +8,12 @@ import { radii, spacing } from './tokens';
 interface ListSectionProps extends PropsWithChildren {
   title?: string;
   footer?: string;
+  /** Draws a border, for a section on the plain background. */
+  isOutlined?: boolean;
 }
 
 /** A rounded group that draws a separator between its child elements. */
-export function ListSection({ title, footer, children }: ListSectionProps): ReactNode {
+export function ListSection({ title, footer, isOutlined, children }: ListSectionProps): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
@@ -27,7 +29,7 @@ export function ListSection({ title, footer, children }: ListSectionProps): Reac
           {title}
         </Text>
       )}
-      <View style={styles.group}>
+      <View style={[styles.group, isOutlined && styles.outline]}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Separator inset={spacing.lg} />}
@@ -48,5 +50,6 @@ const useStyles = createThemedStyles((colors) => ({
   section: { gap: spacing.sm },
   title: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   group: { borderRadius: radii.control, backgroundColor: colors.surface, overflow: 'hidden' },
+  outline: { borderWidth: 1, borderColor: colors.separator },
   footer: { paddingHorizontal: spacing.lg },
 }));

@@ -25,3 +25,17 @@ export function setServerError<Values extends FieldValues>(
     form.setError('root', { message });
   }
 }
+
+/** Returns a handler that validates `form`, calls `submit`, and shows its error in the form. */
+export function createSubmitHandler<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  submit: (output: Output) => Promise<void>,
+): () => void {
+  const submitForm = form.handleSubmit((output) =>
+    submit(output).catch((error: unknown) => setServerError(form, error)),
+  );
+  return () => {
+    // The keyboard's return key stays enabled while a request is under way.
+    if (!form.formState.isSubmitting) void submitForm();
+  };
+}

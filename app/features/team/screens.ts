@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { TeamScreen } from './team-screen';
 
-export const teamScreens: ScreenDefinition[] = [];
+export const teamScreens: ScreenDefinition[] = [
+  { name: 'Team', component: TeamScreen, options: { title: 'Team' } },
+];

@@ -1,0 +1,82 @@
+import { APP_URL_SCHEME } from '@inbox/core/app-links';
+import { darkPalette, lightPalette } from '@inbox/core/palette';
+import type { ExpoConfig } from 'expo/config';
+
+const MICROPHONE_USAGE = 'Customers hear you through the microphone on business calls.';
+const PHOTO_LIBRARY_USAGE = 'Choose a logo for your emails, or a photo to send to a customer.';
+
+/** Declared by the Android template or by libraries, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'CAMERA',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+interface AppVariant {
+  applicationId: string;
+  /** The path of `app/assets`, relative to the Expo project. */
+  assetsDirectory: string;
+}
+
+export function createAppConfig({ applicationId, assetsDirectory }: AppVariant): ExpoConfig {
+  const glyphPath = `${assetsDirectory}/glyph.png`;
+  return {
+    name: 'Business Phone Inbox',
+    slug: 'business-phone-inbox',
+    version: '1.0.0',
+    scheme: APP_URL_SCHEME,
+    platforms: ['ios', 'android', 'web'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetsDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: applicationId,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { UIBackgroundModes: ['audio', 'voip', 'remote-notification'] },
+    },
+    android: {
+      package: applicationId,
+      // A restored outbox would send its messages again from another device.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: glyphPath,
+        monochromeImage: glyphPath,
+        backgroundColor: lightPalette.accent,
+      },
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    },
+    web: { favicon: `${assetsDirectory}/icon.png` },
+    plugins: [
+      ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: PHOTO_LIBRARY_USAGE,
+          microphonePermission: MICROPHONE_USAGE,
+          cameraPermission: false,
+        },
+      ],
+      [
+        'expo-notifications',
+        { icon: `${assetsDirectory}/notification-icon.png`, color: lightPalette.accent },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: glyphPath,
+          imageWidth: 200,
+          backgroundColor: lightPalette.accent,
+          dark: { image: glyphPath, backgroundColor: darkPalette.background },
+        },
+      ],
+    ],
+  };
+}
+
+export default createAppConfig({
+  applicationId: 'com.businessphoneinbox.app',
+  assetsDirectory: './assets',
+});

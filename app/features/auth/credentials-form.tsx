@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { useSession } from '../../data';
+import {
+  Button,
+  createSubmitHandler,
+  FormEmailField,
+  FormError,
+  FormPasswordField,
+} from '../../ui';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
+
+interface CredentialsFormProps {
+  form: UseFormReturn<Credentials>;
+  isNewPassword: boolean;
+  submitLabel: string;
+  requestToken: (credentials: Credentials) => Promise<{ token: string }>;
+}
+
+export function getPasswordFieldProps(isNewPassword: boolean): {
+  autoComplete: 'new-password' | 'current-password';
+  hint?: string;
+} {
+  return isNewPassword
+    ? { autoComplete: 'new-password', hint: 'At least 8 characters.' }
+    : { autoComplete: 'current-password' };
+}
+
+export function CredentialsForm({
+  form,
+  isNewPassword,
+  submitLabel,
+  requestToken,
+}: CredentialsFormProps): ReactNode {
+  const { control } = form;
+  const { isSubmitting } = useFormState({ control });
+  const { startSession } = useSession();
+  const submitForm = createSubmitHandler(form, async (credentials) => {
+    const { token } = await requestToken(credentials);
+    await startSession(token);
+  });
+  return (
+    <>
+      <FormEmailField
+        control={control}
+        name="email"
+        label="Email"
+        autoComplete="email"
+        textContentType="username"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormPasswordField
+        control={control}
+        name="password"
+        label="Password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+        {...getPasswordFieldProps(isNewPassword)}
+      />
+      <FormError control={control} />
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBusiness } from '../../data';
+import {
+  Avatar,
+  copyText,
+  Icon,
+  IconButton,
+  ListRow,
+  ListSection,
+  shareText,
+  spacing,
+  Text,
+} from '../../ui';
+
+export function BusinessCard(): ReactNode {
+  const { workspace, number, address } = useBusiness();
+  const displayNumber = formatPhoneNumber(number);
+  const copyableRows = [
+    { icon: 'call-outline', text: displayNumber, confirmation: 'Number copied' },
+    { icon: 'mail-outline', text: address, confirmation: 'Address copied' },
+  ] as const;
+  return (
+    <ListSection>
+      <View style={styles.header}>
+        <Avatar name={workspace.name} />
+        <Text variant="title" numberOfLines={2} style={styles.name}>
+          {workspace.name}
+        </Text>
+        <IconButton
+          icon="share-outline"
+          label="Share number and address"
+          onPress={() =>
+            shareText(`${workspace.name}\nCall or text: ${displayNumber}\nEmail: ${address}`)
+          }
+        />
+      </View>
+      {copyableRows.map(({ icon, text, confirmation }) => (
+        <ListRow
+          key={icon}
+          icon={icon}
+          title={text}
+          accessibilityLabel={`Copy ${text}`}
+          hasChevron={false}
+          trailing={<Icon name="copy-outline" size={20} color="accent" />}
+          onPress={() => copyText(text, confirmation)}
+        />
+      ))}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingEnd: spacing.xs,
+  },
+  name: { flex: 1 },
+});
