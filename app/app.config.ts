@@ -1,3 +1,5 @@
+// Expo transpiles only this file; tsx lets it import other TypeScript modules.
+import 'tsx/cjs';
 import { APP_URL_SCHEME } from '@inbox/core/app-links';
 import { darkPalette, lightPalette } from '@inbox/core/palette';
 import type { ExpoConfig } from 'expo/config';

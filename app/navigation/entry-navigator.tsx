@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { DeleteAccountForm } from '../features/account/delete-account-form';
 import { ForgotPasswordScreen } from '../features/auth/forgot-password-screen';
 import { JoinTeamScreen } from '../features/auth/join-team-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
@@ -20,7 +21,11 @@ export function EntryNavigator({ hasSession }: { hasSession: boolean }): ReactNo
         component={hasSession ? OnboardingScreen : SignInScreen}
         options={{ headerShown: false }}
       />
-      {!hasSession && (
+      {hasSession ? (
+        <Stack.Screen name="DeleteNewAccount" options={{ title: 'Delete account' }}>
+          {() => <DeleteAccountForm business={null} />}
+        </Stack.Screen>
+      ) : (
         <>
           <Stack.Screen name="SignUp" component={SignUpScreen} />
           <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />

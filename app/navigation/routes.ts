@@ -17,6 +17,7 @@ export type EntryStackParamList = ParamList<{
   SignUp: { email: string };
   ForgotPassword: { email: string };
   JoinTeam: { code?: string } | undefined;
+  DeleteNewAccount: undefined;
 }>;
 
 export type EntryScreenProps<Name extends keyof EntryStackParamList> = NativeStackScreenProps<

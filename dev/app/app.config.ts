@@ -1,3 +1,5 @@
+// Expo transpiles only this file; tsx lets it import other TypeScript modules.
+import 'tsx/cjs';
 import { createAppConfig } from '@inbox/app/app.config';
 import type { ExpoConfig } from 'expo/config';
 

@@ -1,13 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { useSession } from '../../data';
-import { Button, createThemedStyles, IconButton, radii, spacing } from '../../ui';
+import { createThemedStyles, IconButton, radii, spacing } from '../../ui';
+import { AccountMenu } from './account-menu';
 import { ONBOARDING_STEPS, type StepProps } from './onboarding-draft';
 
 export function OnboardingHeader({ draft, updateDraft }: StepProps): ReactNode {
   const styles = useStyles();
-  const { signOut } = useSession();
   const stepIndex = ONBOARDING_STEPS.indexOf(draft.step);
   const previousStep = ONBOARDING_STEPS[stepIndex - 1];
 
@@ -41,9 +40,7 @@ export function OnboardingHeader({ draft, updateDraft }: StepProps): ReactNode {
           <View key={step} style={[styles.segment, index <= stepIndex && styles.reached]} />
         ))}
       </View>
-      {!previousStep && (
-        <Button label="Sign out" variant="plain" size="compact" onPress={signOut} />
-      )}
+      <AccountMenu />
     </View>
   );
 }

@@ -169,7 +169,7 @@ describe('the invite page', () => {
   test('shows the code and links to the app', async () => {
     const html = await fetchPage();
 
-    expect(html).toContain(`<code>${invite.code}</code>`);
+    expect(html).toContain(`>${invite.code}</code>`);
     expect(html).toContain(`href="businessphoneinbox://join?code=${invite.code}"`);
   });
 

@@ -1,0 +1,25 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  timers = [];
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeout = (...parameters) => {
+      const timer = setTimeout(...parameters);
+      this.timers.push(timer);
+      return timer;
+    };
+  }
+
+  handleTestEvent(event) {
+    // jest-expo's setup file replaces fetch with a stub that sends no request.
+    if (event.name === 'setup') this.global.fetch = fetch;
+  }
+
+  async teardown() {
+    // RTK Query's 60-second cache eviction timers would keep the process alive.
+    this.timers.forEach(clearTimeout);
+    await super.teardown();
+  }
+};
