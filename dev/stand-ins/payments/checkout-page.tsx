@@ -1,5 +1,5 @@
 import { formatPrice } from '@inbox/server/features/billing/quotes';
-import { sendCardPage } from '@inbox/server/platform/pages/index';
+import { sendCardPage } from '@inbox/server/platform/pages/send-card-page';
 import type { FastifyReply } from 'fastify';
 import type { LocalCheckout } from './local-payments';
 

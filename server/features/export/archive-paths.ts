@@ -1,5 +1,5 @@
 import { getFileId } from '@inbox/core/models/file-urls';
-import type { ExportedItem } from './iterate-rows';
+import type { ExportedItem } from './read-batches';
 
 // With the prefix, and at four bytes each, this stays under the usual limit of 255 bytes.
 const MAX_NAME_CODE_POINTS = 48;
@@ -19,7 +19,7 @@ export function toSafeFileName(name: string): string {
 /** Paths are unique because they hold the item's ID, so no list of used names is needed. */
 export function listArchivedFiles(item: ExportedItem): ArchivedFile[] {
   const { kind, recordingUrl, recordingName, attachments } = item;
-  const prefix = `${item.localDate}_${item.id}`;
+  const prefix = `${item.localTime.toFormat('yyyy-MM-dd')}_${item.id}`;
   const files: ArchivedFile[] = [];
   if (kind === 'email') files.push({ path: `emails/${prefix}.eml`, fileId: null });
   if (recordingUrl && recordingName) {

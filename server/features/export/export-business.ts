@@ -11,12 +11,25 @@ import { listArchivedFiles, toSafeFileName } from './archive-paths';
 import { createZipStream, type ZipEntry } from './create-zip-stream';
 import { formatVcard } from './format-vcard';
 import { generateHistoryCsv } from './history-csv';
-import { iterateContacts, iterateItems } from './iterate-rows';
+import { readContactBatches, readItemBatches, type ExportedItem } from './read-batches';
 
 const hasFiles = sql<boolean>`(kind = 'email' or recording_url is not null or attachments != '[]')`;
 
 async function* generateVcards(db: Database, workspaceId: string): AsyncGenerator<string> {
-  for await (const contact of iterateContacts(db, workspaceId)) yield formatVcard(contact);
+  for await (const contacts of readContactBatches(db, workspaceId)) {
+    yield contacts.map(formatVcard).join('');
+  }
+}
+
+/** No content is read until the archive reaches the entry. */
+function listItemEntries(db: Database, workspaceId: string, item: ExportedItem): ZipEntry[] {
+  return listArchivedFiles(item).map(({ path, fileId }) => ({
+    path,
+    modifiedAt: new Date(item.occurredAt),
+    // Pictures, PDFs and audio gain too little from compression to be worth the CPU time.
+    shouldCompress: fileId === null,
+    content: fileId ? streamFile(db, fileId) : streamEmailFile(db, workspaceId, item),
+  }));
 }
 
 async function* generateEntries(
@@ -29,22 +42,10 @@ async function* generateEntries(
   yield {
     ...textEntry,
     path: 'history.csv',
-    content: generateHistoryCsv(iterateItems(db, workspace)),
+    content: generateHistoryCsv(readItemBatches(db, workspace)),
   };
-
-  for await (const item of iterateItems(db, workspace, hasFiles)) {
-    const modifiedAt = new Date(item.occurredAt);
-    for (const { path, fileId } of listArchivedFiles(item)) {
-      // Pictures, PDFs and audio gain too little from compression to be worth the CPU time.
-      yield fileId
-        ? { path, modifiedAt, shouldCompress: false, content: streamFile(db, fileId) }
-        : {
-            path,
-            modifiedAt,
-            shouldCompress: true,
-            content: streamEmailFile(db, workspace.id, item),
-          };
-    }
+  for await (const items of readItemBatches(db, workspace, hasFiles)) {
+    yield* items.flatMap((item) => listItemEntries(db, workspace.id, item));
   }
 }
 

@@ -2,7 +2,7 @@ import type { ItemKind } from '@inbox/core/models/item';
 import { formatAddress } from '@inbox/core/rules/contact-names';
 import { stringify } from 'csv-stringify/sync';
 import { listArchivedFiles } from './archive-paths';
-import type { ExportedItem } from './iterate-rows';
+import type { ExportedItem } from './read-batches';
 
 // Excel reads a file without a byte order mark in the system's legacy encoding.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -18,8 +18,8 @@ const KIND_NAMES: Record<ItemKind, string> = {
 type Cell = string | number | null;
 
 const COLUMNS: Record<string, (item: ExportedItem) => Cell> = {
-  Date: (item) => item.localDate,
-  Time: (item) => item.localTime,
+  Date: (item) => item.localTime.toISODate(),
+  Time: (item) => item.localTime.toFormat('HH:mm:ss'),
   Type: (item) => KIND_NAMES[item.kind],
   Direction: (item) => item.direction,
   Status: (item) => item.status,
@@ -37,9 +37,13 @@ const COLUMNS: Record<string, (item: ExportedItem) => Cell> = {
   'UTC time': (item) => item.occurredAt,
 };
 
+function toRecord(item: ExportedItem): Cell[] {
+  return Object.values(COLUMNS).map((getCell) => getCell(item));
+}
+
 /** Quotes every string, because spreadsheets in some locales split unquoted text at semicolons. */
-function formatRecord(cells: Cell[]): string {
-  return stringify([cells], {
+function formatRecords(records: Cell[][]): string {
+  return stringify(records, {
     escape_formulas: true,
     quoted_string: true,
     record_delimiter: 'windows',
@@ -47,10 +51,8 @@ function formatRecord(cells: Cell[]): string {
 }
 
 export async function* generateHistoryCsv(
-  items: AsyncIterable<ExportedItem>,
+  itemBatches: AsyncIterable<ExportedItem[]>,
 ): AsyncGenerator<string> {
-  yield BYTE_ORDER_MARK + formatRecord(Object.keys(COLUMNS));
-  for await (const item of items) {
-    yield formatRecord(Object.values(COLUMNS).map((getCell) => getCell(item)));
-  }
+  yield BYTE_ORDER_MARK + formatRecords([Object.keys(COLUMNS)]);
+  for await (const items of itemBatches) yield formatRecords(items.map(toRecord));
 }

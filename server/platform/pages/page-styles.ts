@@ -39,6 +39,8 @@ const layoutStyles = /* css */ `
 .columns .card { align-content: space-between; }
 .row { display: flex; align-items: center; justify-content: space-between; gap: 12px 24px; }
 .row > :last-child { flex: none; }
+.row .amount { display: grid; justify-items: end; }
+.row .button { min-width: 200px; }
 .row + .row { padding-top: 16px; border-top: 1px solid var(--separator); }
 .actions { display: flex; flex-wrap: wrap; gap: 8px; }
 @media (max-width: 560px) { .actions, .row.with-action { flex-direction: column; align-items: stretch; } }
@@ -53,7 +55,8 @@ label, .field { display: grid; gap: 4px; }
 label { font-size: 0.9375rem; font-weight: 600; }
 input, select, textarea, button, .button { min-height: 48px; padding: 8px 16px; border: 0; border-radius: 12px; font: 1.0625rem system-ui, sans-serif; }
 input, select, textarea { width: 100%; background: var(--fill); color: var(--text); }
-input[aria-invalid='true'] { box-shadow: inset 0 0 0 2px var(--danger); }
+input:focus-visible { outline-offset: -2px; }
+input[aria-invalid='true'] { box-shadow: inset 0 0 0 1px var(--danger); outline-color: var(--danger); }
 button, .button { display: grid; place-items: center; background: var(--accent); color: var(--onAccent); font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
 @media (hover: hover) { button:hover, .button:hover { opacity: 0.9; } }
 button:active, .button:active { opacity: 0.7; }

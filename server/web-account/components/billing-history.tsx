@@ -21,13 +21,13 @@ export function BillingHistory({ charges, timeZone }: BillingHistoryProps): Reac
               <p>{describeCharge(charge)}</p>
               <p className="secondary small">{formatPlanDate(charge.createdAt, timeZone)}</p>
             </div>
-            <div className="inline">
+            <div className="amount">
+              <strong>{formatPrice(charge.amountCents)}</strong>
               {charge.status === 'paid' ? (
                 <span className="badge success">Paid</span>
               ) : (
                 <span className="badge danger">Declined</span>
               )}
-              <strong>{formatPrice(charge.amountCents)}</strong>
             </div>
           </li>
         ))}

@@ -61,9 +61,8 @@ export async function sendOwnerOverview(
       <div className="stack">
         <div>
           <h1>{workspace.name}</h1>
-          <p className="secondary small">
-            {formatPhoneNumber(number)} · {address}
-          </p>
+          <p className="secondary small">{formatPhoneNumber(number)}</p>
+          <p className="secondary small">{address}</p>
         </div>
         <CurrentPlanCard
           subscription={subscription}

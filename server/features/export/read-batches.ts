@@ -15,39 +15,38 @@ export interface ExportedItem extends Item {
   memberName: string | null;
   recordingName: string | null;
   /** `occurredAt` in the business's time zone. */
-  localDate: string;
-  localTime: string;
+  localTime: DateTime;
 }
 
 /** Pages by keyset and holds no connection between batches, so a slow download blocks nothing. */
-async function* iterateRows<Table extends keyof Tables, Row>(
+async function* readBatches<Table extends keyof Tables, Row>(
   orderedQuery: SelectQueryBuilder<Tables, Table, Row>,
   isAfterRow: (row: Simplify<Row>) => Expression<boolean>,
-): AsyncGenerator<Simplify<Row>> {
+): AsyncGenerator<Simplify<Row>[]> {
   let lastRow: Simplify<Row> | undefined;
   do {
     const query = lastRow ? orderedQuery.where(isAfterRow(lastRow)) : orderedQuery;
     const rows = await query.limit(BATCH_SIZE).execute();
-    yield* rows;
+    yield rows;
     lastRow = rows[BATCH_SIZE - 1];
   } while (lastRow);
 }
 
-export function iterateContacts(db: Database, workspaceId: string): AsyncGenerator<Contact> {
+export function readContactBatches(db: Database, workspaceId: string): AsyncGenerator<Contact[]> {
   const query = db
     .selectFrom('contacts')
     .select(CONTACT_COLUMNS)
     .where('workspaceId', '=', workspaceId)
     .orderBy('id');
-  return iterateRows(query, ({ id }) => sql`id > ${id}`);
+  return readBatches(query, ({ id }) => sql`id > ${id}`);
 }
 
 /** Yields the items that match `filter`, oldest first. */
-export async function* iterateItems(
+export async function* readItemBatches(
   db: Database,
   workspace: Workspace,
   filter: Expression<boolean> = sql`true`,
-): AsyncGenerator<ExportedItem> {
+): AsyncGenerator<ExportedItem[]> {
   const recordingFileId = sql<string>`replace(items.recording_url, ${getFileUrl('')}, '')::uuid`;
   const query = db
     .selectFrom('items')
@@ -73,12 +72,14 @@ export async function* iterateItems(
     .where(filter)
     .orderBy('occurredAt')
     .orderBy('id');
-  const rows = iterateRows(
+  const batches = readBatches(
     query,
     ({ occurredAt, id }) => sql`(occurred_at, id) > (${occurredAt}, ${id})`,
   );
-  for await (const row of rows) {
-    const time = DateTime.fromISO(row.occurredAt, { zone: workspace.timeZone });
-    yield { ...row, localDate: time.toFormat('yyyy-MM-dd'), localTime: time.toFormat('HH:mm:ss') };
+  for await (const rows of batches) {
+    yield rows.map((row) => ({
+      ...row,
+      localTime: DateTime.fromISO(row.occurredAt, { zone: workspace.timeZone }),
+    }));
   }
 }

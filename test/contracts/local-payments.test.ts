@@ -1,8 +1,8 @@
-import { describePaymentsContract } from '../../../test/contracts/payments-contract';
-import { LOOPBACK_HOST } from '../../server/ports';
-import { createLocalPayments } from './local-payments';
-import { startPaymentService } from './start-payment-service';
-import { submitCheckout } from './subscribe-business';
+import { LOOPBACK_HOST } from '@inbox/dev/server/ports';
+import { createLocalPayments } from '@inbox/dev/stand-ins/payments/local-payments';
+import { startPaymentService } from '@inbox/dev/stand-ins/payments/start-payment-service';
+import { submitCheckout } from '@inbox/dev/stand-ins/payments/subscribe-business';
+import { describePaymentsContract } from './payments-contract';
 
 describePaymentsContract('local stand-in', async () => {
   const { payments, ledger, stop } = await startPaymentService({
