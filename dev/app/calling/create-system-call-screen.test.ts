@@ -1,0 +1,114 @@
+import { createSystemCallScreen } from './create-system-call-screen';
+
+const CALL = { callId: 'call-1', displayName: 'Rosa Díaz', phoneNumber: '+14155550123' };
+const { callId } = CALL;
+const SESSION_ID = 'session-1';
+
+/** Like expo-callkit-telecom, it emits an event for the app's requests as well as the user's. */
+function setUpScreen() {
+  const listeners: Record<string, (event: object) => void> = {};
+  const addListener = (name: string) => (listener: () => void) => (listeners[name] = listener);
+  const emit = (name: string, event = {}) => listeners[name]!({ id: SESSION_ID, ...event });
+  const system = {
+    addCallAnsweredListener: addListener('answered'),
+    addCallSessionRemovedListener: addListener('removed'),
+    addSetMutedActionListener: addListener('muted'),
+    addDTMFListener: addListener('digits'),
+    getActiveCallSession: async () => ({ id: SESSION_ID }),
+    startOutgoingCall: jest.fn(async () => SESSION_ID),
+    answerCall: jest.fn(() => emit('answered', { requestId: 'request-1' })),
+    setMuted: jest.fn((_id, isMuted) => emit('muted', { isMuted })),
+    endCall: jest.fn(() => emit('removed')),
+    reportCallEnded: jest.fn(() => emit('removed')),
+    reportIncomingCall: jest.fn(),
+    reportOutgoingCallConnected: jest.fn(),
+    fulfillIncomingCallConnected: jest.fn(),
+  };
+  const screen = createSystemCallScreen(system as never);
+  const actions: unknown[] = [];
+  screen.onAction((action) => actions.push(action));
+  return { screen, system, actions, emit };
+}
+
+test('shows the caller’s name and number', async () => {
+  const { screen, system } = setUpScreen();
+  await screen.reportIncoming(CALL);
+
+  expect(system.reportIncomingCall.mock.calls).toMatchObject([
+    [{ caller: { displayName: CALL.displayName, phoneNumber: CALL.phoneNumber } }],
+  ]);
+});
+
+test('passes on the user’s input under the app’s callId', async () => {
+  const { screen, actions, emit } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  emit('answered', { requestId: 'request-1' });
+  emit('muted', { isMuted: true });
+  emit('digits', { digits: '5' });
+  emit('removed');
+
+  expect(actions).toEqual([
+    { type: 'answer', callId },
+    { type: 'mute', callId, isMuted: true },
+    { type: 'digits', callId, digits: '5' },
+    { type: 'end', callId },
+  ]);
+});
+
+test('does not echo the app’s reports as actions', async () => {
+  const { screen, actions } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  await screen.reportAnswered(callId);
+  await screen.reportMuted(callId, true);
+  await screen.reportEnded(callId, 'local_ended');
+
+  expect(actions).toEqual([]);
+});
+
+test('fulfills the answer request only once audio is connected', async () => {
+  const { screen, system } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  await screen.reportAnswered(callId);
+  expect(system.fulfillIncomingCallConnected).not.toHaveBeenCalled();
+
+  await screen.reportConnected(callId);
+  expect(system.fulfillIncomingCallConnected.mock.calls).toEqual([['request-1']]);
+});
+
+test('fulfills an answer request that arrives after audio is connected', async () => {
+  const { screen, system, emit } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  await screen.reportConnected(callId);
+  emit('answered', { requestId: 'late-request' });
+
+  expect(system.fulfillIncomingCallConnected.mock.calls).toEqual([['late-request']]);
+});
+
+test('reports an outgoing call as connected', async () => {
+  const { screen, system } = setUpScreen();
+  await screen.reportOutgoing(CALL);
+  await screen.reportConnected(callId);
+
+  expect(system.reportOutgoingCallConnected).toHaveBeenCalledWith(SESSION_ID);
+});
+
+test('ends a call whose first report is still pending', async () => {
+  const { screen, system } = setUpScreen();
+  await Promise.all([
+    screen.reportIncoming(CALL),
+    screen.reportEnded(callId, 'answered_elsewhere'),
+  ]);
+
+  expect(system.reportCallEnded).toHaveBeenCalledWith(SESSION_ID, 'answeredElsewhere');
+});
+
+test('a second call that the system refuses does not affect the first', async () => {
+  const { screen, system, actions, emit } = setUpScreen();
+  await screen.reportOutgoing(CALL);
+  system.reportIncomingCall.mockRejectedValue(new Error('A call session already exists'));
+  await expect(screen.reportIncoming({ ...CALL, callId: 'call-2' })).rejects.toThrow();
+  await screen.reportEnded('call-2', 'unanswered');
+  emit('removed');
+
+  expect(actions).toEqual([{ type: 'end', callId }]);
+});
