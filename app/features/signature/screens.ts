@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { SignatureScreen } from './signature-screen';
 
-export const signatureScreens: ScreenDefinition[] = [];
+export const signatureScreens: ScreenDefinition[] = [
+  { name: 'Signature', component: SignatureScreen, options: { title: 'Email signature' } },
+];

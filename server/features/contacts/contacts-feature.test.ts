@@ -38,7 +38,7 @@ describe('createContact', () => {
     ['an incomplete number', { phones: [CUSTOMER_PHONE, '555-0123'] }, 'phones.1'],
     ['the withheld address', { phones: ['anonymous'] }, 'phones.0'],
     ['an invalid email address', { emails: ['jo@'] }, 'emails.0'],
-    ['a contact without an address', { phones: [] }, 'phones'],
+    ['a contact without an address', { phones: [] }, undefined],
     ['21 numbers', { phones: Array<string>(21).fill(CUSTOMER_PHONE) }, 'phones'],
     ['an over-long name', { name: 'a'.repeat(101) }, 'name'],
   ])('rejects %s', async (_, details, field) => {
@@ -211,6 +211,14 @@ describe('deleteContact', () => {
     await createContact();
 
     expect((await business.api.listContacts()).contacts).toMatchObject([{ id, name: 'Jo Park' }]);
+  });
+
+  test('an alphanumeric sender can be added again', async () => {
+    await business.receiveText('Your parcel has shipped', { from: 'AMAZON' });
+    const { id } = await business.getNewestConversation();
+    await business.api.deleteContact({ id });
+
+    expect(await createContact({ phones: ['AMAZON'] })).toMatchObject({ id });
   });
 
   test('erases a contact without history, and publishes a tombstone', async () => {

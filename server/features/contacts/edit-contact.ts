@@ -1,17 +1,18 @@
 import { ADDRESS_IN_USE, type ContactDetails } from '@inbox/core/contract/contacts';
-import { createContactAddressSchema } from '@inbox/core/fields/contact-addresses';
+import {
+  createContactAddressSchema,
+  type AddressField,
+} from '@inbox/core/fields/contact-addresses';
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
 import { getContactName } from '@inbox/core/rules/contact-names';
 import { WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
 import * as v from 'valibot';
-import { ApiError, createFieldError, parseInput } from '../../platform/http/api-error';
+import { ApiError, parseInput } from '../../platform/http/api-error';
 import { insertTombstone, type WorkspaceWrite } from '../../platform/workspace-write';
 import { findContactsByAddresses, saveContact } from './contact-store';
 
 type Addresses = Pick<Contact, 'phones' | 'emails'>;
-
-const NO_ADDRESSES: Addresses = { phones: [], emails: [] };
 
 export function assertContactEditable(contact: Contact): void {
   if (contact.phones.includes(WITHHELD_ADDRESS)) {
@@ -22,15 +23,22 @@ export function assertContactEditable(contact: Contact): void {
   }
 }
 
-/** Returns the addresses of `details` in stored form, without duplicates. */
-function parseAddresses(details: ContactDetails, stored: Addresses): Addresses {
+/** Returns `typed` in stored form, without duplicates. The addresses of `holders` pass unchanged. */
+function parseAddresses(typed: Addresses, holders: Contact[]): Addresses {
+  const createListSchema = (field: AddressField): v.GenericSchema<string[]> => {
+    const storedAddresses = holders.flatMap((holder) => holder[field]);
+    return v.array(createContactAddressSchema(field, storedAddresses));
+  };
   const schema = v.object({
-    phones: v.optional(v.array(createContactAddressSchema('phones', stored.phones)), stored.phones),
-    emails: v.optional(v.array(createContactAddressSchema('emails', stored.emails)), stored.emails),
+    phones: createListSchema('phones'),
+    emails: createListSchema('emails'),
   });
-  const { phones, emails } = parseInput(schema, details);
+  const { phones, emails } = parseInput(schema, typed);
   if (phones.length + emails.length === 0) {
-    throw createFieldError('phones', 'Add a phone number or an email address.');
+    throw new ApiError(400, {
+      code: 'invalid_input',
+      message: 'Add a phone number or an email address.',
+    });
   }
   return { phones: [...new Set(phones)], emails: [...new Set(emails)] };
 }
@@ -79,7 +87,7 @@ export async function updateContact(
   details: ContactDetails,
 ): Promise<Contact> {
   assertContactEditable(previous);
-  const addresses = parseAddresses(details, previous);
+  const addresses = parseAddresses({ ...previous, ...details }, [previous]);
   assertNoHolders((await findHolders(write, addresses)).filter(({ id }) => id !== previous.id));
 
   const contact = await saveContact(write, {
@@ -98,7 +106,10 @@ export async function createContact(
   write: WorkspaceWrite,
   details: ContactDetails,
 ): Promise<Contact> {
-  const addresses = parseAddresses(details, NO_ADDRESSES);
+  const { phones = [], emails = [] } = details;
+  // Undoing a deletion sends the stored addresses back, and they need not be valid typed input.
+  const exactHolders = await findHolders(write, { phones, emails });
+  const addresses = parseAddresses({ phones, emails }, exactHolders);
   const holders = await findHolders(write, addresses);
   const [holder] = holders;
   // Saving a stranger who has already written joins no timelines, so it needs no confirmation.

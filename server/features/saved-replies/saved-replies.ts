@@ -1,6 +1,7 @@
 import type { RouteInput } from '@inbox/core/contract/route';
 import { MAX_SAVED_REPLY_COUNT, type savedReplyRoutes } from '@inbox/core/contract/saved-replies';
 import type { SavedReply } from '@inbox/core/models/business';
+import { moveToPosition } from '@inbox/core/rules/move-to-position';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
 import {
@@ -21,11 +22,6 @@ export function listSavedReplies(db: Database, workspaceId: string): Promise<Sav
 
 async function listOrderedIds({ tx, workspace }: WorkspaceWrite): Promise<string[]> {
   return (await listSavedReplies(tx, workspace.id)).map((reply) => reply.id);
-}
-
-function moveId(orderedIds: string[], id: string, position: number): string[] {
-  const otherIds = orderedIds.filter((otherId) => otherId !== id);
-  return [...otherIds.slice(0, position), id, ...otherIds.slice(position)];
 }
 
 /** Renumbers the replies from 0, so that a reply's position is always its index. */
@@ -62,7 +58,7 @@ export async function putSavedReply(
     )
     .returning('id')
     .executeTakeFirstOrThrow(() => createIdConflictError());
-  await saveOrder(write, moveId(orderedIds, id, position ?? currentPosition));
+  await saveOrder(write, moveToPosition(orderedIds, id, position ?? currentPosition));
 }
 
 export async function moveSavedReply(
@@ -71,7 +67,7 @@ export async function moveSavedReply(
 ): Promise<void> {
   const orderedIds = await listOrderedIds(write);
   if (!orderedIds.includes(id)) throw createNotFoundError('saved reply');
-  await saveOrder(write, moveId(orderedIds, id, position));
+  await saveOrder(write, moveToPosition(orderedIds, id, position));
 }
 
 export async function deleteSavedReply(write: WorkspaceWrite, id: string): Promise<void> {

@@ -1,0 +1,165 @@
+import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
+import { getContactName } from '@inbox/core/rules/contact-names';
+import { formatPhoneNumber, isDialable, WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../data';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
+import { useOpenConversation } from '../../navigation/use-open-conversation';
+import {
+  Avatar,
+  Badge,
+  Button,
+  copyText,
+  FormScreen,
+  IconButton,
+  ListRow,
+  ListSection,
+  spacing,
+  Text,
+} from '../../ui';
+import { useStartCall } from '../calls/use-start-call';
+import { EditNotice } from '../editing/edit-notice';
+import { useEditRestriction } from '../editing/use-edit-restriction';
+import { useDeleteContact } from './use-delete-contact';
+import { useSetBlocked } from './use-set-blocked';
+
+export function ContactCard({ contact }: { contact: Contact }): ReactNode {
+  const navigation = useAppNavigation();
+  const openConversation = useOpenConversation();
+  const startCall = useStartCall();
+  const setBlocked = useSetBlocked();
+  const deleteContact = useDeleteContact();
+  const restriction = useEditRestriction('member');
+  const canCall = useIsOnline() && restriction === null;
+  const isBlocked = isContactBlocked(contact);
+  const isWithheld = contact.phones.includes(WITHHELD_ADDRESS);
+  const mainPhone = contact.phones.find(isDialable);
+
+  return (
+    <FormScreen>
+      <EditNotice restriction={restriction} />
+      <View style={styles.header}>
+        <Avatar name={contact.name} size={88} />
+        <Text role="heading" variant="title" align="center" selectable style={styles.name}>
+          {getContactName(contact)}
+        </Text>
+        {isBlocked && <Badge label="Blocked" tone="danger" />}
+      </View>
+      <View style={styles.actions}>
+        {mainPhone !== undefined && (
+          <Button
+            label="Call"
+            icon="call"
+            isDisabled={!canCall}
+            style={styles.action}
+            onPress={() => startCall(mainPhone)}
+          />
+        )}
+        <Button
+          label={isWithheld ? 'See calls' : 'Message'}
+          icon="chatbubble"
+          style={styles.action}
+          onPress={() => openConversation({ conversationId: contact.id })}
+        />
+      </View>
+      {isWithheld ? (
+        <Text variant="callout" color="secondaryText" align="center">
+          Everyone who hides their number shows up here, so this contact can’t be named, called or
+          texted.
+        </Text>
+      ) : (
+        <AddressSection contact={contact} onCall={canCall ? startCall : undefined} />
+      )}
+      {contact.note !== null && (
+        <ListSection title="Note">
+          <Text selectable style={styles.note}>
+            {contact.note}
+          </Text>
+        </ListSection>
+      )}
+      {restriction === null && (
+        <ListSection>
+          {!isWithheld && (
+            <ListRow
+              title={contact.name ? 'Edit contact' : 'Add a name or details'}
+              icon="create-outline"
+              color="accent"
+              onPress={() => navigation.navigate('EditContact', { contactId: contact.id })}
+            />
+          )}
+          <ListRow
+            title={isBlocked ? 'Unblock' : 'Block'}
+            icon="ban-outline"
+            color={isBlocked ? 'accent' : 'danger'}
+            onPress={() => setBlocked(contact, !isBlocked)}
+          />
+          {!isWithheld && (
+            <ListRow
+              title="Delete contact"
+              icon="trash-outline"
+              color="danger"
+              onPress={() => deleteContact(contact)}
+            />
+          )}
+        </ListSection>
+      )}
+    </FormScreen>
+  );
+}
+
+interface AddressSectionProps {
+  contact: Contact;
+  onCall: ((phone: string) => void) | undefined;
+}
+
+function AddressSection({ contact, onCall }: AddressSectionProps): ReactNode {
+  return (
+    <ListSection>
+      {contact.phones.map((phone) => (
+        <ListRow
+          key={phone}
+          title={formatPhoneNumber(phone)}
+          subtitle={
+            contact.optedOutPhones.includes(phone) ? 'Replied STOP, so can’t be texted' : undefined
+          }
+          trailing={
+            <>
+              {onCall && isDialable(phone) && (
+                <IconButton
+                  icon="call-outline"
+                  iconSize={20}
+                  label={`Call ${formatPhoneNumber(phone)}`}
+                  onPress={() => onCall(phone)}
+                />
+              )}
+              <CopyButton text={formatPhoneNumber(phone)} />
+            </>
+          }
+        />
+      ))}
+      {contact.emails.map((email) => (
+        <ListRow key={email} title={email} trailing={<CopyButton text={email} />} />
+      ))}
+    </ListSection>
+  );
+}
+
+function CopyButton({ text }: { text: string }): ReactNode {
+  return (
+    <IconButton
+      icon="copy-outline"
+      iconSize={20}
+      label={`Copy ${text}`}
+      onPress={() => copyText(text)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm },
+  name: { alignSelf: 'stretch' },
+  actions: { flexDirection: 'row', gap: spacing.md },
+  action: { flex: 1 },
+  note: { padding: spacing.lg },
+});

@@ -1,0 +1,70 @@
+import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsReadOnly } from '../../data';
+import type { RootScreenProps } from '../../navigation/routes';
+import { EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
+import { OfflineBanner } from '../inbox/offline-banner';
+import { ContactList } from './contact-list';
+import { useContactList } from './use-contact-list';
+
+const SEARCH_DELAY_MS = 200;
+
+export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): ReactNode {
+  const isReadOnly = useIsReadOnly();
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const list = useContactList({ routeName: 'listContacts', query });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        !isReadOnly && (
+          <IconButton
+            icon="add"
+            iconSize={28}
+            label="Add contact"
+            onPress={() => navigation.navigate('Contact', {})}
+          />
+        ),
+    });
+  }, [navigation, isReadOnly]);
+
+  const addAction = {
+    label: 'Add your first contact',
+    onPress: () => navigation.navigate('Contact', {}),
+  };
+  const emptyState = query ? (
+    <EmptyState
+      icon="search"
+      title="No matches"
+      message="Try part of a name, a number or an email address."
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title="No contacts yet"
+      message="Everyone who calls, texts or emails you shows up here. Your phone’s contacts are never copied."
+      action={isReadOnly ? undefined : addAction}
+    />
+  );
+  return (
+    <Screen isCentered>
+      <OfflineBanner message="You’re offline. These are the contacts saved on this phone." />
+      <SearchField
+        label="Search contacts"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <ContactList
+        list={list}
+        emptyState={emptyState}
+        onSelect={({ id }) => navigation.navigate('Contact', { contactId: id })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+});

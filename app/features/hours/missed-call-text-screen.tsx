@@ -1,0 +1,32 @@
+import { hoursSettingsSchema } from '@inbox/core/contract/hours';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { useBusiness } from '../../data';
+import { FormTextField } from '../../ui';
+import { EditorScreen } from '../editing/editor-screen';
+import { SwitchSection } from './switch-section';
+import { useHoursEditor } from './use-hours-editor';
+
+const formSchema = v.pick(hoursSettingsSchema, ['missedCallTextEnabled', 'missedCallText']);
+
+export function MissedCallTextScreen(): ReactNode {
+  const editor = useHoursEditor(formSchema, useBusiness().hours);
+  return (
+    <EditorScreen editor={editor}>
+      <SwitchSection
+        editor={editor}
+        name="missedCallTextEnabled"
+        title="Text callers I miss"
+        hint="They hear from you right away, before they try someone else."
+      />
+      <FormTextField
+        control={editor.form.control}
+        name="missedCallText"
+        label="Message"
+        hint="Each person gets at most one automatic text in 12 hours, and none after they reply STOP."
+        multiline
+        readOnly={!editor.isEditable}
+      />
+    </EditorScreen>
+  );
+}
