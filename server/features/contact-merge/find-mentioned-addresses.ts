@@ -1,5 +1,3 @@
-import { parsePhoneNumber } from '@inbox/core/rules/phone-numbers';
-
 // This runs under the workspace lock. A sender's own details are near the start or the end.
 const SCANNED_EDGE_LENGTH = 2000;
 
@@ -43,12 +41,12 @@ function replaceNumberWords(text: string): string {
 /** A run can hold other digits around a number, as in "unit 12, 415 555 0123". */
 function listNumberCandidates(digitRun: string): string[] {
   const groups = digitRun.match(/\d+/g) ?? [];
-  const candidates = [digitRun.replace(/[^+\d]/g, '')];
+  const candidates = digitRun.startsWith('+') ? [`+${groups.join('')}`] : [];
   for (const startIndex of groups.keys()) {
     let digits = '';
     for (const group of groups.slice(startIndex, startIndex + NORTH_AMERICAN_DIGIT_COUNT)) {
       digits += group;
-      if (digits.length === NORTH_AMERICAN_DIGIT_COUNT) candidates.push(digits);
+      if (digits.length === NORTH_AMERICAN_DIGIT_COUNT) candidates.push(`+1${digits}`);
     }
   }
   return candidates;
@@ -56,9 +54,7 @@ function listNumberCandidates(digitRun: string): string[] {
 
 function findPhoneNumbers(text: string): string[] {
   const digitRuns = replaceNumberWords(text).match(DIGIT_RUN) ?? [];
-  return digitRuns
-    .flatMap(listNumberCandidates)
-    .flatMap((digits) => parsePhoneNumber(digits) ?? []);
+  return digitRuns.flatMap(listNumberCandidates);
 }
 
 /** Also finds spoken addresses, such as "jo at example dot com". */
