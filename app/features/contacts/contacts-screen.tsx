@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import { EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
+import { useDebouncedValue } from '../editing/use-debounced-value';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { ContactList } from './contact-list';
 import { useContactList } from './use-contact-list';

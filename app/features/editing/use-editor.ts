@@ -1,7 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as v from 'valibot';
-import { setServerError, showToast, useUnsavedChangesGuard } from '../../ui';
+import { createSubmitHandler, showToast, useUnsavedChangesGuard } from '../../ui';
 import { useEditRestriction, type EditAccess } from './use-edit-restriction';
 
 interface EditorOptions<Values, Output> {
@@ -18,7 +18,7 @@ export interface EditorState {
   isSaving: boolean;
   /** A failure that belongs to no single field. */
   errorMessage: string | undefined;
-  submitForm: () => Promise<void>;
+  submitForm: () => void;
   /** Goes back without asking about unsaved changes. */
   leaveScreen: () => void;
 }
@@ -42,14 +42,10 @@ export function useEditor<Values extends FieldValues, Output>({
   const restriction = useEditRestriction(access);
   const { leaveScreen } = useUnsavedChangesGuard(isDirty);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await saveValues(values);
-      showToast('Saved');
-      leaveScreen();
-    } catch (error) {
-      setServerError(form, error);
-    }
+  const submitForm = createSubmitHandler(form, async (values) => {
+    await saveValues(values);
+    showToast('Saved');
+    leaveScreen();
   });
 
   return {

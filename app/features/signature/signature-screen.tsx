@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { api, useBusiness, useUploadFile } from '../../data';
 import { FormTextField, HtmlView, ListSection, spacing } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { useDebouncedValue } from '../editing/use-debounced-value';
 import { useEditor } from '../editing/use-editor';
 import { LogoField } from './logo-field';
 import { signatureFormSchema, type Logo } from './signature-form';
