@@ -1,5 +1,10 @@
-import { LIMITS, MEGABYTE } from '@inbox/core/limits';
+import { LIMITS } from '@inbox/core/limits';
 import type { Attachment } from '@inbox/core/models/item';
+import {
+  getMinimumTextSize,
+  sumSizes,
+  TEXT_TOO_LARGE_MESSAGE,
+} from '@inbox/core/rules/attachment-limits';
 import type { Database } from '../../platform/db/database';
 import { readFile } from '../../platform/files/file-store';
 import { resizeToJpeg } from '../../platform/files/prepare-file';
@@ -9,27 +14,20 @@ import type { OutboundSms } from '../../providers/telephony';
 type Media = OutboundSms['media'][number];
 
 const SCALED_SIZES_PX = [2048, 1280, 800, 400];
-// An upper bound for a JPEG of the smallest scaled size.
-const SMALLEST_PHOTO_BYTES = 150_000;
-
-function sumSizes(sizes: number[]): number {
-  return sizes.reduce((total, size) => total + size, 0);
-}
 
 export function assertMediaSize(sizes: number[]): void {
   if (sumSizes(sizes) > LIMITS.textAttachmentBytes) {
-    const message = `A text can hold up to ${LIMITS.textAttachmentBytes / MEGABYTE} MB of files. Send them by email instead.`;
-    throw new ApiError(413, { code: 'too_large', field: 'attachmentIds', message });
+    throw new ApiError(413, {
+      code: 'too_large',
+      field: 'attachmentIds',
+      message: TEXT_TOO_LARGE_MESSAGE,
+    });
   }
-}
-
-function getMinimumSize({ image, size }: Attachment): number {
-  return image ? Math.min(size, SMALLEST_PHOTO_BYTES) : size;
 }
 
 /** Throws a 413 ApiError if the files exceed the limit even with every photo scaled down. */
 export function assertMediaCanFit(attachments: Attachment[]): void {
-  assertMediaSize(attachments.map(getMinimumSize));
+  assertMediaSize(attachments.map(getMinimumTextSize));
 }
 
 async function scalePhoto(photo: Media, maxBytes: number): Promise<Media> {
@@ -44,7 +42,7 @@ async function scalePhoto(photo: Media, maxBytes: number): Promise<Media> {
 /** Reads a text's files, and scales photos down if their total exceeds the limit. */
 export async function loadMedia(db: Database, attachments: Attachment[]): Promise<Media[]> {
   const needsScaling = sumSizes(attachments.map(({ size }) => size)) > LIMITS.textAttachmentBytes;
-  const spareBytes = LIMITS.textAttachmentBytes - sumSizes(attachments.map(getMinimumSize));
+  const spareBytes = LIMITS.textAttachmentBytes - sumSizes(attachments.map(getMinimumTextSize));
   const photoCount = attachments.filter(({ image }) => image).length;
 
   const mediaList: Media[] = [];
@@ -52,7 +50,7 @@ export async function loadMedia(db: Database, attachments: Attachment[]): Promis
     const { id, name, contentType, size, image } = attachment;
     const media = { name, contentType, content: await readFile(db, id) };
     const maxBytes =
-      needsScaling && image ? getMinimumSize(attachment) + spareBytes / photoCount : size;
+      needsScaling && image ? getMinimumTextSize(attachment) + spareBytes / photoCount : size;
     mediaList.push(size > maxBytes ? await scalePhoto(media, maxBytes) : media);
   }
   return mediaList;
