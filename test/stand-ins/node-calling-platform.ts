@@ -17,7 +17,7 @@ const CHUNK_DURATION_SEC = 0.1;
 /** node-datachannel's own W3C polyfill has no media tracks. */
 function adaptConnection(connection: native.PeerConnection): PeerConnection {
   const nativeChannels: native.DataChannel[] = [];
-  return {
+  const adapter: PeerConnection = {
     onconnectionstatechange: null,
     get connectionState() {
       return connection.state();
@@ -41,6 +41,8 @@ function adaptConnection(connection: native.PeerConnection): PeerConnection {
       connection.close();
     },
   };
+  connection.onStateChange(() => adapter.onconnectionstatechange?.(undefined as never));
+  return adapter;
 }
 
 /** Real WebRTC in Node, with a tone as the microphone and a recorder as the speaker. */

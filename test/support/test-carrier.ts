@@ -4,7 +4,6 @@ import { createCarrierCallControl } from '@inbox/dev/carrier/create-carrier-call
 import { startSoftphone } from '@inbox/dev/carrier/softphone/start-softphone';
 import { spawnCarrier, type CarrierProcess } from '@inbox/dev/carrier/spawn-carrier';
 import type { CallEvent } from '@inbox/server/providers/call-control';
-import { cleanup as stopWebRtcThreads } from 'node-datachannel';
 import { createWebRtcCalling } from '../../dev/app/calling/create-webrtc-calling';
 import { createMemoryLane } from '../stand-ins/memory-lane';
 import {
@@ -90,6 +89,5 @@ export function setUpTestCarrier(options: Partial<CarrierOptions> = {}) {
   });
   afterEach(() => fixture.stop());
   afterAll(() => fixture.carrier.stop());
-  afterAll(() => stopWebRtcThreads());
   return fixture;
 }

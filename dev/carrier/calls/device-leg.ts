@@ -67,6 +67,7 @@ export function openDeviceLeg(options: DeviceLegOptions): DeviceLeg {
     channel.onMessage((digits) => {
       if (typeof digits === 'string') options.onDigits(digits);
     });
+    channel.onClosed(handleDisconnect);
     peerTimeout = setTimeout(handleDisconnect, options.peerTimeoutMs);
     options.onConnect();
   });

@@ -21,6 +21,8 @@ export function addAudioTrack(
   description.addSSRC(ssrc, 'call', 'call', 'audio');
 
   const track = connection.addTrack(description);
+  // node-datachannel releases a closed track only if it has an onClosed callback.
+  track.onClosed(() => undefined);
   track.onMessage((datagram) => {
     onPacket?.();
     const packet = parseRtpPacket(datagram);
