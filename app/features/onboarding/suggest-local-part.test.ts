@@ -1,0 +1,10 @@
+import { suggestLocalPart } from './suggest-local-part';
+
+test.each([
+  ['Acme Plumbing & Heating, Inc.', 'acme-plumbing-heating-inc'],
+  ['Rosa’s Café', 'rosas-cafe'],
+  ['24/7 Locksmith', ''],
+  ['美容室', ''],
+])('suggests for %j the local part %j', (businessName, expected) => {
+  expect(suggestLocalPart(businessName)).toBe(expected);
+});
