@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render, screen } from '@testing-library/react-native';
@@ -18,10 +18,9 @@ test.each([
 
 describe('DateTimeField', () => {
   async function openPicker() {
-    if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props;
-    const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+    if (Platform.OS === 'ios') return screen.getByLabelText('Opens').props;
     await pressButton(/^Opens/);
-    return openDialog.mock.lastCall![0];
+    return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
   }
 
   test.each([
