@@ -3,15 +3,8 @@ import { authRoutes } from '@inbox/core/contract/auth';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
-import {
-  Button,
-  FormError,
-  FormPasswordField,
-  FormScreen,
-  setServerError,
-  showToast,
-  useUnsavedChangesGuard,
-} from '../../ui';
+import { FormPasswordField } from '../../ui';
+import { SettingsForm } from '../settings/settings-form';
 
 export function ChangePasswordScreen(): ReactNode {
   const [changePassword] = api.useChangePasswordMutation();
@@ -19,24 +12,8 @@ export function ChangePasswordScreen(): ReactNode {
     resolver: valibotResolver(authRoutes.changePassword.input),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
-
-  const submitForm = form.handleSubmit(async (passwords) => {
-    try {
-      await changePassword(passwords).unwrap();
-      showToast('Password changed');
-      leaveScreen();
-    } catch (error) {
-      setServerError(form, error);
-    }
-  });
-
   return (
-    <FormScreen
-      footer={<Button label="Save password" isLoading={isSubmitting} onPress={submitForm} />}
-    >
-      <FormError control={form.control} />
+    <SettingsForm form={form} onSave={(passwords) => changePassword(passwords).unwrap()}>
       <FormPasswordField
         control={form.control}
         name="currentPassword"
@@ -53,8 +30,7 @@ export function ChangePasswordScreen(): ReactNode {
         hint="At least 8 characters. Your other devices will be signed out."
         autoComplete="new-password"
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
       />
-    </FormScreen>
+    </SettingsForm>
   );
 }

@@ -7,13 +7,13 @@ import { api, useSession } from '../../data';
 import {
   Button,
   confirmAction,
+  createSubmitHandler,
   FormError,
   FormPasswordField,
   FormScreen,
   Icon,
   ListRow,
   ListSection,
-  setServerError,
   showToast,
 } from '../../ui';
 import { useOpenWebAccount } from '../plan/use-open-web-account';
@@ -29,7 +29,7 @@ export function DeleteAccountForm({ business }: { business: AccountBusiness | nu
   });
   const isOwner = business?.role === 'owner';
 
-  const submitForm = form.handleSubmit(async ({ password }) => {
+  const submitForm = createSubmitHandler(form, async ({ password }) => {
     const isConfirmed = await confirmAction({
       title: isOwner ? `Delete ${business.name}?` : 'Delete your account?',
       message: 'This can’t be undone.',
@@ -37,24 +37,23 @@ export function DeleteAccountForm({ business }: { business: AccountBusiness | nu
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    try {
-      await deleteAccount({ password }).unwrap();
-      await signOut();
-      showToast('Account deleted');
-    } catch (error) {
-      setServerError(form, error);
-    }
+    await deleteAccount({ password }).unwrap();
+    await signOut();
+    showToast('Account deleted');
   });
 
   return (
     <FormScreen
       footer={
-        <Button
-          label="Delete account"
-          variant="destructive"
-          isLoading={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            label="Delete account"
+            variant="destructive"
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <ListSection title="What happens">
@@ -76,9 +75,8 @@ export function DeleteAccountForm({ business }: { business: AccountBusiness | nu
         label="Your password"
         autoComplete="current-password"
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
     </FormScreen>
   );
 }

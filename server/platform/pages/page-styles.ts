@@ -15,7 +15,7 @@ h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.01em; }
 h2 { font-size: 1.25rem; line-height: 1.3; }
 h3 { font-size: 1.0625rem; font-weight: 600; }
 a { color: var(--accent); }
-svg { flex: none; }
+svg, img { flex: none; }
 .secondary { color: var(--secondaryText); }
 .small { font-size: 0.9375rem; }
 .error { color: var(--danger); font-size: 0.9375rem; }

@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
+import { ICON_URL } from './brand';
 import { pageStyles } from './page-styles';
 
 const CONTENT_SECURITY_POLICY =
@@ -14,6 +15,7 @@ export function sendPage(reply: FastifyReply, title: string, content: ReactNode)
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${title} · Business Phone Inbox`}</title>
+        <link rel="icon" href={ICON_URL} />
         <style>{pageStyles}</style>
       </head>
       <body>{content}</body>

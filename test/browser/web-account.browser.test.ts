@@ -1,0 +1,93 @@
+import { buffer } from 'node:stream/consumers';
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { readZip } from '../support/read-zip';
+import { getButton } from './app-actions';
+import { setUpBrowserTest } from './set-up-browser-test';
+import { checkOut, followLink, openWebAccount } from './web-account-actions';
+
+const PAGE_PATHS = [
+  '',
+  '/plans/solo',
+  '/cancel',
+  '/delete',
+  '/sign-in',
+  '/forgot-password',
+  '/unknown',
+];
+
+const harness = setUpBrowserTest();
+let page: Page;
+
+beforeEach(async () => {
+  page = await openWebAccount(harness, await harness.createBusiness({ name: 'W'.repeat(80) }));
+});
+
+/** Opens each page as a subscriber, and returns what `findFaults` reports for it. */
+async function collectFaults(findFaults: () => Promise<string[]>) {
+  await checkOut(page, 'Business', 'Approve');
+  const faults: string[] = [];
+  for (const path of PAGE_PATHS) {
+    await page.goto(`${harness.origin}/account${path}`);
+    faults.push(...(await findFaults()).map((fault) => `/account${path}: ${fault}`));
+  }
+  return faults;
+}
+
+test('billing history lists a declined and a paid checkout, newest first', async () => {
+  await checkOut(page, 'Business', 'Decline');
+  await checkOut(page, 'Solo', 'Approve');
+
+  expect(
+    await page.getByRole('listitem').filter({ hasText: 'one month' }).allTextContents(),
+  ).toEqual([
+    expect.stringMatching(/^Solo.*\$12Paid$/),
+    expect.stringMatching(/^Business.*\$29Declined$/),
+  ]);
+});
+
+test('a canceled plan can be resumed', async () => {
+  await checkOut(page, 'Solo', 'Approve');
+  await followLink(page, 'Cancel plan');
+  await getButton(page, 'Cancel plan').click();
+  await getButton(page, 'Resume plan').click();
+  await getButton(page, 'Change card').waitFor();
+
+  expect(await page.getByRole('main').innerText()).toContain('Your plan renews on');
+});
+
+test('the export downloads as a zip', async () => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    followLink(page, 'Download export'),
+  ]);
+
+  const files = readZip(await buffer(await download.createReadStream()));
+  expect(files.map((file) => file.path)).toEqual(['contacts.vcf', 'history.csv']);
+});
+
+test.each(['light', 'dark'] as const)(
+  'axe-core finds no violation in %s mode',
+  async (colorScheme) => {
+    await page.emulateMedia({ colorScheme });
+
+    const faults = await collectFaults(async () => {
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+      return violations.map((violation) => violation.id);
+    });
+
+    expect(faults).toEqual([]);
+  },
+);
+
+test('no page scrolls sideways on a 320 px screen', async () => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  const faults = await collectFaults(async () => {
+    const width = await page.evaluate(() => document.documentElement.scrollWidth);
+    return width > 320 ? [`${width} px wide`] : [];
+  });
+
+  expect(faults).toEqual([]);
+});
