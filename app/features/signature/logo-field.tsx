@@ -24,6 +24,11 @@ interface LogoFieldProps {
   onChange: (logo: Logo) => void;
 }
 
+/** Android's photo picker grants access to the chosen photo, so the app has no storage permission. */
+async function requestPhotoAccess(): Promise<boolean> {
+  return Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
+}
+
 export function LogoField({ logo, isEditable, onChange }: LogoFieldProps): ReactNode {
   const styles = useStyles();
   const [status, setStatus] = useState<'idle' | 'rendering' | 'denied' | 'unreadable'>('idle');
@@ -40,9 +45,9 @@ export function LogoField({ logo, isEditable, onChange }: LogoFieldProps): React
   }
 
   async function choosePhoto(): Promise<void> {
-    const { granted } = await requestMediaLibraryPermissionsAsync();
-    setStatus(granted ? 'idle' : 'denied');
-    if (!granted) return;
+    const isGranted = await requestPhotoAccess();
+    setStatus(isGranted ? 'idle' : 'denied');
+    if (!isGranted) return;
     const { assets } = await launchImageLibraryAsync({ allowsEditing: true, aspect: [1, 1] });
     const photo = assets?.[0];
     if (!photo) return;

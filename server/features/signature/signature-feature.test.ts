@@ -1,6 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import type { TestBusiness } from '../../../test/support/test-business';
+import { createNoisePng, createSolidPng } from '../../../test/support/test-images';
 import { setUpTestServer } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
@@ -12,15 +12,12 @@ beforeEach(async () => {
 
 const CONTENT = { name: 'Rosa Diaz', text: 'Licensed and insured' };
 
-const createImage = (width: number, height: number) =>
-  sharp({ create: { width, height, channels: 3, background: 'teal' } });
-
 async function saveLogo(content: Buffer) {
   const upload = await business.api.uploadFile({ name: 'logo.png', content });
   return business.api.updateSignature({ ...CONTENT, logoUploadId: upload.id });
 }
 
-const saveValidLogo = async () => saveLogo(await createImage(300, 300).png().toBuffer());
+const saveValidLogo = async () => saveLogo(await createSolidPng());
 
 test('publishes the name and text in the change feed', async () => {
   const { sequence } = await business.api.getChanges();
@@ -35,7 +32,9 @@ test.each([
   ['png', 64, 64],
   ['jpeg', 1600, 900],
 ] as const)('resizes a %s of %d x %d to 200 px', async (format, width, height) => {
-  const { logoUrl } = await saveLogo(await createImage(width, height).toFormat(format).toBuffer());
+  const image = sharp(await createSolidPng(width, height));
+
+  const { logoUrl } = await saveLogo(await image.toFormat(format).toBuffer());
 
   const response = await business.api.fetchPath(logoUrl!);
   const logo = sharp(Buffer.from(await response.arrayBuffer()));
@@ -44,7 +43,13 @@ test.each([
 
 test.each([
   ['text', () => Promise.resolve(Buffer.from('not an image'))],
-  ['GIF', () => createImage(64, 64).gif().toBuffer()],
+  [
+    'GIF',
+    async () =>
+      sharp(await createSolidPng())
+        .gif()
+        .toBuffer(),
+  ],
 ])('rejects a %s file named logo.png', async (_, createContent) => {
   await expect(saveLogo(await createContent())).rejects.toMatchObject({
     field: 'logoUploadId',
@@ -53,15 +58,14 @@ test.each([
 });
 
 test('rejects a logo over 2 MB', async () => {
-  const raw = { width: 1000, height: 1000, channels: 3 } as const;
-  const noise = await sharp(randomBytes(3_000_000), { raw }).png().toBuffer();
+  const noise = await createNoisePng(1000, 1000);
 
   await expect(saveLogo(noise)).rejects.toThrow('up to 2 MB');
 });
 
 test('rejects the upload of another workspace', async () => {
   const { api } = await server.createBusiness();
-  const content = await createImage(64, 64).png().toBuffer();
+  const content = await createSolidPng();
   const upload = await api.uploadFile({ name: 'logo.png', content });
 
   const request = business.api.updateSignature({ ...CONTENT, logoUploadId: upload.id });
