@@ -32,6 +32,9 @@ export function registerPageRoutes(http: FastifyInstance): void {
   http.get('/page.js', async (_request, reply) =>
     reply.type('text/javascript').send(await bundleFile('./page/main.tsx')),
   );
+  http.get('/microphone-worklet.js', async (_request, reply) =>
+    reply.type('text/javascript').send(await bundleFile('./page/microphone-worklet.ts')),
+  );
   http.get('/page.css', async (_request, reply) =>
     reply.type('text/css').send(await bundleFile('./page/page.css')),
   );

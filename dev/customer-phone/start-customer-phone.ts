@@ -8,6 +8,7 @@ import { fastify, type FastifyError } from 'fastify';
 import { ApiClientError } from '../client/api-client';
 import type { StackAddresses } from '../server/ports';
 import type { Stack } from '../server/start-stack';
+import { registerCallRoutes } from './call-routes';
 import { registerEmailRoutes } from './email-routes';
 import { registerFileHost } from './file-host';
 import type { BusinessListing } from './page-models';
@@ -30,7 +31,7 @@ function listBusinesses(db: Database): Promise<BusinessListing[]> {
 
 /** Serves the page on which a developer plays the customer, and its JSON routes. */
 export async function startCustomerPhone(
-  stack: Stack,
+  stack: Stack & { sipPort: number },
   { host, publicHost, ports }: StackAddresses,
 ): Promise<{ url: string; stop: () => Promise<void> }> {
   const http = fastify({
@@ -49,6 +50,7 @@ export async function startCustomerPhone(
     );
   });
 
+  await registerCallRoutes(http, { host: publicHost, sipPort: stack.sipPort });
   const hostFile = registerFileHost(http);
   http.get('/businesses', () => listBusinesses(stack.server.context.db));
   registerPageRoutes(http);

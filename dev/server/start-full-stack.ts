@@ -27,15 +27,10 @@ export function startFullStack(options: StackOptions): Promise<FullStack> {
       transcription: () => createLocalTranscription({ modelDirectory }),
     });
     cleanups.add(stack.stop);
-    const customerPhone = await startCustomerPhone(stack, addresses);
+    const { sipPort } = carrier;
+    const customerPhone = await startCustomerPhone({ ...stack, sipPort }, addresses);
     cleanups.add(customerPhone.stop);
 
-    return {
-      ...stack,
-      carrier,
-      sipPort: carrier.sipPort,
-      customerPhoneUrl: customerPhone.url,
-      stop: cleanups.run,
-    };
+    return { ...stack, carrier, sipPort, customerPhoneUrl: customerPhone.url, stop: cleanups.run };
   });
 }

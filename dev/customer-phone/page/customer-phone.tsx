@@ -1,6 +1,7 @@
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactElement } from 'react';
 import type { BusinessListing } from '../page-models';
+import { CallPanel } from './call-panel';
 import { EmailPanel } from './email-panel';
 import { usePolledList } from './requests';
 import { TextPanel } from './text-panel';
@@ -51,6 +52,7 @@ export function CustomerPhone(): ReactElement {
       </div>
       {business && (
         <div className="panels">
+          <CallPanel customerNumber={customerNumber} business={business} businesses={businesses} />
           <TextPanel customerNumber={customerNumber} business={business} />
           <EmailPanel customerEmail={customerEmail} business={business} />
         </div>

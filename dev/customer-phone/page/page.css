@@ -125,3 +125,48 @@
 .file-picker:has(:focus-visible) {
   outline: 2px solid var(--accent);
 }
+.call-display {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+.call-summary {
+  display: grid;
+  justify-items: center;
+  gap: 8px;
+  margin: auto 0;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+.call-name {
+  font-size: 1.75rem;
+  font-weight: 700;
+  line-height: 1.2;
+}
+.digits {
+  color: var(--text);
+  letter-spacing: 0.1em;
+}
+.bubble small {
+  display: block;
+  text-align: right;
+}
+.call-controls,
+.ring-actions {
+  display: grid;
+  gap: 8px 16px;
+}
+.ring-actions {
+  grid-template-columns: 1fr 1fr;
+}
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  font-weight: 400;
+  cursor: pointer;
+}
+.checkbox input {
+  width: 20px;
+  accent-color: var(--accent);
+}
