@@ -1,6 +1,15 @@
 import type { Item } from '@inbox/core/models/item';
-import { buildInboundEmail, CUSTOMER_EMAIL, OUTBOUND_TEXT } from '../../../test/stand-ins/item-builders';
-import { buildContact, buildItem, BUSINESS_ADDRESS, CUSTOMER_PHONE } from '../../../test/stand-ins/model-builders';
+import {
+  buildInboundEmail,
+  CUSTOMER_EMAIL,
+  OUTBOUND_TEXT,
+} from '../../../test/stand-ins/item-builders';
+import {
+  buildContact,
+  buildItem,
+  BUSINESS_ADDRESS,
+  CUSTOMER_PHONE,
+} from '../../../test/stand-ins/model-builders';
 import {
   createCustomer,
   getDefaultChannel,
@@ -24,7 +33,11 @@ describe('getDefaultChannel', () => {
     ['an email, then a text', [buildInboundEmail(), {}], 'sms'],
     ['an email, then a call', [buildInboundEmail(), { kind: 'call' }], 'sms'],
     ['an email that was answered by text', [buildInboundEmail(), OUTBOUND_TEXT], 'email'],
-    ['only an outbound email', [{ kind: 'email', direction: 'out', toAddr: CUSTOMER_EMAIL }], 'email'],
+    [
+      'only an outbound email',
+      [{ kind: 'email', direction: 'out', toAddr: CUSTOMER_EMAIL }],
+      'email',
+    ],
     ['no history', [], 'sms'],
   ])('follows %s', (_, items, expectedChannel) => {
     expect(getDefaultChannel(createContext(items))).toBe(expectedChannel);
@@ -42,6 +55,12 @@ describe('getDefaultPhone', () => {
 
   test('returns the preferred number over the history', () => {
     expect(getDefaultPhone(createContext([{}], WORK_PHONE))).toBe(WORK_PHONE);
+  });
+
+  test('skips a number that a text failed to reach', () => {
+    const failedText = { ...OUTBOUND_TEXT, toAddr: WORK_PHONE, status: 'failed' } as const;
+
+    expect(getDefaultPhone(createContext([{}, failedText]))).toBe(CUSTOMER_PHONE);
   });
 
   test('skips a number that was removed from the contact', () => {

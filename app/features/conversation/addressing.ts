@@ -43,9 +43,9 @@ export function getDefaultChannel(context: AddressingContext): 'sms' | 'email' {
 export function getDefaultPhone(context: AddressingContext): string | undefined {
   const { customer, items, preferredAddress } = context;
   const phones = customer.phones.filter(isDialable);
-  const usedAddresses = items.map((item) =>
-    item.direction === 'in' ? item.fromAddr : item.toAddr,
-  );
+  const usedAddresses = items
+    .filter((item) => item.status !== 'failed')
+    .map((item) => (item.direction === 'in' ? item.fromAddr : item.toAddr));
   const candidates = preferredAddress ? [...usedAddresses, preferredAddress] : usedAddresses;
   return candidates.findLast((address) => phones.includes(address)) ?? phones[0];
 }

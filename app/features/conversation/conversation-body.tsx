@@ -24,7 +24,7 @@ export function ConversationBody({
   customer,
   ...composerProps
 }: ConversationBodyProps): ReactNode {
-  const { conversationId, contact, conversation, items } = timeline;
+  const { conversationId, items } = timeline;
   const isReadOnly = useIsReadOnly();
   const listRef = useRef<TimelineListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
@@ -40,7 +40,7 @@ export function ConversationBody({
 
   return (
     <>
-      <ConversationNotices contact={contact} conversation={conversation} />
+      <ConversationNotices timeline={timeline} />
       <TimelineActionsContext value={timelineActions}>
         {items.length > 0 ? (
           <TimelineList ref={listRef} timeline={timeline} />

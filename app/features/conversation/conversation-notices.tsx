@@ -11,11 +11,16 @@ import { OfflineBanner } from '../inbox/offline-banner';
 import { useCurrentTime } from '../inbox/use-current-time';
 import { useActiveMembers } from './team-hooks';
 
-function StatusBadges({ conversation }: { conversation: Conversation }): ReactNode {
+interface StatusBadgesProps {
+  conversation: Conversation;
+  scheduledCount: number;
+}
+
+function StatusBadges({ conversation, scheduledCount }: StatusBadgesProps): ReactNode {
   const { isUrgent, assigneeId, snoozedUntil } = conversation;
   const now = useCurrentTime();
   const assignee = useActiveMembers().find((member) => member.id === assigneeId);
-  if (!isUrgent && !assignee && snoozedUntil === null) return null;
+  if (!isUrgent && !assignee && snoozedUntil === null && scheduledCount === 0) return null;
   return (
     <View style={styles.badges}>
       {isUrgent && <Badge tone="danger" label="Urgent" />}
@@ -23,14 +28,14 @@ function StatusBadges({ conversation }: { conversation: Conversation }): ReactNo
       {snoozedUntil !== null && (
         <Badge tone="neutral" label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
       )}
+      {scheduledCount > 0 && <Badge tone="neutral" label={`${scheduledCount} to send later`} />}
     </View>
   );
 }
 
-export function ConversationNotices({
-  contact,
-  conversation,
-}: Pick<Timeline, 'contact' | 'conversation'>): ReactNode {
+export function ConversationNotices({ timeline }: { timeline: Timeline }): ReactNode {
+  const { contact, conversation, items } = timeline;
+  const scheduledCount = items.filter((item) => item.sendAt !== null).length;
   const setBlocked = useSetBlocked();
   const isReadOnly = useIsReadOnly();
   return (
@@ -49,7 +54,7 @@ export function ConversationNotices({
         />
       )}
       {conversation && <SamePersonBanner conversation={conversation} />}
-      {conversation && <StatusBadges conversation={conversation} />}
+      {conversation && <StatusBadges conversation={conversation} scheduledCount={scheduledCount} />}
     </>
   );
 }

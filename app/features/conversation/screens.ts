@@ -2,6 +2,7 @@ import type { ScreenDefinition } from '../../navigation/routes';
 import { PictureScreen } from '../attachments/picture-screen';
 import { ConversationScreen } from './conversation-screen';
 import { FormattedEmailScreen } from './email/formatted-email-screen';
+import { NewMessageScreen } from './new-message/new-message-screen';
 
 declare module '../../navigation/routes' {
   interface RootRoutes {
@@ -13,6 +14,7 @@ declare module '../../navigation/routes' {
 
 export const conversationScreens: ScreenDefinition[] = [
   { name: 'Conversation', component: ConversationScreen, options: { title: 'Conversation' } },
+  { name: 'NewMessage', component: NewMessageScreen, options: { title: 'New message' } },
   { name: 'FormattedEmail', component: FormattedEmailScreen, options: { title: 'Email' } },
   {
     name: 'Picture',

@@ -27,5 +27,7 @@ test('omits this evening once it has passed', () => {
 });
 
 test('keeps the wall-clock morning across a daylight saving change', () => {
-  expect(getTimestampsByLabel('2027-03-13T20:00')['Tomorrow morning']).toBe('2027-03-14T12:00:00.000Z');
+  expect(getTimestampsByLabel('2027-03-13T20:00')['Tomorrow morning']).toBe(
+    '2027-03-14T12:00:00.000Z',
+  );
 });

@@ -36,17 +36,17 @@ export function BodyInput({
 }: BodyInputProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const selectionsRef = useRef<Partial<Record<DraftChannel, Selection>>>({});
+  const selectionRef = useRef<Selection>(null);
   // Controlled only until the next event, because a controlled selection makes typing jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
   const isNote = channel === 'note';
   const maxHeight = MAX_LINE_COUNT * LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING;
 
   function insertSavedReply(body: string): void {
-    const selection = selectionsRef.current[channel] ?? { start: value.length, end: value.length };
+    const selection = selectionRef.current ?? { start: value.length, end: value.length };
     const { text, cursorIndex } = insertAtCursor(value, selection, body);
     const cursor = { start: cursorIndex, end: cursorIndex };
-    selectionsRef.current[channel] = cursor;
+    selectionRef.current = cursor;
     onChange(text);
     setForcedSelection(cursor);
   }
@@ -68,7 +68,7 @@ export function BodyInput({
           onChange(body);
         }}
         onSelectionChange={({ nativeEvent }) => {
-          selectionsRef.current[channel] = nativeEvent.selection;
+          selectionRef.current = nativeEvent.selection;
           setForcedSelection(undefined);
         }}
         {...inputProps}

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MEGABYTE } from '@inbox/core/limits';
-import { buildAttachment, buildPicture, CUSTOMER_EMAIL } from '../../../../test/stand-ins/item-builders';
+import {
+  buildAttachment,
+  buildPicture,
+  CUSTOMER_EMAIL,
+} from '../../../../test/stand-ins/item-builders';
 import { CUSTOMER_PHONE } from '../../../../test/stand-ins/model-builders';
 import type { Draft, DraftChannel } from '../../../data';
 import { buildMessage } from './build-message';
@@ -31,7 +35,11 @@ test('builds a note without a recipient', () => {
 test.each<[string, DraftChannel, Partial<Draft>]>([
   ['a text of 1,600 characters', 'sms', { body: 'a'.repeat(1600) }],
   ['a text of 10 files and no words', 'sms', { body: '', attachments: buildFiles(10, 100) }],
-  ['a photo that the server will scale', 'sms', { attachments: [buildPicture({ size: 8 * MEGABYTE })] }],
+  [
+    'a photo that the server will scale',
+    'sms',
+    { attachments: [buildPicture({ size: 8 * MEGABYTE })] },
+  ],
   ['an email with only a subject', 'email', { body: '', subject: 'Friday works' }],
   ['an email with 25 MB of files', 'email', { attachments: buildFiles(5, 5 * MEGABYTE) }],
 ])('accepts %s', (_, channel, changes) => {
@@ -46,5 +54,7 @@ test.each<[string, DraftChannel, Partial<Draft>]>([
   ['Add a subject or a message', 'email', { body: ' ', attachments: buildFiles(1, 100) }],
   ['up to 4,000 characters', 'note', { body: 'a'.repeat(4001) }],
 ])('reports "%s" for an invalid %s draft', (expectedError, channel, changes) => {
-  expect(buildFromDraft(channel, changes)).toEqual({ error: expect.stringContaining(expectedError) });
+  expect(buildFromDraft(channel, changes)).toEqual({
+    error: expect.stringContaining(expectedError),
+  });
 });

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import { hasDraftContent, type DraftChannel } from '../../../data';
 import {
@@ -33,10 +33,11 @@ interface ComposerProps extends ComposerOptions {
 export function Composer({ ref, onSend, onEditContact, ...options }: ComposerProps): ReactNode {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
+  const [shouldFocusInput, setShouldFocusInput] = useState(options.preferredAddress !== undefined);
   const composer = useComposer(options);
   const { isImporting, attachFiles } = useDraftAttachments(composer);
 
-  const { customer, conversationId, preferredAddress } = options;
+  const { customer, conversationId } = options;
   const { channel, draft, error, updateDraft } = composer;
   const channels: DraftChannel[] = conversationId ? ['sms', 'email', 'note'] : ['sms', 'email'];
   const isNote = channel === 'note';
@@ -48,12 +49,18 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
     restoreDraft: composer.restoreDraft,
     startReply(replyChannel, addressing) {
       composer.startReply(replyChannel, addressing);
+      setShouldFocusInput(true);
       focusInput();
     },
   }));
 
+  function handleFocus(): void {
+    setShouldFocusInput(true);
+    composer.keepChannel();
+  }
+
   function sendDraft(sendAt?: string): void {
-    if (composer.sendDraft(sendAt)) onSend();
+    if (canSend && composer.sendDraft(sendAt)) onSend();
   }
 
   return (
@@ -90,16 +97,16 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
           <View style={styles.inputRow}>
             {!isNote && <AttachButton isDisabled={isImporting} onSelectSource={attachFiles} />}
             <View style={[styles.pill, isNote && styles.notePill]}>
-              {channel === 'email' && (
-                <SubjectInput draft={draft} updateDraft={updateDraft} onSubmit={focusInput} />
-              )}
+              {channel === 'email' && <SubjectInput composer={composer} onSubmit={focusInput} />}
               <BodyInput
+                // A shared input would let the keyboard commit a note's last word to a text.
+                key={channel}
                 inputRef={inputRef}
                 channel={channel}
                 value={draft.body}
-                autoFocus={preferredAddress !== undefined}
+                autoFocus={shouldFocusInput}
                 onChange={(body) => updateDraft({ body })}
-                onFocus={composer.keepChannel}
+                onFocus={handleFocus}
               />
             </View>
             <IconButton

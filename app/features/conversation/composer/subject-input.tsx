@@ -1,22 +1,21 @@
-import { toReplySubject } from '@inbox/core/rules/email-subjects';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useItem, type DraftEditor } from '../../../data';
 import { Separator, spacing } from '../../../ui';
 import { ComposerInput } from './composer-input';
+import type { ComposerState } from './use-composer';
 
-interface SubjectInputProps extends Omit<DraftEditor, 'clearDraft'> {
+interface SubjectInputProps {
+  composer: ComposerState;
   onSubmit: () => void;
 }
 
-/** A reply left without a subject gets the placeholder's from the server. */
-export function SubjectInput({ draft, updateDraft, onSubmit }: SubjectInputProps): ReactNode {
-  const repliedEmail = useItem(draft.replyToItemId);
+export function SubjectInput({ composer, onSubmit }: SubjectInputProps): ReactNode {
+  const { draft, replySubject, updateDraft } = composer;
   return (
     <>
       <ComposerInput
         aria-label="Subject"
-        placeholder={repliedEmail ? toReplySubject(repliedEmail.subject) : 'Subject'}
+        placeholder={replySubject || 'Subject'}
         value={draft.subject}
         enterKeyHint="next"
         submitBehavior="submit"

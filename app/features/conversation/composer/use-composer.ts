@@ -17,6 +17,7 @@ import {
 } from '../addressing';
 import { useReportTyping } from '../typing-hooks';
 import { buildMessage } from './build-message';
+import { resolveSubject, useReplySubject } from './reply-subject';
 import { useAddressedDraft } from './use-addressed-draft';
 
 export interface ComposerOptions extends AddressingContext {
@@ -28,6 +29,8 @@ export interface ComposerState {
   channel: DraftChannel;
   /** The draft of `channel`. Each channel has its own, so a note never turns into a message. */
   draft: Draft;
+  /** The subject that an email gets if none is typed; empty unless it is a reply. */
+  replySubject: string;
   error: string | undefined;
   setError: (error: string | undefined) => void;
   selectChannel: (channel: DraftChannel) => void;
@@ -76,6 +79,7 @@ export function useComposer(options: ComposerOptions): ComposerState {
   // The address that was written to may have been removed since.
   const from = senderAddresses.find((address) => address === editor.draft.from);
   const draft = { ...editor.draft, from: from ?? senderAddresses[0] };
+  const replySubject = useReplySubject(draft);
 
   function selectChannel(newChannel: DraftChannel): void {
     setChosenChannel(newChannel);
@@ -90,6 +94,7 @@ export function useComposer(options: ComposerOptions): ComposerState {
   return {
     channel,
     draft,
+    replySubject,
     error,
     setError,
     selectChannel,
@@ -116,7 +121,10 @@ export function useComposer(options: ComposerOptions): ComposerState {
       });
     },
     sendDraft(sendAt) {
-      const result = buildMessage(channel, draft, { conversationId, sendAt });
+      const result = buildMessage(channel, resolveSubject(draft, replySubject, customer), {
+        conversationId,
+        sendAt,
+      });
       if ('error' in result) {
         setError(result.error);
         return false;

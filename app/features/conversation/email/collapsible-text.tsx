@@ -5,7 +5,7 @@ import { LinkedText } from '../timeline/linked-text';
 import { DisclosureButton } from './disclosure-button';
 import { getExcerpt, type ExcerptLimits } from './get-excerpt';
 
-const COLLAPSED_LIMITS: ExcerptLimits = { maxLength: 500, maxLineCount: 12 };
+const COLLAPSED_LIMITS: ExcerptLimits = { maxLength: 320, maxLineCount: 10 };
 
 /** Laying out megabytes of text at once would freeze the app, so it is revealed in steps. */
 const EXPANSION_LENGTH = 10_000;

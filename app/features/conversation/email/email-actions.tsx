@@ -1,21 +1,49 @@
 import { getFileUrl } from '@inbox/core/models/file-urls';
 import type { Item } from '@inbox/core/models/item';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useIsReadOnly } from '../../../data';
 import { useAppNavigation } from '../../../navigation/use-app-navigation';
-import { Button, IconButton, spacing } from '../../../ui';
+import { ActionMenu, Button, IconButton, spacing, type MenuAction } from '../../../ui';
 import { useDownload } from '../../attachments/use-download';
 import { getReplyAddressing, getReplyAllCc } from '../addressing';
 import { useTimelineActions } from '../timeline/timeline-actions';
 
 const BUTTON_PROPS = { variant: 'plain', size: 'compact' } as const;
 
+function OriginalEmailMenu({ rawFileId }: { rawFileId: string }): ReactNode {
+  const [isVisible, setIsVisible] = useState(false);
+  const { isDownloading, downloadFile } = useDownload();
+  const downloadAction: MenuAction = {
+    label: 'Download the original',
+    subtitle: 'The email exactly as it arrived',
+    icon: 'download-outline',
+    onPress: () => downloadFile({ url: getFileUrl(rawFileId), name: 'original.eml' }),
+  };
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Email options"
+        iconSize={18}
+        color="secondaryText"
+        isDisabled={isDownloading}
+        onPress={() => setIsVisible(true)}
+      />
+      <ActionMenu
+        title="This email"
+        actions={[downloadAction]}
+        isVisible={isVisible}
+        onClose={() => setIsVisible(false)}
+      />
+    </>
+  );
+}
+
 /** The actions on an inbound email. */
 export function EmailActions({ item }: { item: Item }): ReactNode {
   const navigation = useAppNavigation();
   const { startReply } = useTimelineActions();
-  const { isDownloading, downloadFile } = useDownload();
   const canReply = !useIsReadOnly();
   const replyAllCc = getReplyAllCc(item, useBusiness().senderAddresses);
   const rawFileId = item.email?.rawFileId;
@@ -36,16 +64,7 @@ export function EmailActions({ item }: { item: Item }): ReactNode {
           />
         )}
       </View>
-      {rawFileId && (
-        <IconButton
-          icon="download-outline"
-          label="Download the original email"
-          iconSize={20}
-          color="secondaryText"
-          isDisabled={isDownloading}
-          onPress={() => downloadFile({ url: getFileUrl(rawFileId), name: 'message.eml' })}
-        />
-      )}
+      {rawFileId && <OriginalEmailMenu rawFileId={rawFileId} />}
     </View>
   );
 }

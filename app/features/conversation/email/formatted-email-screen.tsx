@@ -26,7 +26,7 @@ function FormattedBody({ itemId }: { itemId: string }): ReactNode {
           isFullWidth
           tone="neutral"
           icon="image-outline"
-          message="Pictures from the web can tell the sender that you opened this."
+          message="Web pictures are hidden for your privacy."
           action={{ label: 'Show pictures', onPress: () => setRemoteImages('allowed') }}
         />
       )}

@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { DateTime } from 'luxon';
 import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import type { Timeline } from '../../../data';
 import { FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
+import { useCurrentTime } from '../../inbox/use-current-time';
 import { formatDay } from '../../scheduling/time-labels';
 import { OlderItemsStatus } from './older-items-status';
 import { TimelineItem } from './timeline-item';
@@ -25,7 +27,8 @@ interface TimelineListProps {
   ref: Ref<TimelineListHandle>;
 }
 
-function Divider({ label }: { label: string }): ReactNode {
+function DayDivider({ timestamp }: { timestamp: string }): ReactNode {
+  const now = useCurrentTime();
   return (
     <Text
       role="heading"
@@ -35,14 +38,13 @@ function Divider({ label }: { label: string }): ReactNode {
       align="center"
       style={styles.divider}
     >
-      {label}
+      {formatDay(timestamp, DateTime.fromMillis(now))}
     </Text>
   );
 }
 
 function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>): ReactElement {
-  if (row.type === 'day-divider') return <Divider label={formatDay(row.timestamp)} />;
-  if (row.type === 'scheduled-divider') return <Divider label="Sending later" />;
+  if (row.type === 'day-divider') return <DayDivider timestamp={row.timestamp} />;
   const { type, key, ...itemProps } = row;
   return <TimelineItem {...itemProps} />;
 }

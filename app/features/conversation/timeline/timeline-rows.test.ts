@@ -36,7 +36,13 @@ test.each<[string, Partial<Item>]>([
 test('starts each local day with a divider', () => {
   const rows = buildRows([{}, {}, { occurredAt: getLocalTimestamp(5) }]);
 
-  expect(rows.map((row) => row.type)).toEqual(['day-divider', 'item', 'item', 'day-divider', 'item']);
+  expect(rows.map((row) => row.type)).toEqual([
+    'day-divider',
+    'item',
+    'item',
+    'day-divider',
+    'item',
+  ]);
 });
 
 test('an older page only adds rows above the existing ones', () => {
@@ -58,16 +64,4 @@ test('marks only the newest message from a person as the last outbound', () => {
   ]);
 
   expect(rows.map((row) => row.isLastOutbound)).toEqual([false, true, false, false]);
-});
-
-test('lists scheduled items last, soonest first', () => {
-  const items = [
-    { id: 'later', sendAt: getLocalTimestamp(9) },
-    { id: 'sooner', sendAt: getLocalTimestamp(8) },
-    { id: 'received' },
-  ];
-
-  const keys = buildRows(items, true).map((row) => row.key);
-
-  expect(keys).toEqual(['received', 'scheduled', 'sooner', 'later']);
 });

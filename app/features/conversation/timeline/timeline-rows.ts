@@ -12,10 +12,7 @@ export interface ItemRow {
   isLastOutbound: boolean;
 }
 
-export type TimelineRow =
-  | ItemRow
-  | { type: 'day-divider'; key: string; timestamp: string }
-  | { type: 'scheduled-divider'; key: string };
+export type TimelineRow = ItemRow | { type: 'day-divider'; key: string; timestamp: string };
 
 function isSameLocalDay(a: Item, b: Item): boolean {
   return new Date(a.occurredAt).toDateString() === new Date(b.occurredAt).toDateString();
@@ -45,32 +42,23 @@ function isSentByPerson({ kind, direction, autoReply }: Item): boolean {
 }
 
 /**
- * Lays out `items`, given oldest first. Scheduled items follow all others, soonest first.
+ * Lays out `items`, given oldest first.
  *
  * While `hasOlderItems` is set, the first item gets no day divider. The list anchors its scroll
  * position to the first visible row, and an older page could move that divider.
  */
 export function buildTimelineRows(items: readonly Item[], hasOlderItems: boolean): TimelineRow[] {
-  const history = items.filter((item) => item.sendAt === null);
-  const scheduled = items
-    .filter((item) => item.sendAt !== null)
-    .sort((a, b) => (a.sendAt ?? '').localeCompare(b.sendAt ?? ''));
-  const lastOutbound = history.findLast(isSentByPerson);
-  const orderedItems = [...history, ...scheduled];
-
-  return orderedItems.flatMap((item, index): TimelineRow[] => {
-    const previous = orderedItems[index - 1];
+  const lastOutbound = items.findLast((item) => isSentByPerson(item) && item.sendAt === null);
+  return items.flatMap((item, index): TimelineRow[] => {
+    const previous = items[index - 1];
     const row: ItemRow = {
       type: 'item',
       key: item.id,
       item,
       isGroupStart: !isSameGroup(previous, item),
-      isGroupEnd: !isSameGroup(item, orderedItems[index + 1]),
+      isGroupEnd: !isSameGroup(item, items[index + 1]),
       isLastOutbound: item === lastOutbound,
     };
-    if (item.sendAt !== null) {
-      return item === scheduled[0] ? [{ type: 'scheduled-divider', key: 'scheduled' }, row] : [row];
-    }
     const startsDay = previous ? !isSameLocalDay(previous, item) : !hasOlderItems;
     return startsDay
       ? [{ type: 'day-divider', key: `day-${item.id}`, timestamp: item.occurredAt }, row]
