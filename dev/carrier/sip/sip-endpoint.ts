@@ -95,7 +95,7 @@ export async function openSipEndpoint(
     },
     close() {
       // A client transaction starts on the next tick, so a final BYE is not yet sent.
-      process.nextTick(() => {
+      setImmediate(() => {
         transactions.destroy();
         socket.close();
       });
