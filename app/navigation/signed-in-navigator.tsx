@@ -13,6 +13,7 @@ import { savedRepliesScreens } from '../features/saved-replies/screens';
 import { settingsScreens } from '../features/settings/screens';
 import { signatureScreens } from '../features/signature/screens';
 import { teamScreens } from '../features/team/screens';
+import { ErrorBoundary } from '../ui';
 import type { RootStackParamList, ScreenDefinition } from './routes';
 import { DEFAULT_STACK_OPTIONS } from './stack-options';
 import { TabNavigator } from './tab-navigator';
@@ -37,7 +38,11 @@ const SCREENS: ScreenDefinition[] = [
 export function SignedInNavigator(): ReactNode {
   return (
     <CallProvider>
-      <Stack.Navigator screenOptions={DEFAULT_STACK_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={DEFAULT_STACK_OPTIONS}
+        // A boundary per screen keeps Back and a call in progress working after a render error.
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      >
         {SCREENS.map(({ name, component, options }) => (
           // `ScreenDefinition` has already matched each component's props to its route name.
           <Stack.Screen

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../data';
 import { DialerScreen } from '../features/dialer/dialer-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
@@ -10,6 +11,7 @@ import { Icon, useTheme } from '../ui';
 import { InboxTab } from './inbox-tab';
 import type { TabParamList } from './routes';
 
+const TAB_BAR_HEIGHT = 58;
 const MAX_BADGE_COUNT = 99;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -38,10 +40,16 @@ function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
 
 export function TabNavigator(): ReactNode {
   const unreadCount = useUnreadCount();
+  const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false, tabBarInactiveTintColor: colors.secondaryText }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: { fontSize: 12 },
+      }}
     >
       <Tab.Screen
         name="Inbox"

@@ -3,13 +3,8 @@ import type { DateTimeFieldProps } from './date-time-value';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing, typography } from './tokens';
 
-export function DateTimeField({
-  label,
-  mode,
-  value,
-  onChange,
-  isDisabled,
-}: DateTimeFieldProps): ReactNode {
+export function DateTimeField(props: DateTimeFieldProps): ReactNode {
+  const { label, mode, value, onChange, isDisabled } = props;
   const { colors, scheme } = useTheme();
   return (
     <input

@@ -1,11 +1,23 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, radii, spacing } from './tokens';
+
+const SLIDE_DISTANCE = 96;
+const SLIDE_DURATION_MS = 250;
 
 export interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
@@ -15,6 +27,28 @@ export interface SheetProps extends PropsWithChildren {
   onDismiss?: () => void;
   /** Set to false for children that span the sheet, such as `ListRow`s. */
   isPadded?: boolean;
+}
+
+/** Slides up while the modal fades in. The modal's own slide animation would move the backdrop. */
+function SheetPanel({ onClose, children }: Pick<SheetProps, 'onClose' | 'children'>): ReactNode {
+  const styles = useStyles();
+  const [translateY] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.poly(3)),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  }, [translateY]);
+  return (
+    <Animated.View
+      style={[styles.sheet, { transform: [{ translateY }] }]}
+      onAccessibilityEscape={onClose}
+    >
+      {children}
+    </Animated.View>
+  );
 }
 
 /** A modal bottom sheet that fits its content, scrolls when taller, and avoids the keyboard. */
@@ -44,7 +78,7 @@ export function Sheet({
         style={[styles.backdrop, { paddingTop: insets.top + spacing.xxl }]}
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={styles.sheet} onAccessibilityEscape={onClose}>
+        <SheetPanel onClose={onClose}>
           <View style={styles.header}>
             <Text role="heading" variant="headline" numberOfLines={2} style={styles.title}>
               {title}
@@ -61,7 +95,7 @@ export function Sheet({
           >
             {children}
           </ScrollView>
-        </View>
+        </SheetPanel>
       </KeyboardAvoidingView>
     </Modal>
   );

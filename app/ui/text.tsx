@@ -27,7 +27,7 @@ export function Text({
     <NativeText
       style={[
         typography[variant],
-        { color: colors[color], fontWeight: weight, textAlign: align },
+        { color: colors[color], fontWeight: weight, textAlign: align, minWidth: 0 },
         style,
       ]}
       {...textProps}

@@ -4,6 +4,8 @@ import { Alert } from 'react-native';
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {
+  // Updates arrive over real sockets, outside any act() scope; tests await their results instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   jest.clearAllMocks();
   jest.spyOn(Alert, 'alert').mockImplementation(() => undefined);
 });

@@ -1,11 +1,11 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { workspaceRoutes } from '@inbox/core/contract/workspace';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { api, useBusiness } from '../../data';
 import { FieldMessage, FormTextField, Text } from '../../ui';
-import { SettingsForm } from './settings-form';
+import { EditorScreen } from '../editing/editor-screen';
+import { useEditor } from '../editing/use-editor';
 import { TimeZoneField } from './time-zone-field';
 
 const detailsSchema = v.required(workspaceRoutes.updateWorkspace.input);
@@ -13,14 +13,16 @@ const detailsSchema = v.required(workspaceRoutes.updateWorkspace.input);
 export function BusinessDetailsScreen(): ReactNode {
   const { name, timeZone } = useBusiness().workspace;
   const [updateWorkspace] = api.useUpdateWorkspaceMutation();
-  const form = useForm({
-    resolver: valibotResolver(detailsSchema),
+  const editor = useEditor({
+    schema: detailsSchema,
     defaultValues: { name, timeZone },
+    access: 'owner',
+    saveValues: (input) => updateWorkspace(input).unwrap(),
   });
   return (
-    <SettingsForm form={form} onSave={(input) => updateWorkspace(input).unwrap()}>
+    <EditorScreen editor={editor}>
       <FormTextField
-        control={form.control}
+        control={editor.form.control}
         name="name"
         label="Business name"
         hint="If you change it, check your greeting, auto-replies and signature too."
@@ -30,7 +32,7 @@ export function BusinessDetailsScreen(): ReactNode {
         Time zone
       </Text>
       <Controller
-        control={form.control}
+        control={editor.form.control}
         name="timeZone"
         render={({ field, fieldState }) => (
           <>
@@ -39,6 +41,6 @@ export function BusinessDetailsScreen(): ReactNode {
           </>
         )}
       />
-    </SettingsForm>
+    </EditorScreen>
   );
 }

@@ -1,22 +1,23 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { teamRoutes } from '@inbox/core/contract/team';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { api, useCurrentMember } from '../../data';
 import { FormTextField } from '../../ui';
-import { SettingsForm } from './settings-form';
+import { EditorScreen } from '../editing/editor-screen';
+import { useEditor } from '../editing/use-editor';
 
 export function DisplayNameScreen(): ReactNode {
   const { displayName } = useCurrentMember();
   const [updateDisplayName] = api.useUpdateDisplayNameMutation();
-  const form = useForm({
-    resolver: valibotResolver(teamRoutes.updateDisplayName.input),
+  const editor = useEditor({
+    schema: teamRoutes.updateDisplayName.input,
     defaultValues: { displayName },
+    access: 'member',
+    saveValues: (input) => updateDisplayName(input).unwrap(),
   });
   return (
-    <SettingsForm form={form} onSave={(input) => updateDisplayName(input).unwrap()}>
+    <EditorScreen editor={editor}>
       <FormTextField
-        control={form.control}
+        control={editor.form.control}
         name="displayName"
         label="Name"
         hint="Shown in the inbox on the replies and calls you handle."
@@ -24,6 +25,6 @@ export function DisplayNameScreen(): ReactNode {
         autoComplete="name"
         autoFocus
       />
-    </SettingsForm>
+    </EditorScreen>
   );
 }

@@ -1,16 +1,33 @@
+import { PLAN_NAMES } from '@inbox/core/rules/plans';
 import type { ReactNode } from 'react';
-import { useBusiness, useCurrentMember, useIsOwner, useIsReadOnly } from '../../data';
+import { useBusiness, useCurrentMember, useIsOwner } from '../../data';
+import type { RootRoutes } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { FormScreen, ListRow, ListSection, Text } from '../../ui';
+import { FormScreen, ListRow, ListSection, Text, type IconName } from '../../ui';
 import { BusinessCard } from './business-card';
 import { SignOutRow } from './sign-out-row';
 
-export function SettingsScreen(): ReactNode {
+type RouteWithoutParams = {
+  [Name in keyof RootRoutes]: RootRoutes[Name] extends undefined ? Name : never;
+}[keyof RootRoutes];
+
+interface LinkRowProps {
+  to: RouteWithoutParams;
+  icon: IconName;
+  title: string;
+  value?: string;
+  color?: 'danger';
+}
+
+function LinkRow({ to, ...rowProps }: LinkRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { workspace } = useBusiness();
-  const member = useCurrentMember();
+  return <ListRow {...rowProps} onPress={() => navigation.navigate(to)} />;
+}
+
+export function SettingsScreen(): ReactNode {
+  const { plan } = useBusiness().workspace;
+  const { displayName, email } = useCurrentMember();
   const isOwner = useIsOwner();
-  const isReadOnly = useIsReadOnly();
   return (
     <FormScreen edges={['top']}>
       <Text role="heading" variant="largeTitle">
@@ -18,81 +35,30 @@ export function SettingsScreen(): ReactNode {
       </Text>
       <BusinessCard />
       <ListSection title="Replies">
-        <ListRow
-          icon="time-outline"
-          title="Business hours"
-          onPress={() => navigation.navigate('BusinessHours')}
-        />
-        <ListRow
-          icon="flash-outline"
-          title="Saved replies"
-          onPress={() => navigation.navigate('SavedReplies')}
-        />
-        <ListRow
-          icon="create-outline"
-          title="Email signature"
-          onPress={() => navigation.navigate('Signature')}
-        />
+        <LinkRow to="BusinessHours" icon="time-outline" title="Business hours" />
+        <LinkRow to="SavedReplies" icon="chatbox-ellipses-outline" title="Saved replies" />
+        <LinkRow to="Signature" icon="create-outline" title="Email signature" />
       </ListSection>
       <ListSection title="Customers">
-        <ListRow
-          icon="person-circle-outline"
-          title="Contacts"
-          onPress={() => navigation.navigate('Contacts')}
-        />
-        <ListRow
-          icon="ban-outline"
-          title="Blocked"
-          onPress={() => navigation.navigate('Blocked')}
-        />
+        <LinkRow to="Contacts" icon="person-circle-outline" title="Contacts" />
+        <LinkRow to="Blocked" icon="ban-outline" title="Blocked" />
       </ListSection>
       <ListSection title="Your business">
-        {isOwner && !isReadOnly && (
-          <ListRow
-            icon="storefront-outline"
-            title="Name and time zone"
-            onPress={() => navigation.navigate('BusinessDetails')}
-          />
+        {isOwner && (
+          <LinkRow to="BusinessDetails" icon="storefront-outline" title="Name and time zone" />
         )}
-        <ListRow
-          icon="at-outline"
-          title="Addresses"
-          onPress={() => navigation.navigate('Addresses')}
-        />
-        <ListRow icon="people-outline" title="Team" onPress={() => navigation.navigate('Team')} />
-        <ListRow
-          icon="card-outline"
-          title="Plan"
-          value={workspace.plan === 'solo' ? 'Solo' : 'Business'}
-          onPress={() => navigation.navigate('Plan')}
-        />
+        <LinkRow to="Addresses" icon="at-outline" title="Addresses" />
+        <LinkRow to="Team" icon="people-outline" title="Team" />
+        <LinkRow to="Plan" icon="card-outline" title="Plan" value={PLAN_NAMES[plan]} />
       </ListSection>
-      <ListSection title="You" footer={`Signed in as ${member.email}`}>
-        <ListRow
-          icon="person-outline"
-          title="Your name"
-          value={member.displayName}
-          onPress={isReadOnly ? undefined : () => navigation.navigate('DisplayName')}
-        />
-        <ListRow
-          icon="notifications-outline"
-          title="Notifications"
-          onPress={() => navigation.navigate('Notifications')}
-        />
-        <ListRow
-          icon="key-outline"
-          title="Change password"
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
+      <ListSection title="You" footer={`Signed in as ${email}`}>
+        <LinkRow to="DisplayName" icon="person-outline" title="Your name" value={displayName} />
+        <LinkRow to="Notifications" icon="notifications-outline" title="Notifications" />
+        <LinkRow to="ChangePassword" icon="key-outline" title="Change password" />
       </ListSection>
       <ListSection>
         <SignOutRow />
-        <ListRow
-          icon="trash-outline"
-          title="Delete account"
-          color="danger"
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
+        <LinkRow to="DeleteAccount" icon="trash-outline" title="Delete account" color="danger" />
       </ListSection>
     </FormScreen>
   );

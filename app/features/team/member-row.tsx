@@ -29,7 +29,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
           </Text>
           <Badge {...getStatusBadge(member)} />
         </View>
-        <Text variant="callout" color="secondaryText">
+        <Text variant="callout" color="secondaryText" numberOfLines={1}>
           {member.email}
         </Text>
       </View>

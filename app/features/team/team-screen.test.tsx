@@ -33,7 +33,7 @@ async function submitInvite() {
 
 test.each([
   ['the Solo plan', 'owner', { plan: 'solo' }, /Manage your plan on the web/],
-  ['a canceled plan', 'owner', { planStatus: 'canceled' }, /can’t invite teammates/],
+  ['a canceled plan', 'owner', { planStatus: 'canceled' }, /plan has ended/],
   ['a teammate', 'teammate', {}, /Only the owner/],
 ] as const)(
   'replaces the invite form with a note for %s',

@@ -1,18 +1,18 @@
 import { LIMITS } from '@inbox/core/limits';
 import { countTeammates } from '@inbox/core/rules/team';
 import type { ReactNode } from 'react';
-import { useBusiness, useIsOnline, useIsOwner, useIsReadOnly } from '../../data';
+import { useBusiness } from '../../data';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { Banner, EmptyState, FormScreen, ListSection } from '../../ui';
+import { EmptyState, FormScreen, ListSection } from '../../ui';
+import { EditNotice } from '../editing/edit-notice';
+import { useEditRestriction } from '../editing/use-edit-restriction';
 import { InviteForm } from './invite-form';
 import { MemberRow } from './member-row';
 
 export function TeamScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { workspace, members } = useBusiness();
-  const isOwner = useIsOwner();
-  const isReadOnly = useIsReadOnly();
-  const isOnline = useIsOnline();
+  const restriction = useEditRestriction('owner');
 
   if (workspace.plan === 'solo') {
     return (
@@ -34,22 +34,8 @@ export function TeamScreen(): ReactNode {
   );
   return (
     <FormScreen>
-      {!isOwner && (
-        <Banner tone="neutral" message="Only the owner can invite or remove teammates." />
-      )}
-      {isOwner && !isOnline && (
-        <Banner
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="You’re offline. Changes to your team need a connection."
-        />
-      )}
-      {isOwner &&
-        (isReadOnly ? (
-          <Banner tone="warning" message="Your plan has ended, so you can’t invite teammates." />
-        ) : (
-          <InviteForm />
-        ))}
+      <EditNotice restriction={restriction} />
+      {restriction === null && <InviteForm />}
       <ListSection
         title="People"
         footer={`${countTeammates(members)} of ${LIMITS.teammateCount} teammates, counting invites.`}

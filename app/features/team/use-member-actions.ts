@@ -1,12 +1,13 @@
 import type { Member } from '@inbox/core/models/business';
 import { api, useIsOwner, useIsReadOnly } from '../../data';
-import { confirmAction, getErrorMessage, showToast, useSnackbar, type MenuAction } from '../../ui';
+import { confirmAction, showToast, type MenuAction } from '../../ui';
+import { useAwaitMutation } from '../editing/use-await-mutation';
 
 /** Lists what the signed-in member may do to `member`. */
 export function useMemberActions({ id, email, displayName, role, status }: Member): MenuAction[] {
   const isOwner = useIsOwner();
   const isReadOnly = useIsReadOnly();
-  const showSnackbar = useSnackbar();
+  const awaitMutation = useAwaitMutation();
   const [inviteTeammate] = api.useInviteTeammateMutation();
   const [resendInvite] = api.useResendInviteMutation();
   const [removeMember] = api.useRemoveMemberMutation();
@@ -15,9 +16,7 @@ export function useMemberActions({ id, email, displayName, role, status }: Membe
     request: Promise<{ error?: unknown }>,
     confirmation: string,
   ): Promise<void> {
-    const { error } = await request;
-    if (error) showSnackbar({ message: getErrorMessage(error) });
-    else showToast(confirmation);
+    if (await awaitMutation(request)) showToast(confirmation);
   }
 
   async function confirmRemoval(): Promise<void> {
