@@ -1,0 +1,57 @@
+import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Avatar, Card, spacing, Text } from '../../../ui';
+import type { Party } from '../current-call';
+
+const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
+
+interface PartySummaryProps extends PropsWithChildren {
+  party: Party;
+  /** Shows only the name and `children`, which leaves room for a keypad or a list. */
+  isCompact: boolean;
+}
+
+/** Who is on the call. `children` is the status line under their name. */
+export function PartySummary({ party, isCompact, children }: PartySummaryProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isLarge = !isCompact && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_AVATAR;
+  const number = formatPhoneNumber(party.address);
+  const hasName = party.name !== number;
+  return (
+    <View style={styles.summary}>
+      {isLarge && (
+        <View style={styles.avatar}>
+          <Avatar name={hasName ? party.name : null} size={96} />
+        </View>
+      )}
+      <Text
+        role="heading"
+        variant={isLarge ? 'largeTitle' : 'title'}
+        align="center"
+        numberOfLines={isCompact ? 1 : 2}
+        maxFontSizeMultiplier={1.4}
+      >
+        {party.name}
+      </Text>
+      {!isCompact && hasName && <Text color="secondaryText">{number}</Text>}
+      {children}
+      {!isCompact && party.lastMessage !== null && (
+        <Card accessible style={styles.lastMessage}>
+          <Text variant="caption" color="secondaryText">
+            Last message
+          </Text>
+          <Text variant="callout" numberOfLines={isLarge ? 3 : 2}>
+            {party.lastMessage}
+          </Text>
+        </Card>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  avatar: { marginBottom: spacing.md },
+  lastMessage: { alignSelf: 'stretch', gap: 2, marginTop: spacing.lg, paddingVertical: spacing.md },
+});

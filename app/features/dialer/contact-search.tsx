@@ -1,0 +1,67 @@
+import { formatPhoneNumber, isDialable } from '@inbox/core/rules/phone-numbers';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Avatar, EmptyState, ErrorState, LoadingState, SearchField, spacing } from '../../ui';
+import { useContactList, type ContactListState } from '../contacts/use-contact-list';
+import { useDebouncedValue } from '../editing/use-debounced-value';
+import { DialerRow } from './dialer-row';
+
+const SEARCH_DELAY_MS = 200;
+
+function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
+  const rows = list.contacts.flatMap((contact) =>
+    contact.phones.filter(isDialable).map((phone) => ({ contact, phone })),
+  );
+  if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
+  if (rows.length === 0 && list.isLoading) return <LoadingState />;
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No contacts to call"
+        message="Search by name or number. Only contacts with a phone number show up here."
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ phone }) => phone}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={list.loadMore}
+      renderItem={({ item: { contact, phone } }) => (
+        <DialerRow
+          conversationId={contact.id}
+          phone={phone}
+          avatar={<Avatar name={contact.name} />}
+          title={contact.name ?? formatPhoneNumber(phone)}
+          subtitle={contact.name === null ? 'No name saved' : formatPhoneNumber(phone)}
+        />
+      )}
+    />
+  );
+}
+
+export function ContactSearch(): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const list = useContactList({ routeName: 'listContacts', query });
+  return (
+    <>
+      <SearchField
+        label="Search contacts"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      <ContactPhoneList list={list} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});
