@@ -2,9 +2,9 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { env as onnxEnvironment } from 'onnxruntime-web';
 import { decodeWav } from './decode-wav';
-import { loadSpeechRecognizer } from './speech-recognizer';
+import { loadSpeechRecognizer, type SpeechRecognizer } from './speech-recognizer';
 import { findSpeechSegments } from './speech-segments';
-import { FRAME_LENGTH, loadVoiceDetector } from './voice-detector';
+import { FRAME_LENGTH, loadVoiceDetector, type VoiceDetector } from './voice-detector';
 import type { TranscriptionRequest, TranscriptionResponse } from './worker-messages';
 
 const DEFAULT_MODEL_DIRECTORY = fileURLToPath(
@@ -16,10 +16,15 @@ onnxEnvironment.logLevel = 'error';
 
 process.on('disconnect', () => process.exit());
 
-const detectVoice = await loadVoiceDetector();
-const recognizeSpeech = await loadSpeechRecognizer(process.argv[2] ?? DEFAULT_MODEL_DIRECTORY);
+const modelDirectory = process.argv[2] ?? DEFAULT_MODEL_DIRECTORY;
+let detectVoice: VoiceDetector | undefined;
+let recognizeSpeech: SpeechRecognizer | undefined;
 
 async function transcribeWav(wav: Uint8Array): Promise<string> {
+  // Loaded within a request, so that the parent receives the error if a model file is missing.
+  recognizeSpeech ??= await loadSpeechRecognizer(modelDirectory);
+  detectVoice ??= await loadVoiceDetector();
+
   const samples = decodeWav(wav);
   const texts: string[] = [];
   for (const { start, end } of findSpeechSegments(await detectVoice(samples))) {
