@@ -23,6 +23,7 @@ export function createMailWorkers({ mailParserWorkerUrl, logger }: ServerContext
   const options = {
     filename: mailParserWorkerUrl.href,
     minThreads: 0,
+    recordTiming: false,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
   };

@@ -1,22 +1,21 @@
+import { Readable } from 'node:stream';
 import { getFileId } from '@inbox/core/models/file-urls';
 import type { Attachment, Item } from '@inbox/core/models/item';
 import { renderEmailHtml, renderEmailText } from '@inbox/core/rules/email-html';
 import type { Attachment as MimePart, SendMailOptions } from 'nodemailer';
 import type { Database } from '../../../platform/db/database';
-import { findFiles, readFile } from '../../../platform/files/file-store';
+import { findFiles, streamFile } from '../../../platform/files/file-store';
 import { getSignature } from '../../signature/signatures';
 import { findThreadHeaders, getMessageId } from './insert-outbound-email';
 
 const LOGO_CONTENT_ID = 'logo@signature';
 const AUTO_REPLY_HEADERS = { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-Suppress': 'All' };
 
-async function readMimePart(
-  db: Database,
-  { id, name, contentType }: Attachment,
-): Promise<MimePart> {
+function createMimePart(db: Database, { id, name, contentType }: Attachment): MimePart {
   return {
     filename: name,
-    content: await readFile(db, id),
+    // A stream is encoded and signed in chunks, where a 25 MB Buffer would hold the event loop.
+    content: Readable.from(streamFile(db, id), { objectMode: false }),
     // Text formats such as .ics and .csv have no signature, so nodemailer types them by name.
     contentType: contentType === 'application/octet-stream' ? undefined : contentType,
     contentDisposition: 'attachment',
@@ -36,10 +35,9 @@ export async function composeEmail(
   const logoFileIds = signature.logoUrl ? [getFileId(signature.logoUrl)] : [];
   const [logo] = await findFiles(db, workspaceId, logoFileIds);
 
-  const attachments: MimePart[] = [];
-  for (const attachment of item.attachments) attachments.push(await readMimePart(db, attachment));
+  const attachments = item.attachments.map((attachment) => createMimePart(db, attachment));
   if (logo) {
-    const logoPart = await readMimePart(db, logo);
+    const logoPart = createMimePart(db, logo);
     attachments.push({ ...logoPart, cid: LOGO_CONTENT_ID, contentDisposition: 'inline' });
   }
 

@@ -1,4 +1,3 @@
-import { authenticate } from 'mailauth';
 import { createResolver } from '../../../platform/dns/resolver';
 import { awaitWithTimeout, SECOND_MS } from '../../../platform/time';
 
@@ -24,6 +23,8 @@ export async function checkDmarc({
   client,
   dnsServers,
 }: DmarcTask): Promise<{ mayBeForged: boolean }> {
+  // mailauth is large, and the parser threads load this module without ever calling it.
+  const { authenticate } = await import('mailauth');
   const resolver = createResolver(dnsServers);
   const authentication = authenticate(Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength), {
     ...client,

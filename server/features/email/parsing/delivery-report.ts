@@ -8,7 +8,7 @@ const MAX_DIAGNOSTIC_LENGTH = 200;
 const STATUS_PART_TYPE = /^message\/(global-)?delivery-status$/;
 const RETURNED_MESSAGE_START = /^(received|return-path|dkim-signature):/im;
 const DELAY_WORDING =
-  /\bdelay(ed)?\b|^warning\b|warning (message )?only|will (be retried|(continue|keep) (to try|trying))|not yet been delivered/i;
+  /\bdelay(ed)?\b|^warning\b|warning (message )?only|will (retry|be retried|(continue|keep) (to try|trying))|not yet been delivered/i;
 const SMTP_REPLY = /(?<![\d.])[45]\d\d[ -]\S.*/;
 
 export type DeliveryReport =
@@ -52,10 +52,9 @@ function parseNoticeText(subject: string, text: string): DeliveryReport {
 /** Returns null if `email` is not a mail server's report. */
 export function parseDeliveryReport(email: Email, text: string): DeliveryReport | null {
   const statusPart = email.attachments.find(({ mimeType }) => STATUS_PART_TYPE.test(mimeType));
-  if (statusPart) {
-    const status = new TextDecoder().decode(statusPart.content as ArrayBuffer);
-    return parseStatusPart(status.slice(0, MAX_REPORT_LENGTH));
-  }
+  const status = new TextDecoder().decode(statusPart?.content as ArrayBuffer | undefined);
+  if (/^action:/im.test(status)) return parseStatusPart(status.slice(0, MAX_REPORT_LENGTH));
+
   const sender = (email.from?.address ?? '').toLowerCase();
   // Some servers write "From: MAILER-DAEMON" or "From: <>", without a domain.
   const isFromServer = !sender.includes('@') || isDaemonAddress(sender);

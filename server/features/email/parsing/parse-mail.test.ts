@@ -20,6 +20,21 @@ describe('text of HTML-only mail', () => {
     expect(body).toBe('Name Jo\nJob Tap');
   });
 
+  test('truncates very deep nesting, and says so', async () => {
+    const { html } = await parseHtml('<div>'.repeat(300_000));
+
+    expect(html).toMatch(/^(<div>){1,30000}<p>.*Download the original/);
+  });
+
+  test('replaces a text part that only points to the HTML', async () => {
+    const { body } = await parseLines(
+      ...['Content-Type: multipart/alternative; boundary=b', '', '--b', '', 'Use an HTML reader.'],
+      ...['--b', 'Content-Type: text/html', '', '<p>Sale</p>', '--b--'],
+    );
+
+    expect(body).toBe('Sale');
+  });
+
   test('folds a blockquote', async () => {
     const mail = await parseHtml('Yes<div>Rosa wrote:</div><blockquote>Friday?</blockquote>');
 

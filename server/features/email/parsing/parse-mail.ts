@@ -4,11 +4,10 @@ import { toSingleLine, toStorableText } from '@inbox/core/rules/storable-text';
 import PostalMime, { type Address, type Attachment, type Email, type Mailbox } from 'postal-mime';
 import { hasAutomaticMarker } from './automatic-mail';
 import { parseDeliveryReport, type DeliveryReport } from './delivery-report';
-import { getMailText, truncateMailText } from './mail-text';
+import { getMailHtml, getMailText, truncateMailText } from './mail-text';
 import { repairEncoding } from './repair-encoding';
 import { splitQuotedText } from './split-quoted-text';
 
-const MAX_HTML_LENGTH = 2_000_000;
 const MAX_HEADER_TEXT_LENGTH = 1000;
 const MAX_ATTACHMENT_COUNT = 200;
 const MAX_REFERENCE_COUNT = 50;
@@ -118,9 +117,7 @@ function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
   const [from = null] = listMailboxes([email.from, email.sender]);
   const [replyTo = null] = listAddresses(email.replyTo);
   const subject = toHeaderText(email.subject);
-  const html = email.html?.trim()
-    ? toStorableText(repairEncoding(email.html.slice(0, MAX_HTML_LENGTH)))
-    : null;
+  const html = getMailHtml(email.html ?? '');
   const text = getMailText(email.text ?? '', html);
   const { newText, quotedText } = splitQuotedText(text, subject);
   const notes = email.attachments.length > MAX_ATTACHMENT_COUNT ? [MORE_FILES_NOTE] : [];
