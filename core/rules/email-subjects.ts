@@ -4,6 +4,10 @@ function removeReplyPrefixes(subject: string | null): string {
   return (subject ?? '').replace(REPLY_PREFIXES, '');
 }
 
+export function hasReplyPrefix(subject: string): boolean {
+  return REPLY_PREFIXES.test(subject);
+}
+
 /** Returns the subject with exactly one "Re:". */
 export function toReplySubject(subject: string | null): string {
   return `Re: ${removeReplyPrefixes(subject) || 'your email'}`;

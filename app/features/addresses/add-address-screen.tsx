@@ -6,12 +6,12 @@ import { api } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   Button,
+  createSubmitHandler,
   FormError,
   FormScreen,
   FormTextField,
   ListRow,
   ListSection,
-  setServerError,
   showToast,
   useUnsavedChangesGuard,
 } from '../../ui';
@@ -26,14 +26,10 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
   const [addAddress] = api.useAddAddressMutation();
   const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    try {
-      await addAddress(values).unwrap();
-      showToast('Address added');
-      leaveScreen();
-    } catch (error) {
-      setServerError(form, error);
-    }
+  const submitForm = createSubmitHandler(form, async (values) => {
+    await addAddress(values).unwrap();
+    showToast('Address added');
+    leaveScreen();
   });
 
   return (
@@ -53,7 +49,7 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
         autoCorrect={false}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       <AddressSettingsLoader>
         {({ domains, defaultDomain }) => (

@@ -6,10 +6,10 @@ import { api } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   Button,
+  createSubmitHandler,
   FormError,
   FormScreen,
   FormTextField,
-  setServerError,
   useUnsavedChangesGuard,
 } from '../../ui';
 
@@ -26,9 +26,8 @@ export function AddDomainScreen({ navigation }: RootScreenProps<'AddDomain'>): R
     if (addedDomain) navigation.replace('Domain', { domainId: addedDomain.id });
   }, [addedDomain, navigation]);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    const { error } = await addDomain(values);
-    if (error) setServerError(form, error);
+  const submitForm = createSubmitHandler(form, async (values) => {
+    await addDomain(values).unwrap();
   });
 
   return (
@@ -48,7 +47,7 @@ export function AddDomainScreen({ navigation }: RootScreenProps<'AddDomain'>): R
         autoCorrect={false}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={() => void submitForm()}
+        onSubmitEditing={submitForm}
       />
       <FormError control={form.control} />
     </FormScreen>

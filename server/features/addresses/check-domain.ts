@@ -1,4 +1,5 @@
 import type { Domain, RecordStatus } from '@inbox/core/contract/addresses';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Row } from '../../platform/db/database';
 import type { DomainCheck } from '../../platform/db/tables/addresses';
@@ -79,6 +80,8 @@ export async function checkDomain(
   return writeWorkspace(context, workspaceId, async (write) => {
     const current = (await getDomain(write.tx, workspaceId, id)).verification;
     const next = getNextVerification(current, published.statuses);
+    // The workspace lock does not order two workspaces that verify the same name at once.
+    await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(write.tx);
     const holder = await findVerifiedDomain(write.tx, name);
     const isVerifiedElsewhere = next === 'verified' && holder !== undefined && holder.id !== id;
     const verification = isVerifiedElsewhere ? current : next;

@@ -9,6 +9,7 @@ import {
   waitForSentEmail,
 } from '../../../test/support/test-mail';
 import { setUpTestServer } from '../../../test/support/test-server';
+import { waitUntil } from '../../../test/support/wait-until';
 
 const server = setUpTestServer();
 let business: TestBusiness;
@@ -85,6 +86,20 @@ test('after a downgrade, a reply comes from the free address', async () => {
   await business.setPlan({ plan: 'solo' });
 
   expect(await sendEmail(business)).toMatchObject({ fromAddr: business.address });
+});
+
+test('an email that is still queued at a downgrade fails, with the reason', async () => {
+  jest.spyOn(server.mailCatcher, 'acceptMail').mockImplementationOnce(async () => {
+    await business.setPlan({ plan: 'solo' });
+    throw Object.assign(new Error('Try later'), { responseCode: 451 });
+  });
+  await sendEmail(business, { from: hello.address });
+
+  await waitUntil(async () =>
+    expect(await business.listNewestItems()).toMatchObject([
+      { status: 'failed', failureReason: `You can no longer send from ${hello.address}.` },
+    ]),
+  );
 });
 
 test('an unverified claim to the same address receives nothing', async () => {

@@ -1,14 +1,15 @@
 import { emailAddressSchema } from '@inbox/core/fields/addresses';
 import type { Contact } from '@inbox/core/models/contact';
 import type { Item } from '@inbox/core/models/item';
+import { toReplySubject } from '@inbox/core/rules/email-subjects';
 import * as v from 'valibot';
 import { consumeQuota } from '../../../platform/quotas';
 import { HOUR_MS } from '../../../platform/time';
 import type { WorkspaceWrite } from '../../../platform/workspace-write';
+import { listSenderAddresses } from '../../addresses/business-addresses';
 import { claimAutoReply } from '../../auto-replies/claim-auto-reply';
 import { isUnattendedAddress } from '../parsing/automatic-mail';
 import { insertOutboundEmail } from './insert-outbound-email';
-import { toReplySubject } from './subjects';
 
 const AUTO_REPLIES_PER_HOUR = 60;
 
@@ -28,8 +29,10 @@ export async function queueAutoReplyEmail(
   const quota = { key, limit: AUTO_REPLIES_PER_HOUR, windowMs: HOUR_MS };
   if (!body || !(await consumeQuota(write.tx, quota, write.now))) return;
 
+  // A custom domain's postmaster address receives mail, but cannot send.
+  const senderAddresses = await listSenderAddresses(write.tx, write.workspace.id);
   await insertOutboundEmail(write, contact, {
-    fromAddr: item.toAddr,
+    fromAddr: senderAddresses.includes(item.toAddr) ? item.toAddr : senderAddresses[0],
     toAddr: recipient.output,
     cc: [],
     subject: toReplySubject(item.subject),

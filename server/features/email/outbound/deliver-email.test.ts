@@ -9,6 +9,7 @@ import {
 } from '../../../../test/support/test-mail';
 import { setUpTestServer } from '../../../../test/support/test-server';
 import { waitUntil } from '../../../../test/support/wait-until';
+import { deleteFile } from '../../../platform/files/file-store';
 import { SmtpError } from '../inbound/smtp-error';
 
 const server = setUpTestServer({ SEND_TIMEOUT_MS: '2000' });
@@ -53,6 +54,18 @@ test('the retry after a timeout is the same message, with the same Message-ID', 
     messageId: `<${id}@inbox.test>`,
     raw: mailServer.mock.calls[0]![0].raw,
   });
+});
+
+test('sends nothing if an attachment cannot be read', async () => {
+  const file = await business.api.uploadFile({ name: 'quote.txt', content: Buffer.from('$90') });
+  const mailServer = spyOnMailServer().mockImplementationOnce(async () => {
+    await deleteFile(server.context.db, file.id);
+    throw new SmtpError(451, 'Try later');
+  });
+  await sendEmail(business, { attachmentIds: [file.id] });
+
+  await waitForStatus('failed');
+  expect(mailServer).toHaveBeenCalledTimes(1);
 });
 
 describe('DKIM with the record that the server lists for the operator', () => {

@@ -1,8 +1,10 @@
 import type { emailRoutes } from '@inbox/core/contract/email';
 import type { RouteInput } from '@inbox/core/contract/route';
-import { LIMITS, MEGABYTE } from '@inbox/core/limits';
+import { LIMITS } from '@inbox/core/limits';
 import type { Contact } from '@inbox/core/models/contact';
 import type { Attachment, Item } from '@inbox/core/models/item';
+import { findAttachmentSizeError } from '@inbox/core/rules/attachment-limits';
+import { hasReplyPrefix, isSameTopic, toReplySubject } from '@inbox/core/rules/email-subjects';
 import { toSingleLine } from '@inbox/core/rules/storable-text';
 import type { ServerContext } from '../../../platform/context';
 import type { Database } from '../../../platform/db/database';
@@ -15,7 +17,6 @@ import { findOrCreateContact, getContact } from '../../contacts/contact-store';
 import { acceptSend } from '../../inbox/accept-send';
 import { getItem, ITEM_COLUMNS } from '../../inbox/item-store';
 import { insertOutboundEmail } from './insert-outbound-email';
-import { hasReplyPrefix, isSameTopic, toReplySubject } from './subjects';
 
 const RECENT_EMAIL_COUNT = 10;
 
@@ -89,10 +90,8 @@ function chooseSubject(typedSubject: string, parent: Item | undefined): string {
 }
 
 function assertAttachmentsFit(attachments: Attachment[]): void {
-  const totalBytes = attachments.reduce((total, { size }) => total + size, 0);
-  if (totalBytes <= LIMITS.emailAttachmentBytes) return;
-  const message = `An email can hold up to ${LIMITS.emailAttachmentBytes / MEGABYTE} MB of files.`;
-  throw new ApiError(413, { code: 'too_large', field: 'attachmentIds', message });
+  const message = findAttachmentSizeError('email', attachments);
+  if (message) throw new ApiError(413, { code: 'too_large', field: 'attachmentIds', message });
 }
 
 export function queueEmail(
