@@ -14,6 +14,13 @@ function isBundlerReady(url: string): Promise<boolean> {
   );
 }
 
+/** Metro builds on first request, which would otherwise leave the browser blank for a while. */
+async function buildWebBundle(url: string): Promise<void> {
+  const html = await (await fetch(url)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (bundlePath) await (await fetch(new URL(bundlePath, url))).arrayBuffer();
+}
+
 /** Runs Metro for dev/app, which serves both the browser and a development build on a phone. */
 export async function startAppBundler(
   { host, publicHost, ports }: StackAddresses,
@@ -52,6 +59,9 @@ export async function startAppBundler(
     }
     await sleep(READINESS_POLL_INTERVAL_MS);
   }
+  console.log('Building the app…');
+  // Metro prints its own build errors, and Ctrl-C interrupts the request.
+  await buildWebBundle(url).catch(() => undefined);
   return {
     url,
     async stop() {
