@@ -21,6 +21,7 @@ export function registerDataRoutes(scope: FastifyInstance, context: ServerContex
       { key: `export:${workspaceId}`, limit: HOURLY_EXPORT_LIMIT, windowMs: HOUR_MS },
     ]);
     const { fileName, content } = await exportBusiness(context, workspaceId);
+    content.once('error', (error) => request.log.error({ err: error }, 'Export failed'));
     return reply
       .type('application/zip')
       .headers({

@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { OnboardedBusiness } from '@inbox/dev/client/onboard-business';
 import { findFreePort, LOOPBACK_HOST } from '@inbox/dev/server/ports';
+import pg from 'pg';
 import { connectRecordingSocket, CUSTOMER_PHONE } from '../support/test-business';
 import { CUSTOMER_EMAIL, receiveEmail } from '../support/test-mail';
 import { waitUntil } from '../support/wait-until';
@@ -10,12 +11,22 @@ import { signInToWebAccount } from '../support/web-account-client';
 import { createDeployment, type Deployment } from './create-deployment';
 import type { ServerProcess } from './spawn-server';
 
+const SELECT_BLOCKED_LOCKS =
+  'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+
 let deployment: Deployment;
+let database: pg.Client;
 let business: OnboardedBusiness;
 
 beforeAll(async () => {
   deployment = await createDeployment();
+  database = new pg.Client(deployment.databaseUrl);
+  await database.connect();
 });
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+afterAll(() => database.end());
 afterAll(() => deployment.stop());
 
 const receiveText = (body: string) =>
@@ -144,6 +155,27 @@ describe('stopping', () => {
     await restartedProcess.stop();
     expect(items).toMatchObject([{ status: 'sent' }]);
     expect(carrier).toHaveBeenCalledTimes(1);
+  });
+
+  test('an erasure interrupted by SIGKILL completes after a restart', async () => {
+    const serverProcess = await deployment.startProcess();
+    business = await deployment.createBusiness();
+    const { workspaceId } = (await business.api.getAccount()).membership!;
+    const countRows = async (query: string, values?: string[]) =>
+      (await database.query(query, values)).rowCount;
+
+    // The lock holds the erasure job halfway, after the items and before the files.
+    await database.query('begin; lock table files');
+    await business.api.deleteAccount({ password: business.password });
+    await waitUntil(async () => expect(await countRows(SELECT_BLOCKED_LOCKS)).toBeGreaterThan(0));
+    await serverProcess.stop('SIGKILL');
+    await database.query('rollback');
+
+    const restartedProcess = await deployment.startProcess();
+    await waitUntil(async () =>
+      expect(await countRows('select from workspaces where id = $1', [workspaceId])).toBe(0),
+    );
+    await restartedProcess.stop();
   });
 });
 

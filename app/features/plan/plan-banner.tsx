@@ -1,4 +1,4 @@
-import { describeSubscription, isTrialEndingSoon } from '@inbox/core/rules/plans';
+import { formatPlanDate, isTrialEndingSoon } from '@inbox/core/rules/plans';
 import type { ComponentProps, ReactNode } from 'react';
 import { api, useBusiness, useIsOwner } from '../../data';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
@@ -21,7 +21,8 @@ function usePlanWarning(): PlanWarning | null {
     return { tone: 'warning', message: 'Your last payment didn’t go through.' };
   }
   if (subscription && isTrialEndingSoon(subscription, new Date())) {
-    return { tone: 'info', message: describeSubscription(subscription, timeZone).explanation };
+    const endDate = formatPlanDate(subscription.periodEndsAt, timeZone);
+    return { tone: 'info', message: `Your free trial ends on ${endDate}.` };
   }
   return null;
 }

@@ -4,6 +4,7 @@ import { createApiClient } from '@inbox/dev/client/api-client';
 import { submitCheckout } from '@inbox/dev/stand-ins/payments/subscribe-business';
 import { listTablesContaining } from '../../../test/support/list-tables-containing';
 import { TEST_PASSWORD } from '../../../test/support/test-business';
+import { receiveCall } from '../../../test/support/test-calls';
 import { addVerifiedDomain, receiveEmail } from '../../../test/support/test-mail';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { createSubscriber, type TestSubscriber } from '../../../test/support/test-subscriber';
@@ -30,7 +31,7 @@ async function deleteBusiness() {
   await waitUntilErased();
 }
 
-describe('owner', () => {
+describe('deletion by the owner', () => {
   test('needs the right password', async () => {
     await expect(business.api.deleteAccount({ password: 'wrong-password' })).rejects.toMatchObject({
       status: 400,
@@ -46,6 +47,7 @@ describe('owner', () => {
     const domain = await addVerifiedDomain(server, business, 'erased-plumbing.com');
     await business.api.addAddress({ localPart: 'hello', domainId: domain.id });
     await signInToWebAccount(server.origin, business);
+    await receiveCall(server, business);
     await business.receiveText('Hello', { from: customerPhone });
     await receiveEmail(server, { from: customerEmail, to: business.address });
     const file = await business.api.uploadFile({ name: 'quote.txt', content: Buffer.from('$80') });
@@ -98,7 +100,14 @@ describe('owner', () => {
     ]);
   });
 
-  test('cannot sign in afterward', async () => {
+  test('hangs up a call in progress', async () => {
+    const call = await receiveCall(server, business);
+    await business.api.deleteAccount({ password });
+
+    expect(await call.waitForCommand('hangUp')).toMatchObject({ callId: call.id });
+  });
+
+  test('prevents signing in', async () => {
     await business.api.deleteAccount({ password });
 
     await expect(server.api.signIn({ email: business.email, password })).rejects.toMatchObject({
@@ -106,7 +115,7 @@ describe('owner', () => {
     });
   });
 
-  test('can sign up again at once with the same email', async () => {
+  test('frees the sign-in email at once', async () => {
     await business.api.deleteAccount({ password });
 
     await expect(server.api.signUp({ email: business.email, password })).resolves.toHaveProperty(
@@ -157,7 +166,7 @@ describe('owner', () => {
     expect(business.listChargedCents()).toEqual([]);
   });
 
-  test('can delete on the web while the plan is canceled', async () => {
+  test('works on the web while the plan is canceled', async () => {
     await business.runDailyBillingAfterDays(14);
     const client = await signInToWebAccount(server.origin, business);
     await client.submitForm('/account/delete', { password });
@@ -183,7 +192,7 @@ describe('erasure', () => {
   });
 });
 
-describe('teammate', () => {
+describe('deletion by a teammate', () => {
   test('deletes their own user', async () => {
     const teammate = await addTeammate(server, business);
     await teammate.api.deleteAccount({ password });

@@ -8,6 +8,8 @@ import { disconnectDevices } from '../auth/sessions';
 import { confirmPassword, getUserEmail, replacePassword } from '../auth/users';
 import { abandonPendingCharge } from '../billing/checkouts';
 import { endSubscription } from '../billing/subscriptions';
+import { listLiveCalls } from '../calls/call-store';
+import { hangUpJob } from '../calls/provider-commands';
 import { releaseBusinessNumber } from '../numbers/business-numbers';
 import { removeMember, removeTeammates } from '../team/remove-members';
 import { deleteQuotas, eraseWorkspaceJob } from './erase-workspace';
@@ -50,10 +52,17 @@ async function revokeOwner(context: ServerContext, write: WorkspaceWrite): Promi
   write.afterCommit(() => disconnectDevices(context, deviceIds));
 }
 
+async function hangUpLiveCalls({ tx, workspace }: WorkspaceWrite): Promise<void> {
+  for (const call of await listLiveCalls(tx, workspace.id)) {
+    await enqueueJob(tx, hangUpJob, { callId: call.id });
+  }
+}
+
 /** Makes the business unreachable in one short transaction. A job then erases its history. */
 async function closeBusiness(context: ServerContext, write: WorkspaceWrite): Promise<void> {
   await abandonPendingCharge(write);
   await endSubscription(context, write);
+  await hangUpLiveCalls(write);
   await releaseBusinessNumber(write);
   await retireAddresses(write);
   await removeTeammates(context, write);

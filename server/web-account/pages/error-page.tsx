@@ -5,8 +5,7 @@ import { PATHS } from '../paths';
 
 function sendErrorPage(reply: FastifyReply, title: string, message: string): FastifyReply {
   return sendCardPage(
-    // An export that fails before its first byte must show this page instead of downloading it.
-    reply.removeHeader('content-disposition'),
+    reply,
     title,
     <>
       <p className="secondary">{message}</p>
@@ -29,7 +28,7 @@ export function handlePageError(
   if (error.statusCode && error.statusCode < 500) {
     return sendErrorPage(
       reply.code(error.statusCode),
-      'That form has expired',
+      'We couldn’t accept that form',
       'Nothing was changed. Open the page again and retry. Cookies must be allowed.',
     );
   }
