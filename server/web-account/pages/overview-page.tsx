@@ -13,7 +13,7 @@ import { PlanComparison } from '../components/plan-comparison';
 import { generateCsrfToken } from '../csrf';
 import { PATHS } from '../paths';
 import type { WebUser } from '../web-sessions';
-import { sendAccountPage } from './send-account-page';
+import { sendAccountCardPage, sendAccountPage } from './send-account-page';
 
 const NOTICES = {
   paid: { tone: 'success', message: 'Thank you. Your payment went through.' },
@@ -82,22 +82,19 @@ export function sendNonOwnerOverview(
   { email, membership }: WebUser,
 ): FastifyReply {
   const title = membership ? 'The owner manages the plan' : 'You don’t have a business yet';
-  return sendAccountPage(
+  return sendAccountCardPage(
     reply,
     title,
-    <main className="page compact">
-      <div className="card">
-        <h1>{title}</h1>
-        <p>
-          {membership
-            ? 'You’re a teammate, so there is nothing to pay here. Ask the owner to change the plan or export the inbox.'
-            : 'Open the app to pick your number and address, or to join a team. Your plan appears here once your business is set up.'}
-        </p>
-        <p className="secondary small">Signed in as {email}</p>
-        <a className="button danger" href={PATHS.delete}>
-          Delete account
-        </a>
-      </div>
-    </main>,
+    <>
+      <p>
+        {membership
+          ? 'You’re a teammate, so there is nothing to pay here. Ask the owner to change the plan or export the inbox.'
+          : 'Open the app to pick your number and address, or to join a team. Your plan appears here once your business is set up.'}
+      </p>
+      <p className="secondary small">Signed in as {email}</p>
+      <a className="button danger" href={PATHS.delete}>
+        Delete account
+      </a>
+    </>,
   );
 }

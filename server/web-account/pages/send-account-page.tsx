@@ -29,8 +29,7 @@ export function sendAccountPage(
   );
 }
 
-/** Sends one card that asks the user to confirm an action, with a way back. */
-export function sendConfirmationPage(
+export function sendAccountCardPage(
   reply: FastifyReply,
   title: string,
   content: ReactNode,
@@ -42,10 +41,25 @@ export function sendConfirmationPage(
       <div className="card">
         <h1>{title}</h1>
         {content}
-        <a className="button plain" href={PATHS.overview}>
-          Go back
-        </a>
       </div>
     </main>,
+  );
+}
+
+/** Sends a card that asks the user to confirm an action, with a way back. */
+export function sendConfirmationPage(
+  reply: FastifyReply,
+  title: string,
+  content: ReactNode,
+): FastifyReply {
+  return sendAccountCardPage(
+    reply,
+    title,
+    <>
+      {content}
+      <a className="button plain" href={PATHS.overview}>
+        Go back
+      </a>
+    </>,
   );
 }
