@@ -3,8 +3,15 @@ import { authRoutes } from '@inbox/core/contract/auth';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
-import { FormPasswordField } from '../../ui';
-import { SettingsForm } from '../settings/settings-form';
+import {
+  Button,
+  createSubmitHandler,
+  FormError,
+  FormPasswordField,
+  FormScreen,
+  showToast,
+  useUnsavedChangesGuard,
+} from '../../ui';
 
 export function ChangePasswordScreen(): ReactNode {
   const [changePassword] = api.useChangePasswordMutation();
@@ -12,8 +19,17 @@ export function ChangePasswordScreen(): ReactNode {
     resolver: valibotResolver(authRoutes.changePassword.input),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
+  const { isDirty, isSubmitting } = form.formState;
+  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
+  const submitForm = createSubmitHandler(form, async (passwords) => {
+    await changePassword(passwords).unwrap();
+    showToast('Password changed');
+    leaveScreen();
+  });
+
   return (
-    <SettingsForm form={form} onSave={(passwords) => changePassword(passwords).unwrap()}>
+    <FormScreen footer={<Button label="Save" isLoading={isSubmitting} onPress={submitForm} />}>
+      <FormError control={form.control} />
       <FormPasswordField
         control={form.control}
         name="currentPassword"
@@ -30,7 +46,8 @@ export function ChangePasswordScreen(): ReactNode {
         hint="At least 8 characters. Your other devices will be signed out."
         autoComplete="new-password"
         returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
-    </SettingsForm>
+    </FormScreen>
   );
 }
