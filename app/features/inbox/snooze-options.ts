@@ -20,7 +20,8 @@ export function listSnoozeOptions(now: DateTime, schedule: Schedule): SnoozeOpti
     { label: 'When we open', time: nextOpening && DateTime.fromJSDate(nextOpening) },
     { label: 'This evening', time: morning.set({ hour: EVENING_HOUR }) },
     { label: 'Tomorrow morning', time: morning.plus({ days: 1 }) },
-    { label: 'Next week', time: morning.plus({ weeks: 1 }).set({ weekday: 1 }) },
+    // The first Monday after tomorrow.
+    { label: 'Next week', time: morning.plus({ days: 8 }).set({ weekday: 1 }) },
   ];
   return candidates.flatMap(({ label, time }) =>
     time && time > now ? [{ label, snoozedUntil: time.toJSDate().toISOString() }] : [],
