@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { RefreshControl, Share } from 'react-native';
+import { RefreshControl, Share, StyleSheet } from 'react-native';
 import { renderScreen, startBackend } from '../../../test/app/render-app';
 import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
 import type { ThreadOverrides } from '../../../test/stand-ins/model-builders';
@@ -35,9 +35,13 @@ const THREADS: ThreadOverrides[] = [
 ];
 
 const findRow = (name: RegExp) => screen.findByRole('button', { name });
+// FlashList recycles its cells, so their order on screen is given by `top`, not by the tree.
+const getCellOffset = (element: typeof screen.root): number =>
+  StyleSheet.flatten(element.props.style)?.top ?? getCellOffset(element.parent!);
 const listRowNames = () =>
   screen
     .queryAllByTestId('inbox-row')
+    .sort((a, b) => getCellOffset(a) - getCellOffset(b))
     .map((row) => row.props.accessibilityLabel.replace('Unread, ', '').split(',')[0]);
 const expectRowNames = (names: string[]) => waitFor(() => expect(listRowNames()).toEqual(names));
 
