@@ -22,11 +22,15 @@ test('a swipe to the left marks a conversation done, and Undo restores it', asyn
   const app = await harness.openApp(business);
 
   await swipeRow(getButton(app, /Are you open Saturday/), -150);
-  await waitUntil(async () => expect(await business.getNewestConversation()).toMatchObject({ waitingSince: null }));
+  await waitUntil(async () =>
+    expect(await business.getNewestConversation()).toMatchObject({ waitingSince: null }),
+  );
   await getButton(app, 'Undo').click();
 
   await getButton(app, /^Unread.*Waiting/).waitFor();
-  await waitUntil(async () => expect(await business.getNewestConversation()).toMatchObject({ waitingSince, unreadCount: 1 }));
+  await waitUntil(async () =>
+    expect(await business.getNewestConversation()).toMatchObject({ waitingSince, unreadCount: 1 }),
+  );
 });
 
 test('scrolling pages on from the snapshot to the oldest conversation', async () => {

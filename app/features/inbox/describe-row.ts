@@ -42,7 +42,7 @@ export interface RowDescription {
 
 const CHANNELS: Record<ItemKind, Omit<IconLabel, 'color'>> = {
   call: { text: 'Call', icon: 'call' },
-  voicemail: { text: 'Voicemail', icon: 'recording' },
+  voicemail: { text: 'Voicemail', icon: 'recording-outline' },
   sms: { text: 'Text', icon: 'chatbubble' },
   email: { text: 'Email', icon: 'mail' },
   note: { text: 'Note', icon: 'lock-closed' },
@@ -78,7 +78,10 @@ function getChannel({ conversation, unsentItem }: RowSource): IconLabel {
     kind === 'call' &&
     conversation?.lastItemDirection === 'in' &&
     conversation.lastItemStatus === 'missed';
-  return { ...CHANNELS[kind], color: isMissedCall ? 'danger' : 'secondaryText' };
+  return {
+    ...CHANNELS[kind],
+    color: isMissedCall || kind === 'voicemail' ? 'danger' : 'secondaryText',
+  };
 }
 
 function listTags({ conversation, assigneeName, now }: RowSource): IconLabel[] {

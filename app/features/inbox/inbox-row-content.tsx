@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, createThemedStyles, Icon, radii, spacing, Text } from '../../ui';
 import type { RowDescription } from './describe-row';
 
+/** Fits three lines at the default text size, so that all rows are equally tall. */
+const ROW_HEIGHT = 78;
+
 interface InboxRowContentProps {
   row: RowDescription;
   /** Null for an unnamed contact, whose avatar has no initials. */
@@ -57,13 +60,12 @@ export function InboxRowContent({ row, contactName }: InboxRowContentProps): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: spacing.md, minHeight: 76, paddingStart: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md, minHeight: ROW_HEIGHT, paddingStart: spacing.lg },
   avatar: { justifyContent: 'center' },
   lines: {
     flex: 1,
     justifyContent: 'center',
-    gap: 1,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingEnd: spacing.lg,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
@@ -71,7 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   unreadDot: { width: 10, height: 10, borderRadius: radii.full, backgroundColor: colors.accent },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, marginTop: 2 },
   tag: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   tagText: { flexShrink: 1 },
 }));

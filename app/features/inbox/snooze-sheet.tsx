@@ -11,7 +11,11 @@ interface SnoozeSheetProps {
   onSnooze?: () => void;
 }
 
-export function SnoozeSheet({ conversation, onSnooze, ...sheetProps }: SnoozeSheetProps): ReactNode {
+export function SnoozeSheet({
+  conversation,
+  onSnooze,
+  ...sheetProps
+}: SnoozeSheetProps): ReactNode {
   const { snoozeConversation } = useTriageActions();
   return (
     <FutureTimeSheet

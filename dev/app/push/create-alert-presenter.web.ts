@@ -5,12 +5,12 @@ import type { AlertPresenter } from './alert-presenter';
 
 const DISPLAY_DURATION_MS = 6000;
 
-// Below the headers and above the composer, so that it covers neither one's buttons.
+// Below the header, so that it does not cover the header's buttons.
 const BANNER_STYLE = `
-  position: fixed; z-index: 10000; right: 12px; bottom: 35%; width: min(280px, 100vw - 24px);
-  padding: 12px 16px; border: 1px solid ${darkPalette.separator}; border-radius: 18px;
+  position: fixed; z-index: 10000; right: 12px; top: 60px; width: min(366px, 100vw - 24px);
+  padding: 4px 16px; border: 1px solid ${darkPalette.separator}; border-radius: 14px;
   background: ${darkPalette.fill}; color: ${darkPalette.text}; box-shadow: 0 8px 24px #0004;
-  font: 15px/20px system-ui, sans-serif; text-align: left; cursor: pointer;`;
+  font: 15px/20px -apple-system, 'Segoe UI', Roboto, sans-serif; text-align: left; cursor: pointer;`;
 const LINE_STYLE = 'display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap';
 
 function createLine(tagName: 'strong' | 'span', text: string): HTMLElement {
@@ -49,7 +49,10 @@ export function createAlertPresenter(): AlertPresenter {
       currentBanner?.remove();
       currentBanner = banner;
       document.body.append(banner);
-      setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
+      const timer = setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
+      // It stays for as long as the pointer is over it.
+      banner.addEventListener('mouseenter', () => clearTimeout(timer));
+      banner.addEventListener('mouseleave', () => banner.remove());
     },
     onAlertOpened: openedAlerts.subscribe,
   };
