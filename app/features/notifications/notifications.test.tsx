@@ -115,7 +115,7 @@ describe('Notifications screen', () => {
     const backend = await startBackend();
     await renderScreen(backend, 'Notifications');
 
-    fireEvent(await screen.findByRole('switch', { name }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText(name), 'valueChange', false);
 
     await waitFor(() =>
       expect(backend.listRequests('updateNotificationPrefs')).toEqual([{ [topic]: false }]),
@@ -129,9 +129,9 @@ describe('Notifications screen', () => {
     });
     await renderScreen(backend, 'Notifications');
 
-    fireEvent(await screen.findByRole('switch', { name: 'Texts' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Texts'), 'valueChange', false);
 
     await screen.findByText('Wait a minute.');
-    expect(screen.getByRole('switch', { name: 'Texts' })).toBeChecked();
+    expect(screen.getByLabelText('Texts')).toHaveProp(Platform.OS === 'ios' ? 'value' : 'on', true);
   });
 });
