@@ -18,8 +18,10 @@ module.exports = class AppEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
-    // RTK Query's 60-second cache eviction timers would keep the process alive.
+    // RTK Query's 60-second cache eviction timers would keep the process alive. A request that
+    // settles after the last test starts one too, so later timers are dropped.
     this.timers.forEach(clearTimeout);
+    this.global.setTimeout = () => undefined;
     await super.teardown();
   }
 };

@@ -54,6 +54,7 @@ jest.mock('expo-audio', () => {
     pause: jest.fn(),
     replace: jest.fn(),
     remove: jest.fn(),
+    release: jest.fn(),
     seekTo: jest.fn(async () => undefined),
     setPlaybackRate: jest.fn(),
     addListener: jest.fn(mockCreateSubscription),
