@@ -50,6 +50,11 @@ export function ConversationView({
     navigation.navigate('Contact', contact ? { contactId: contact.id } : newContact);
   }
 
+  function editContact(): void {
+    if (contact) navigation.navigate('EditContact', { contactId: contact.id });
+    else openContact();
+  }
+
   const buttons = (
     <View style={styles.buttons}>
       {phone !== undefined && (
@@ -83,7 +88,7 @@ export function ConversationView({
           timeline={timeline}
           customer={customer}
           preferredAddress={preferredAddress}
-          onEditContact={openContact}
+          onEditContact={editContact}
         />
         <View style={{ height: bottomInset }} />
       </KeyboardAvoidingView>
@@ -93,7 +98,7 @@ export function ConversationView({
           conversation={conversation}
           isVisible={isMenuVisible}
           onClose={() => setIsMenuVisible(false)}
-          onEditContact={openContact}
+          onEditContact={editContact}
         />
       )}
     </>
