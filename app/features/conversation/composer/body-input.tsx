@@ -8,6 +8,8 @@ import { ComposerInput } from './composer-input';
 import { insertAtCursor, type Selection } from './insert-at-cursor';
 
 const MAX_LINE_COUNT = 5;
+/** Five lines of the largest text would not fit above the keyboard. */
+const MAX_WINDOW_FRACTION = 0.25;
 const { lineHeight: LINE_HEIGHT } = typography.body;
 const VERTICAL_PADDING = (MIN_TOUCH_SIZE - LINE_HEIGHT) / 2;
 
@@ -34,13 +36,16 @@ export function BodyInput({
   onChange,
   ...inputProps
 }: BodyInputProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height: windowHeight } = useWindowDimensions();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const selectionRef = useRef<Selection>(null);
   // Controlled only until the next event, because a controlled selection makes typing jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
   const isNote = channel === 'note';
-  const maxHeight = MAX_LINE_COUNT * LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING;
+  const maxHeight = Math.min(
+    MAX_LINE_COUNT * LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING,
+    MAX_WINDOW_FRACTION * windowHeight,
+  );
 
   function insertSavedReply(body: string): void {
     const selection = selectionRef.current ?? { start: value.length, end: value.length };

@@ -4,10 +4,10 @@ import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import type { Timeline } from '../../../data';
-import { FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
+import { Badge, FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
 import { useCurrentTime } from '../../inbox/use-current-time';
 import { formatDay } from '../../scheduling/time-labels';
-import { OlderItemsStatus } from './older-items-status';
+import { OlderItemsNotice } from './older-items-notice';
 import { TimelineItem } from './timeline-item';
 import { buildTimelineRows, type TimelineRow } from './timeline-rows';
 
@@ -82,11 +82,16 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={loadOlder}
         onStartReachedThreshold={1}
-        ListHeaderComponent={<OlderItemsStatus timeline={timeline} />}
+        ListHeaderComponent={<OlderItemsNotice timeline={timeline} />}
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
       />
+      {isScrolledBack && timeline.isLoadingOlder && (
+        <View style={styles.loadingBadge}>
+          <Badge tone="neutral" label="Loading earlier messages…" />
+        </View>
+      )}
       {isScrolledBack && (
         <IconButton
           icon="arrow-down"
@@ -104,6 +109,7 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   divider: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  loadingBadge: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
   newestButton: {
     position: 'absolute',
     end: spacing.lg,
