@@ -2,9 +2,9 @@ import type { CallControl } from '@inbox/server/providers/call-control';
 import type { ProviderContext } from '@inbox/server/providers/provider-context';
 import * as v from 'valibot';
 import { createControlClient } from './control/control-client';
-import { joinRequestSchema, type JoinResponse } from './signaling';
+import { joinRequestSchema, type JoinResponse } from './signalling';
 
-/** One server's client of the carrier. It also relays WebRTC signaling from the app's lane. */
+/** One server's client of the carrier. It also relays WebRTC signalling from the app's lane. */
 export function createCarrierCallControl(
   controlUrl: string,
   { lane, logger }: ProviderContext,

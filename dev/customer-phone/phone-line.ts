@@ -37,6 +37,7 @@ export function createPhoneLine(phone: Softphone, listeners: LineListeners): Pho
 
   function trackCall(newCall: SoftphoneCall): void {
     call = newCall;
+    speechQueue = Promise.resolve();
     call.media.events.on('frame', ({ payload }) => listeners.onAudio(decodePcmu(payload)));
     call.media.events.on('digit', (digit) =>
       updateState({ receivedDigits: state.receivedDigits + digit }),

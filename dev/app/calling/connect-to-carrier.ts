@@ -1,6 +1,6 @@
 import type { Lane } from '@inbox/app/providers/lane';
 import * as v from 'valibot';
-import { joinResponseSchema, type JoinRequest } from '../../carrier/signaling';
+import { joinResponseSchema, type JoinRequest } from '../../carrier/signalling';
 import type { DataChannel, PeerConnection } from './calling-platform';
 
 const CONNECT_TIMEOUT_MS = 20_000;
@@ -27,19 +27,19 @@ export async function connectToCarrier(options: ConnectOptions): Promise<void> {
 
     function handleMessage(payload: unknown): void {
       if (!v.is(joinResponseSchema, payload) || payload.requestId !== requestId) return;
-      stopSignaling();
+      stopSignalling();
       if (payload.answer === null) fail('the carrier refused the ticket');
       else connection.setRemoteDescription({ type: 'answer', sdp: payload.answer }).catch(reject);
     }
 
     // The lane drops payloads while its socket is closed, so a reconnect repeats the request.
     const subscriptions = [lane.onMessage(handleMessage), lane.onConnect(sendRequest)];
-    function stopSignaling(): void {
+    function stopSignalling(): void {
       for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
     }
 
     const timeout = setTimeout(() => fail('the connection timed out'), CONNECT_TIMEOUT_MS);
-    cleanups.push(stopSignaling, () => clearTimeout(timeout));
+    cleanups.push(stopSignalling, () => clearTimeout(timeout));
     channel.onopen = () => resolve();
     channel.onclose = () => fail('the carrier closed the connection');
     connection.onconnectionstatechange = () => {
