@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { PlaybackProvider } from '../voicemail/playback-context';
 import { CallControlsContext, HasCallContext } from './call-context';
 import { createCurrentCallStore } from './current-call';
 import { ActiveCallScreen } from './screens/active-call-screen';
@@ -16,7 +17,6 @@ import { RingScreen } from './screens/ring-screen';
 import { useCallAlerts } from './use-call-alerts';
 import { useCallController } from './use-call-controller';
 import { useCallNotices } from './use-call-notices';
-import { PlaybackProvider } from '../voicemail/playback-context';
 
 /** Rings for incoming calls, and draws the current call over or above `children`. */
 export function CallProvider({ children }: PropsWithChildren): ReactNode {

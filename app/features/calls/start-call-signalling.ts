@@ -10,8 +10,11 @@ import type { CurrentCall } from './current-call';
 
 const ACKNOWLEDGE_INTERVAL_MS = 2000;
 
-/** A ring stops after this long without an update, because its end could not be reported. */
-export const RING_UPDATE_TIMEOUT_MS = 10_000;
+/**
+ * A ring stops after this many acknowledgements without a reply, because its end could not be
+ * reported either. It is a count and not a duration: timers pause while the app is in the background.
+ */
+const MAX_UNANSWERED_COUNT = 5;
 
 function getEndReason(call: CurrentCall, { outcome }: CallUpdate): SystemCallEndReason {
   if (outcome === 'answered_elsewhere' || outcome === 'failed') return outcome;
@@ -24,21 +27,21 @@ export function startCallSignalling(runtime: CallRuntime): Unsubscribe {
   const { lane } = services;
   /** Calls that rang during the current call. They are acknowledged only after it has ended. */
   const waitingCallIds = new Set<string>();
-  let lastUpdateTime = 0;
+  let unansweredCount = 0;
 
   function handleRing({ callId, party }: CallUpdate): void {
     if (store.getCall()) {
       waitingCallIds.add(callId);
       return;
     }
-    lastUpdateTime = Date.now();
+    unansweredCount = 0;
     acknowledgeCall(lane, callId);
     runtime.session = openCallSession(services, store, { callId, party, status: 'ringing' });
     void runtime.session.ring();
   }
 
   function updateCurrentCall(call: CurrentCall, update: CallUpdate): void {
-    lastUpdateTime = Date.now();
+    unansweredCount = 0;
     // Another instance of the app with the same sign-in can also answer.
     const isAnsweredElsewhere = call.status === 'ringing' && update.status !== 'ringing';
     if (update.status === 'ended' || isAnsweredElsewhere) {
@@ -63,7 +66,8 @@ export function startCallSignalling(runtime: CallRuntime): Unsubscribe {
   function refreshCurrentCall(): void {
     const call = store.getCall();
     if (!call) return;
-    const isStale = Date.now() - lastUpdateTime > RING_UPDATE_TIMEOUT_MS;
+    unansweredCount += 1;
+    const isStale = unansweredCount > MAX_UNANSWERED_COUNT;
     if (call.status === 'ringing' && isStale) runtime.session?.close('unanswered');
     acknowledgeCall(lane, call.callId);
   }

@@ -11,7 +11,6 @@ import { ScrollView, TextInput, View } from 'react-native';
 import { useContactByAddress } from '../../data';
 import {
   createThemedStyles,
-  FieldMessage,
   Icon,
   MIN_TOUCH_SIZE,
   radii,
@@ -77,7 +76,15 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
           style={[styles.input, keys === '' && styles.emptyInput]}
         />
         <View style={styles.message}>
-          <FieldMessage error={errorMessage} hint={contact?.name ?? undefined} />
+          {errorMessage ? (
+            <Text role="alert" aria-live="polite" variant="callout" color="danger" align="center">
+              {errorMessage}
+            </Text>
+          ) : (
+            <Text variant="callout" color="secondaryText" numberOfLines={1}>
+              {contact?.name}
+            </Text>
+          )}
         </View>
       </View>
       <Keypad allowsPlus onPressKey={(key) => changeKeys(toDialKeys(keys + key))} />
@@ -122,7 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   emptyInput: { fontSize: typography.title.fontSize },
-  message: { minHeight: spacing.xl, alignItems: 'center' },
+  message: { minHeight: spacing.xl, alignItems: 'center', paddingHorizontal: spacing.xl },
   actions: {
     flexDirection: 'row',
     alignSelf: 'center',

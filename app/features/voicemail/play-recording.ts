@@ -54,6 +54,6 @@ export function playRecording(options: PlaybackOptions): () => void {
   return () => {
     phase = 'stopped';
     player?.pause();
-    player?.remove();
+    player?.release();
   };
 }

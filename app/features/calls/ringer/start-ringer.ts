@@ -22,6 +22,6 @@ export function startRinger(): () => void {
   return () => {
     Vibration.cancel();
     player.pause();
-    player.remove();
+    player.release();
   };
 }

@@ -1,0 +1,201 @@
+import { randomUUID } from 'node:crypto';
+import { CALLS_LANE } from '@inbox/core/contract/calls';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createAudioPlayer } from 'expo-audio';
+import { Vibration } from 'react-native';
+import { denyMicrophone, renderCalls } from '../../../test/app/render-calls';
+import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
+import { createFakeSystemCallScreen } from '../../../test/stand-ins/fake-calling';
+import { createFakePush } from '../../../test/stand-ins/fake-push';
+import { buildMember } from '../../../test/stand-ins/model-builders';
+
+const queryButton = (name: string) => screen.queryByRole('button', { name });
+
+describe('an incoming call', () => {
+  test('shows the caller, the business and the last message', async () => {
+    await (await renderCalls()).startRing();
+
+    expect(screen.getByRole('heading', { name: 'Maria Lopez' })).toBeOnTheScreen();
+    expect(screen.getByText('Calling Acme Plumbing')).toBeOnTheScreen();
+    expect(screen.getByText('My sink is leaking')).toBeOnTheScreen();
+  });
+
+  test('is acknowledged', async () => {
+    const { backend, callId, startRing } = await renderCalls();
+
+    await startRing();
+
+    await waitFor(() =>
+      expect(backend.listLaneMessages(CALLS_LANE)).toContainEqual({ type: 'acknowledge', callId }),
+    );
+  });
+
+  test('rings and vibrates until the caller hangs up', async () => {
+    const { startRing, sendUpdate } = await renderCalls();
+    await startRing();
+    await waitFor(() => expect(Vibration.vibrate).toHaveBeenCalled());
+    const ringtone = jest.mocked(createAudioPlayer).mock.results[0]!.value;
+
+    sendUpdate('ended');
+
+    await waitFor(() => expect(Vibration.cancel).toHaveBeenCalled());
+    expect(ringtone.pause).toHaveBeenCalled();
+  });
+
+  test('says which teammate answered', async () => {
+    const teammate = buildMember({ id: randomUUID(), displayName: 'Sam', role: 'teammate' });
+    const app = await renderCalls({ business: { members: [buildMember(), teammate] } });
+    await app.startRing();
+
+    app.sendUpdate('ended', { outcome: 'answered_elsewhere', handledByMemberId: teammate.id });
+
+    expect(await screen.findByText('Answered by Sam')).toBeOnTheScreen();
+  });
+
+  test('can be declined with a text', async () => {
+    const { backend, callId, startRing } = await renderCalls();
+    await startRing();
+
+    await pressButton('Decline with a text');
+    await pressButton("I'm on my way.");
+
+    await waitFor(() =>
+      expect(backend.listRequests('declineCall')).toMatchObject([
+        { id: callId, text: { body: "I'm on my way." } },
+      ]),
+    );
+  });
+
+  test('offers no text to a caller who cannot receive one', async () => {
+    const { startRing, party } = await renderCalls();
+
+    await startRing({ party: { ...party, canReceiveTexts: false } });
+
+    expect(queryButton('Decline with a text')).not.toBeOnTheScreen();
+  });
+
+  test('is not answered while the microphone is denied', async () => {
+    const { backend, startRing } = await renderCalls();
+    await startRing();
+    denyMicrophone();
+
+    await pressButton('Answer');
+
+    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(backend.listRequests('answerCall')).toEqual([]);
+  });
+
+  test('opens its conversation if its alert is opened after it ended', async () => {
+    const push = createFakePush();
+    const { backend, callId, party, sendUpdate } = await renderCalls({ push });
+    const alert = { topic: 'calls', priority: 'high', title: '', body: '' } as const;
+    act(() => push.openAlert({ ...alert, callId, conversationId: party.conversationId }));
+    await waitFor(() => expect(backend.listLaneMessages(CALLS_LANE)).not.toEqual([]));
+
+    sendUpdate('ended');
+
+    expect(await screen.findByText('Are you open Saturday?')).toBeOnTheScreen();
+  });
+});
+
+describe('an active call', () => {
+  let app: Awaited<ReturnType<typeof renderCalls>>;
+
+  beforeEach(async () => {
+    app = await renderCalls();
+    await app.answerCall();
+  });
+
+  test.each([
+    ['Mute', 'setMuted'],
+    ['Speaker', 'setSpeakerOn'],
+  ] as const)('%s calls %s', async (label, method) => {
+    await pressButton(label);
+
+    expect(app.calling.audio[method]).toHaveBeenCalledWith(true);
+  });
+
+  test('the keypad sends digits', async () => {
+    app.backend.handle('listContacts', () => ({ contacts: [], nextCursor: null }));
+    // The Dialer, under the call screen, has keys with the same labels.
+    await selectOption('Contacts');
+
+    for (const label of ['Keypad', '4', 'Pound']) await pressButton(label);
+
+    expect(app.calling.audio.sendDigits.mock.calls).toEqual([['4'], ['#']]);
+  });
+
+  test('Hang up leaves the audio and tells the server', async () => {
+    await pressButton('Hang up');
+
+    await waitFor(() => expect(app.backend.listRequests('endCall')).toEqual([{ id: app.callId }]));
+    expect(app.calling.audio.leave).toHaveBeenCalled();
+  });
+
+  test('shrinks to a bar above the conversation', async () => {
+    await pressButton('Conversation');
+
+    expect(await screen.findByText('Are you open Saturday?')).toBeOnTheScreen();
+    expect(queryButton('Return to the call with Maria Lopez')).toBeOnTheScreen();
+  });
+
+  test('lost audio ends the call with a message', async () => {
+    app.calling.join.mock.calls[0]![1].onDisconnect();
+
+    expect(await screen.findByText('The call was dropped.')).toBeOnTheScreen();
+    expect(queryButton('Hang up')).not.toBeOnTheScreen();
+  });
+});
+
+describe('with a system call screen', () => {
+  const systemCallScreen = createFakeSystemCallScreen();
+
+  test('the app plays no ringtone of its own', async () => {
+    await (await renderCalls({ systemCallScreen })).answerCall();
+
+    expect(systemCallScreen.reportIncoming).toHaveBeenCalledTimes(1);
+    expect(createAudioPlayer).not.toHaveBeenCalled();
+  });
+
+  test('the app rings by itself if the system refuses the call', async () => {
+    systemCallScreen.reportIncoming.mockRejectedValueOnce(new Error('Refused'));
+
+    await (await renderCalls({ systemCallScreen })).startRing();
+
+    await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+  });
+
+  test.each([
+    ['answer', 'answerCall'],
+    ['end', 'declineCall'],
+  ] as const)('"%s" on a ringing call requests %s', async (type, routeName) => {
+    const { backend, callId, startRing } = await renderCalls({ systemCallScreen });
+    await startRing();
+
+    await act(async () => systemCallScreen.emitAction({ type, callId }));
+
+    await waitFor(() => expect(backend.listRequests(routeName)).toEqual([{ id: callId }]));
+  });
+
+  test('the end of a call is reported', async () => {
+    const { callId, answerCall, sendUpdate } = await renderCalls({ systemCallScreen });
+    await answerCall();
+
+    sendUpdate('ended');
+
+    await waitFor(() =>
+      expect(systemCallScreen.reportEnded).toHaveBeenCalledWith(callId, 'remote_ended'),
+    );
+  });
+
+  test('an outgoing call that the system refuses is not joined', async () => {
+    systemCallScreen.reportOutgoing.mockRejectedValueOnce(new Error('Refused'));
+    const { backend, calling } = await renderCalls({ systemCallScreen });
+
+    await fillField('Phone number', '4155550123');
+    await pressButton('Call');
+
+    await waitFor(() => expect(backend.listRequests('endCall')).toHaveLength(1));
+    expect(calling.join).not.toHaveBeenCalled();
+  });
+});
