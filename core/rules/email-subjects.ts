@@ -1,4 +1,5 @@
 const REPLY_PREFIXES = /^(?:(?:re|aw|sv|antw|odp|回复)(?:\[\d+\])? ?[:：]\s*)+/i;
+const FORWARD_PREFIX = /^\[?(fwd?|wg|tr|rv|enc|doorst|转发|転送) ?[:：]/i;
 
 function removeReplyPrefixes(subject: string | null): string {
   return (subject ?? '').replace(REPLY_PREFIXES, '');
@@ -6,6 +7,10 @@ function removeReplyPrefixes(subject: string | null): string {
 
 export function hasReplyPrefix(subject: string): boolean {
   return REPLY_PREFIXES.test(subject);
+}
+
+export function hasForwardPrefix(subject: string): boolean {
+  return FORWARD_PREFIX.test(subject);
 }
 
 /** Returns the subject with exactly one "Re:". */

@@ -73,6 +73,13 @@ test('suggests the contact whose number the email mentions', async () => {
   });
 });
 
+test('suggests no contact from the text of a forward', async () => {
+  await business.receiveText('Hello');
+  await receiveItem({ subject: 'Fwd: Leak', text: 'Call me on (415) 555-0123.' });
+
+  expect(await business.getNewestConversation()).toMatchObject({ suggestedAddress: null });
+});
+
 describe('the envelope chooses the workspace', () => {
   test('one email to two workspaces makes one item in each', async () => {
     const otherBusiness = await server.createBusiness();

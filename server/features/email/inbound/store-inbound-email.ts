@@ -1,5 +1,6 @@
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import type { Attachment } from '@inbox/core/models/item';
+import { hasForwardPrefix } from '@inbox/core/rules/email-subjects';
 import type { ServerContext } from '../../../platform/context';
 import type { InlineImage } from '../../../platform/db/tables/email';
 import { storeFile } from '../../../platform/files/file-store';
@@ -101,6 +102,9 @@ export async function storeInboundEmail(
 
   scheduleArrivalAlert(context, write, { contact, item });
   if (isAutomatic || mayBeForged) return;
-  await suggestSamePerson(write, { conversationId: item.conversationId, text: body });
+  // The numbers and addresses in a forward are other people's.
+  if (!hasForwardPrefix(subject)) {
+    await suggestSamePerson(write, { conversationId: item.conversationId, text: body });
+  }
   await queueAutoReplyEmail(write, contact, item);
 }

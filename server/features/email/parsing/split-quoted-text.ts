@@ -1,3 +1,5 @@
+import { hasForwardPrefix } from '@inbox/core/rules/email-subjects';
+
 /*
  * Mail clients quote in two ways: they prefix lines with ">", or they append the earlier message
  * under a block of its headers. In doubt, text counts as new, because folding it would hide it.
@@ -10,7 +12,6 @@ const MAX_HEADER_BLOCK_LINE_COUNT = 10;
 const TIME = /\d:\d\d/;
 const DATE = /\b(19|20)\d\d\b|\d[./]\d\d?[./]\d\d/;
 const UNFINISHED_QUOTE_LINE = /^>.{64,}[\p{L},]$/u;
-const FORWARD_SUBJECT = /^\[?(fwd?|wg|tr|rv|enc|doorst|转发|転送) ?[:：]/i;
 const FORWARD_MARKER =
   /^[-> ]*(begin forwarded message|forwarded message|weitergeleitete nachricht|message transféré|mensaje reenviado)[-: ]*$/i;
 const ORIGINAL_MESSAGE_MARKER =
@@ -128,7 +129,7 @@ export function splitQuotedText(text: string, subject: string): SplitText {
   const newText = joinLines(sourceLines.filter((_, index) => !isQuoted(index)));
   const firstQuotedIndex = lines.findIndex((line, index) => line !== '' && isQuoted(index));
   const isForward =
-    FORWARD_SUBJECT.test(subject) ||
+    hasForwardPrefix(subject) ||
     lines.slice(0, firstQuotedIndex + 1).some((line) => FORWARD_MARKER.test(line));
   if (isForward || newText === '') return { newText: joinLines(sourceLines), quotedText: null };
   return {
