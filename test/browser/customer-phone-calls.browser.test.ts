@@ -20,6 +20,16 @@ async function reachVoicemail(phone: Page) {
   await waitForText(phone, 'Recording your voicemail');
 }
 
+async function ringCustomerPhone() {
+  const phone = await harness.openCustomerPhone();
+  await waitForText(phone, 'Calls from the business ring here');
+  const app = await harness.openApp(business);
+  await openTab(app, 'Dialer');
+  await getField(app, 'Phone number').fill(CUSTOMER_PHONE);
+  await getButton(app, 'Call').click();
+  return { phone, app };
+}
+
 function waitForTranscript(expected: RegExp) {
   return waitUntil(async () => {
     const items = await business.listNewestItems();
@@ -52,16 +62,18 @@ test('sends the microphone into a voicemail', async () => {
 });
 
 test('takes a call from the business and shows its keypad digits', async () => {
-  const phone = await harness.openCustomerPhone();
-  await waitForText(phone, 'Calls from the business ring here');
-  const app = await harness.openApp(business);
-  await openTab(app, 'Dialer');
-  await getField(app, 'Phone number').fill(CUSTOMER_PHONE);
-  await getButton(app, 'Call').click();
+  const { phone, app } = await ringCustomerPhone();
   await getButton(phone, 'Answer').click();
   await app.getByRole('timer').waitFor();
   await getButton(app, 'Keypad').click();
   await app.getByRole('dialog').getByRole('button', { name: 'Pound' }).click();
 
   await waitForText(phone, 'Keys pressed: #');
+});
+
+test('declines a call from the business as busy', async () => {
+  const { phone, app } = await ringCustomerPhone();
+  await getButton(phone, 'Decline').click();
+
+  await waitForText(app, /busy/i);
 });

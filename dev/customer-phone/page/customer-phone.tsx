@@ -6,6 +6,22 @@ import { EmailPanel } from './email-panel';
 import { usePolledList } from './requests';
 import { TextPanel } from './text-panel';
 
+interface IdentityFieldProps {
+  label: string;
+  type: 'tel' | 'email';
+  value: string;
+  onChange: (value: string) => void;
+}
+
+function IdentityField({ label, type, value, onChange }: IdentityFieldProps): ReactElement {
+  return (
+    <label>
+      {label}
+      <input type={type} value={value} onChange={(event) => onChange(event.target.value)} />
+    </label>
+  );
+}
+
 export function CustomerPhone(): ReactElement {
   const businesses = usePolledList<BusinessListing>('/businesses');
   const [businessNumber, setBusinessNumber] = useState('');
@@ -33,22 +49,18 @@ export function CustomerPhone(): ReactElement {
             ))}
           </select>
         </label>
-        <label>
-          Your number
-          <input
-            type="tel"
-            value={customerNumber}
-            onChange={(event) => setCustomerNumber(event.target.value)}
-          />
-        </label>
-        <label>
-          Your email
-          <input
-            type="email"
-            value={customerEmail}
-            onChange={(event) => setCustomerEmail(event.target.value)}
-          />
-        </label>
+        <IdentityField
+          label="Your number"
+          type="tel"
+          value={customerNumber}
+          onChange={setCustomerNumber}
+        />
+        <IdentityField
+          label="Your email"
+          type="email"
+          value={customerEmail}
+          onChange={setCustomerEmail}
+        />
       </div>
       {business && (
         <div className="panels">
