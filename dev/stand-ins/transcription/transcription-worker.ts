@@ -15,6 +15,8 @@ onnxEnvironment.wasm.numThreads = 1;
 onnxEnvironment.logLevel = 'error';
 
 process.on('disconnect', () => process.exit());
+// A response fails with EPIPE if the parent died before "disconnect" was delivered.
+process.on('error', () => process.exit());
 
 const modelDirectory = process.argv[2] ?? DEFAULT_MODEL_DIRECTORY;
 let detectVoice: VoiceDetector | undefined;
