@@ -26,6 +26,11 @@ export const appProjects = ['ios', 'android'].map((platform) => ({
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/(@react-native/babel-preset|react-native-(reanimated|worklets)/plugin)/',
   ],
+  moduleNameMapper: {
+    // The entry that Metro resolves. The CommonJS build's gesture callbacks are not worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testEnvironment: '<rootDir>/test/app/environment.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/mock-native-modules.ts', '<rootDir>/test/app/setup.ts'],
