@@ -19,7 +19,7 @@ test('Acceptance check 6: two texts on a closed day get one reply, marked as an 
   await business.receiveText('Are you open today?');
   await business.receiveText('Hello?');
 
-  await page.getByRole('link', { name: /back/i }).or(getButton(page, /back/i)).click();
+  await page.getByLabel('Home, back').click();
   await openTab(page, 'Inbox');
   await getButton(page, /Hello\?/).click();
   await waitForText(page, /Auto-reply/);

@@ -16,7 +16,7 @@ test('Acceptance check 7: a saved reply is inserted from the picker and delivere
   await getButton(page, 'Save').click();
   await getButton(page, /^Arriving soon/).waitFor();
 
-  await page.getByRole('link', { name: /back/i }).or(getButton(page, /back/i)).click();
+  await page.getByLabel('Home, back').click();
   await openTab(page, 'Inbox');
   await getButton(page, /Are you coming\?/).click();
   await getButton(page, 'Saved replies').click();

@@ -27,7 +27,7 @@ export function BlockedScreen(): ReactNode {
   const setBlocked = useSetBlocked();
   return (
     <Screen isCentered>
-      <OfflineBanner message="You’re offline, so this list may be incomplete." />
+      <OfflineBanner message="This list may be incomplete." />
       {!isReadOnly && <BlockAddressField />}
       <ContactList
         list={list}
@@ -38,7 +38,7 @@ export function BlockedScreen(): ReactNode {
             message="You can also block someone from their conversation."
           />
         }
-        renderAction={(contact) => (
+        renderTrailing={(contact) => (
           <Button
             label="Unblock"
             accessibilityLabel={`Unblock ${getContactName(contact)}`}

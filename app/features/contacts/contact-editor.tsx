@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { FormTextField } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { useEditor } from '../editing/use-editor';
 import { AddressFields } from './address-fields';
 import { createContactFormSchema, toContactFormValues, type EditedContact } from './contact-form';
@@ -15,24 +15,22 @@ export function ContactEditor({ contact }: { contact: EditedContact }): ReactNod
   });
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="name"
         label="Name"
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!contact.name}
-        readOnly={!editor.isEditable}
       />
       <AddressFields editor={editor} field="phones" />
       <AddressFields editor={editor} field="emails" />
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="note"
         label="Note"
         hint="Only you and your team see this."
         multiline
-        readOnly={!editor.isEditable}
       />
     </EditorScreen>
   );

@@ -13,7 +13,7 @@ const AVATAR_SIZE = 40;
 interface ContactListProps {
   list: ContactListState;
   emptyState: ReactElement;
-  renderAction?: (contact: Contact) => ReactNode;
+  renderTrailing?: (contact: Contact) => ReactNode;
   onSelect: (contact: Contact) => void;
 }
 
@@ -39,7 +39,7 @@ function ListStatus({
 export function ContactList({
   list,
   emptyState,
-  renderAction,
+  renderTrailing,
   onSelect,
 }: ContactListProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -61,7 +61,7 @@ export function ContactList({
             )}
           </View>
         </Touchable>
-        {renderAction?.(contact)}
+        {renderTrailing?.(contact)}
       </View>
     );
   }

@@ -1,8 +1,9 @@
+import { isContactBlocked } from '@inbox/core/models/contact';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
+import { Badge, EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
 import { useDebouncedValue } from '../editing/use-debounced-value';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { ContactList } from './contact-list';
@@ -50,7 +51,7 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
   );
   return (
     <Screen isCentered>
-      <OfflineBanner message="You’re offline. These are the contacts saved on this phone." />
+      <OfflineBanner message="These are the contacts saved on this phone." />
       <SearchField
         label="Search contacts"
         value={searchText}
@@ -60,6 +61,7 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
       <ContactList
         list={list}
         emptyState={emptyState}
+        renderTrailing={(contact) => isContactBlocked(contact) && <Badge label="Blocked" />}
         onSelect={({ id }) => navigation.navigate('Contact', { contactId: id })}
       />
     </Screen>

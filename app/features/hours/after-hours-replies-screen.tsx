@@ -2,8 +2,8 @@ import { hoursSettingsSchema } from '@inbox/core/contract/hours';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useBusiness } from '../../data';
-import { FormTextField } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { SwitchSection } from './switch-section';
 import { useHoursEditor } from './use-hours-editor';
 
@@ -17,21 +17,19 @@ export function AfterHoursRepliesScreen(): ReactNode {
   const editor = useHoursEditor(formSchema, useBusiness().hours);
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="afterHoursSms"
         label="Reply to texts"
         hint="Sent while you’re closed, at most once in 12 hours to each person. Leave it empty to send nothing."
         multiline
-        readOnly={!editor.isEditable}
       />
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="afterHoursEmail"
         label="Reply to email"
         hint="Newsletters and other automatic mail get no reply."
         multiline
-        readOnly={!editor.isEditable}
       />
       <SwitchSection
         editor={editor}

@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, useBusiness } from '../../data';
@@ -30,7 +31,7 @@ interface BusyPeriodOptionsProps {
 export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): ReactNode {
   const navigation = useAppNavigation();
   const { timeZone } = useBusiness().workspace;
-  const [openedAt] = useState(() => new Date());
+  const [openedAt] = useState(() => DateTime.now().toJSDate());
   const [customTime, setCustomTime] = useState(() =>
     toTimeOfDay(getEndAfterDuration(openedAt, DEFAULT_CUSTOM_DURATION_MINUTES), timeZone),
   );
@@ -70,7 +71,7 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
             key={label}
             title={label}
             value={`until ${formatLocalTime(until, timeZone)}`}
-            hasChevron={false}
+            color="accent"
             isDisabled={isSaving}
             onPress={() => setBusyUntil(until)}
           />

@@ -75,8 +75,15 @@ export function DayEditor(props: DayEditorProps): ReactNode {
         <Text weight="600" style={styles.fill}>
           {dayName}
         </Text>
-        {!day.open && <Text color="secondaryText">Closed</Text>}
-        {day.open && isAllDay(day) && <Text color="secondaryText">Open 24 hours</Text>}
+        {day.open ? (
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={`More options for ${dayName}`}
+            onPress={() => setIsMenuVisible(true)}
+          />
+        ) : (
+          <Text color="secondaryText">Closed</Text>
+        )}
         <Switch
           label={`Open on ${dayName}`}
           value={day.open}
@@ -85,46 +92,44 @@ export function DayEditor(props: DayEditorProps): ReactNode {
       </View>
       {day.open && (
         <View style={styles.body}>
-          <View style={[styles.fill, styles.windows]}>
-            {hasPickers ? (
-              <WindowFields
-                startLabel={`${dayName} opens`}
-                endLabel={`${dayName} closes`}
-                window={day}
-                onChange={changeFirstWindow}
-              />
-            ) : (
+          {hasPickers ? (
+            <WindowFields
+              startLabel={`${dayName} opens`}
+              endLabel={`${dayName} closes`}
+              window={day}
+              onChange={changeFirstWindow}
+            />
+          ) : (
+            <View style={styles.window}>
+              <Text color="secondaryText" style={styles.fill}>
+                Open 24 hours
+              </Text>
               <Chip
                 label="Set hours"
                 icon="time-outline"
                 accessibilityLabel={`Set hours for ${dayName}`}
                 onPress={() => onChange(WORKING_DAY)}
               />
-            )}
-            {day.secondWindow && (
-              <WindowFields
-                startLabel={`${dayName} reopens`}
-                endLabel={`${dayName} closes again`}
-                window={day.secondWindow}
-                onChange={(secondWindow) => onChange({ ...day, secondWindow })}
-              />
-            )}
-            <FieldMessage hint={hint} error={error} />
-            {isCopySuggested && (
-              <Button
-                label="Copy to all days"
-                icon="copy-outline"
-                variant="secondary"
-                size="compact"
-                onPress={onCopyToAllDays}
-              />
-            )}
-          </View>
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={`More options for ${dayName}`}
-            onPress={() => setIsMenuVisible(true)}
-          />
+            </View>
+          )}
+          {day.secondWindow && (
+            <WindowFields
+              startLabel={`${dayName} reopens`}
+              endLabel={`${dayName} closes again`}
+              window={day.secondWindow}
+              onChange={(secondWindow) => onChange({ ...day, secondWindow })}
+            />
+          )}
+          <FieldMessage hint={hasPickers && isAllDay(day) ? 'Open 24 hours' : hint} error={error} />
+          {isCopySuggested && (
+            <Button
+              label="Copy to all days"
+              icon="copy-outline"
+              variant="secondary"
+              size="compact"
+              onPress={onCopyToAllDays}
+            />
+          )}
         </View>
       )}
       <ActionMenu
@@ -154,7 +159,7 @@ function WindowFields({ startLabel, endLabel, window, onChange }: WindowFieldsPr
         onChange={(start) => onChange({ start, end: window.end })}
       />
       <Text aria-hidden color="secondaryText">
-        to
+        –
       </Text>
       <DateTimeField
         label={endLabel}
@@ -167,16 +172,15 @@ function WindowFields({ startLabel, endLabel, window, onChange }: WindowFieldsPr
 }
 
 const styles = StyleSheet.create({
-  container: { paddingHorizontal: spacing.lg },
+  container: { paddingStart: spacing.lg, paddingEnd: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 52 },
   fill: { flex: 1 },
-  body: { flexDirection: 'row', paddingBottom: spacing.md },
-  windows: { alignItems: 'flex-start', gap: spacing.sm },
+  body: { alignItems: 'flex-start', gap: spacing.sm, paddingBottom: spacing.md },
   window: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignSelf: 'stretch',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
 });

@@ -2,8 +2,8 @@ import { hoursSettingsSchema } from '@inbox/core/contract/hours';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useBusiness } from '../../data';
-import { FormTextField } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { SwitchSection } from './switch-section';
 import { useHoursEditor } from './use-hours-editor';
 
@@ -13,21 +13,19 @@ export function GreetingsScreen(): ReactNode {
   const editor = useHoursEditor(formSchema, useBusiness().hours);
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="greeting"
         label="Voicemail greeting"
         hint="Read aloud to callers before they leave a message."
         multiline
-        readOnly={!editor.isEditable}
       />
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="closedGreeting"
         label="Greeting while closed"
         hint="Leave it empty to use the same greeting at all times."
         multiline
-        readOnly={!editor.isEditable}
       />
       <SwitchSection
         editor={editor}

@@ -2,8 +2,8 @@ import { hoursSettingsSchema } from '@inbox/core/contract/hours';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useBusiness } from '../../data';
-import { FormTextField } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { SwitchSection } from './switch-section';
 import { useHoursEditor } from './use-hours-editor';
 
@@ -19,13 +19,12 @@ export function MissedCallTextScreen(): ReactNode {
         title="Text callers I miss"
         hint="They hear from you right away, before they try someone else."
       />
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="missedCallText"
         label="Message"
         hint="Each person gets at most one automatic text in 12 hours, and none after they reply STOP."
         multiline
-        readOnly={!editor.isEditable}
       />
     </EditorScreen>
   );

@@ -1,6 +1,7 @@
 import type { Business } from '@inbox/core/models/business';
 import { getBusyUntil } from '@inbox/core/rules/busy-period';
 import { isOpenAt } from '@inbox/core/rules/hours';
+import { DateTime } from 'luxon';
 import { useSyncExternalStore } from 'react';
 import { useBusiness } from '../../data';
 
@@ -22,5 +23,7 @@ function getOpenStatus({ hours, workspace }: Business, now: Date): OpenStatus {
 /** Re-renders only when the status changes. It needs no connection. */
 export function useOpenStatus(): OpenStatus {
   const business = useBusiness();
-  return useSyncExternalStore(subscribeToClock, () => getOpenStatus(business, new Date()));
+  return useSyncExternalStore(subscribeToClock, () =>
+    getOpenStatus(business, DateTime.now().toJSDate()),
+  );
 }

@@ -4,8 +4,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { api, useBusiness } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { FormTextField, ListRow, ListSection, useSnackbar } from '../../ui';
+import { ListRow, ListSection, useSnackbar } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { useAwaitMutation } from '../editing/use-await-mutation';
 import { useEditor } from '../editing/use-editor';
 
@@ -37,8 +38,8 @@ export function SavedReplyScreen({ route }: RootScreenProps<'SavedReply'>): Reac
 
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="title"
         label="Title"
         hint="Helps you find it. Customers don’t see it."
@@ -46,15 +47,8 @@ export function SavedReplyScreen({ route }: RootScreenProps<'SavedReply'>): Reac
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => editor.form.setFocus('body')}
-        readOnly={!editor.isEditable}
       />
-      <FormTextField
-        control={editor.form.control}
-        name="body"
-        label="Reply"
-        multiline
-        readOnly={!editor.isEditable}
-      />
+      <EditorTextField editor={editor} name="body" label="Reply" multiline />
       {savedReply && editor.isEditable && (
         <ListSection>
           <ListRow

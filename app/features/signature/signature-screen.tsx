@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { api, useBusiness, useUploadFile } from '../../data';
-import { FormTextField, HtmlView, ListSection, spacing } from '../../ui';
+import { HtmlView, ListSection, spacing } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { useDebouncedValue } from '../editing/use-debounced-value';
 import { useEditor } from '../editing/use-editor';
 import { LogoField } from './logo-field';
@@ -51,20 +52,13 @@ export function SignatureScreen(): ReactNode {
   return (
     <EditorScreen editor={editor}>
       <LogoField logo={logo} isEditable={editor.isEditable} onChange={setLogo} />
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        autoCapitalize="words"
-        readOnly={!editor.isEditable}
-      />
-      <FormTextField
-        control={control}
+      <EditorTextField editor={editor} name="name" label="Name" autoCapitalize="words" />
+      <EditorTextField
+        editor={editor}
         name="text"
         label="Signature text"
         placeholder="Phone, website, license number…"
         multiline
-        readOnly={!editor.isEditable}
       />
       <ListSection title="How your emails look">
         <HtmlView title="Email preview" html={previewHtml} style={styles.preview} />

@@ -5,6 +5,7 @@ import {
 } from '../../../test/support/test-business';
 import { createWeek } from '../../../test/support/test-hours';
 import { setUpTestServer } from '../../../test/support/test-server';
+import { addTeammate } from '../../../test/support/test-teammate';
 import { waitUntil } from '../../../test/support/wait-until';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../platform/time';
 
@@ -30,6 +31,12 @@ describe('updateBusinessHours', () => {
 
     const changes = await business.api.getChanges({ since: sequence });
     expect(changes.business?.hours).toMatchObject(settings);
+  });
+
+  test('is refused for a teammate', async () => {
+    const { api } = await addTeammate(server, business);
+
+    await expect(api.updateBusinessHours(settings)).rejects.toMatchObject({ status: 403 });
   });
 
   test('keeps omitted fields', async () => {
@@ -99,6 +106,13 @@ describe('an "On a job" period', () => {
 
   test.each([-1, 25])('cannot end %d hours from now', async (hourCount) => {
     await expect(startBusyPeriod(hourCount * HOUR_MS)).rejects.toMatchObject({ field: 'until' });
+  });
+
+  test('can be started by a teammate', async () => {
+    const { api } = await addTeammate(server, business);
+    const until = addMilliseconds(server.clock.now(), HOUR_MS).toISOString();
+
+    expect(await api.startBusyPeriod({ until })).toMatchObject({ busyUntil: until });
   });
 
   test('keeps its start when it is extended', async () => {
