@@ -20,7 +20,7 @@ const COMPOUND_NUMBER = new RegExp(
   'g',
 );
 const DIGIT_RUN = /\+?\d+(?:[\s().,\u2010-\u2015-]{1,3}\d+)*/g;
-const NORTH_AMERICAN_DIGIT_COUNT = 10;
+const NATIONAL_DIGIT_COUNT = 10;
 const EMAIL_ADDRESS = /\w[\w.%+'-]{0,63}@[a-z\d-]{1,63}(?:\.[a-z\d-]{1,63})+/g;
 // In "me at jo at example.com", only the last "at" is part of the address.
 const SPOKEN_AT_SIGN = / at (?!\S+ at )/g;
@@ -44,9 +44,10 @@ function listNumberCandidates(digitRun: string): string[] {
   const candidates = digitRun.startsWith('+') ? [`+${groups.join('')}`] : [];
   for (const startIndex of groups.keys()) {
     let digits = '';
-    for (const group of groups.slice(startIndex, startIndex + NORTH_AMERICAN_DIGIT_COUNT)) {
+    for (const group of groups.slice(startIndex, startIndex + NATIONAL_DIGIT_COUNT)) {
       digits += group;
-      if (digits.length === NORTH_AMERICAN_DIGIT_COUNT) candidates.push(`+1${digits}`);
+      const nationalDigits = digits.replace(/^1/, '');
+      if (nationalDigits.length === NATIONAL_DIGIT_COUNT) candidates.push(`+1${nationalDigits}`);
     }
   }
   return candidates;
