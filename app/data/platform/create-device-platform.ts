@@ -22,6 +22,8 @@ function onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe 
 }
 
 function onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
+  // A call can launch the app in the background.
+  if (AppState.currentState === 'background') listener(false);
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }
