@@ -1,23 +1,28 @@
 import type { Page } from 'playwright-core';
 import PostalMime from 'postal-mime';
-import { getButton, getField, waitForText } from '../browser/app-actions';
+import { getButton, getField, waitForInbox, waitForText } from '../browser/app-actions';
 import { setUpBrowserTest } from '../browser/set-up-browser-test';
 import { waitUntil } from '../support/wait-until';
 
 const harness = setUpBrowserTest();
 
-/** The app's own files stay available, as they do on a phone. */
 async function enableAirplaneMode(app: Page) {
-  await app.route(`${harness.appUrl}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+  // The icon font is the last of the app's files to load.
+  await waitForInbox(app);
+  await app.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
   await app.context().setOffline(true);
   await waitForText(app, 'You’re offline');
 }
 
-async function disableAirplaneMode(app: Page) {
+const disableAirplaneMode = (app: Page) => app.context().setOffline(false);
+
+/** Unlike a phone, a browser needs the network to load the app itself. The API stays unreachable. */
+async function restartInAirplaneMode(app: Page) {
+  await app.route(`${harness.origin}/**`, (route) => route.abort('internetdisconnected'));
+  await disableAirplaneMode(app);
+  await app.reload();
+  await enableAirplaneMode(app);
   await app.unrouteAll({ behavior: 'wait' });
-  await app.context().setOffline(false);
 }
 
 test('Acceptance check 11: a text written offline survives a restart and is sent once', async () => {
@@ -30,7 +35,7 @@ test('Acceptance check 11: a text written offline survives a restart and is sent
   await getField(app, 'Message').fill('Yes, 9 to 1.');
   await getButton(app, 'Send').click();
   await waitForText(app, /^Queued/);
-  await app.reload();
+  await restartInAirplaneMode(app);
   await getButton(app, /Queued: Yes, 9 to 1/).click();
   expect(business.listSentTexts()).toEqual([]);
 
@@ -64,7 +69,7 @@ test('an email written offline to a new address keeps its attachment across a re
   await getButton(app, 'Remove quote.pdf').waitFor();
   await getButton(app, 'Send').click();
   await waitForText(app, /^Queued/);
-  await app.reload();
+  await restartInAirplaneMode(app);
   await getButton(app, /^dana@example.com, Email, Queued: Your quote/).waitFor();
 
   await disableAirplaneMode(app);
