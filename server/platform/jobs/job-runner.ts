@@ -1,17 +1,18 @@
-import { EventEmitter } from 'node:events';
 import {
   Logger as WorkerLogger,
   parseCronItems,
-  run,
   runMigrations,
-  type WorkerEvents,
+  type RunnerOptions,
 } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { startWithCleanup } from '../cleanup-stack';
 import { createPool, type Database } from '../db/database';
+import { retryOnConnectionError } from '../db/retry-on-connection-error';
 import type { BoundJob, JobPool } from './jobs';
 import { startOrphanedJobRecovery } from './orphaned-jobs';
+import { openPoolLocks } from './pool-locks';
+import { startWorkerPool } from './worker-pool';
 
 /** `pollInterval` bounds the lateness of scheduled jobs; immediate jobs are started by NOTIFY. */
 const POOL_OPTIONS: Record<JobPool, { concurrency: number; pollInterval: number }> = {
@@ -43,6 +44,18 @@ export async function migrateJobQueue(
   });
 }
 
+function toTaskOptions(jobs: BoundJob[]): RunnerOptions {
+  return {
+    // graphile-worker's own backoff reaches 20 seconds at the third attempt.
+    taskList: Object.fromEntries(
+      jobs.map(({ name, run }) => [name, (payload) => retryOnConnectionError(() => run(payload))]),
+    ),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
+    ),
+  };
+}
+
 export function startJobRunner(
   jobs: BoundJob[],
   databaseUrl: string,
@@ -52,31 +65,23 @@ export function startJobRunner(
     const pgPool = createPool({ connectionString: databaseUrl, max: CONNECTION_COUNT }, logger);
     cleanups.add(() => pgPool.end());
 
-    const poolIds: string[] = [];
-    const runners = await Promise.all(
-      Object.entries(POOL_OPTIONS).map(([pool, options]) => {
-        const poolJobs = jobs.filter((job) => job.pool === pool);
-        const events: WorkerEvents = new EventEmitter();
-        events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
-        return run({
-          ...options,
-          pgPool,
-          events,
-          noHandleSignals: true,
-          logger: createWorkerLogger(logger),
-          taskList: Object.fromEntries(poolJobs.map((job) => [job.name, job.run])),
-          parsedCronItems: parseCronItems(
-            poolJobs.flatMap(({ name, schedule }) =>
-              schedule ? { task: name, match: schedule } : [],
-            ),
-          ),
-        });
+    const poolLocks = await openPoolLocks(databaseUrl, logger);
+    cleanups.add(poolLocks.close);
+    cleanups.add(startOrphanedJobRecovery(pgPool, poolLocks, logger).stop);
+
+    const sharedOptions = { pgPool, logger: createWorkerLogger(logger) };
+    const workerPools = await Promise.all(
+      Object.entries(POOL_OPTIONS).map(([pool, poolOptions]) => {
+        const taskOptions = toTaskOptions(jobs.filter((job) => job.pool === pool));
+        return startWorkerPool(
+          { ...sharedOptions, ...poolOptions, ...taskOptions },
+          poolLocks,
+          logger,
+        );
       }),
     );
-    const recovery = await startOrphanedJobRecovery({ databaseUrl, pgPool, logger, poolIds });
-    cleanups.add(recovery.stop);
     // Runs first on stop: the advisory locks must outlive the jobs in progress.
-    cleanups.add(() => Promise.all(runners.map((runner) => runner.stop())));
+    cleanups.add(() => Promise.all(workerPools.map((workerPool) => workerPool.stop())));
     return { stop: cleanups.run };
   });
 }

@@ -1,8 +1,10 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { openDedicatedConnection } from '../db/dedicated-connection';
+import type { PoolLocks } from './pool-locks';
 
-const SCAN_INTERVAL_MS = 2000;
+const SCAN_INTERVAL_MS = 1000;
+/** This many consecutive scans must agree, which gives a live process time to reconnect. */
+const REQUIRED_SCAN_COUNT = 3;
 
 // The shared try-lock succeeds only if no live process holds the worker pool's exclusive lock.
 const SELECT_UNLOCKED_POOL_IDS = `
@@ -10,43 +12,23 @@ const SELECT_UNLOCKED_POOL_IDS = `
   from (select distinct locked_by from graphile_worker.jobs where locked_by is not null) as lockers
   where pg_try_advisory_xact_lock_shared(hashtextextended(locked_by, 0))`;
 
-interface RecoveryOptions {
-  databaseUrl: string;
-  pgPool: pg.Pool;
-  logger: Logger;
-  /** The graphile-worker pool IDs of this process. */
-  poolIds: string[];
-}
-
 /**
- * graphile-worker leaves a killed process's jobs locked for four hours. Each process therefore
- * holds an advisory lock per worker pool, and unlocks the jobs of pools whose lock is free.
+ * graphile-worker leaves a dead worker pool's jobs locked for four hours. This scan unlocks the
+ * jobs of every pool whose advisory lock is free.
  */
-export async function startOrphanedJobRecovery({
-  databaseUrl,
-  pgPool,
-  logger,
-  poolIds,
-}: RecoveryOptions): Promise<{ stop: () => Promise<void> }> {
-  const connection = await openDedicatedConnection({
-    databaseUrl,
-    logger,
-    async onConnect(client) {
-      await client.query(
-        'select pg_advisory_lock(hashtextextended(id, 0)) from unnest($1::text[]) as id',
-        [poolIds],
-      );
-    },
-  });
-
-  let previousUnlockedIds: string[] = [];
+export function startOrphanedJobRecovery(
+  pgPool: pg.Pool,
+  poolLocks: PoolLocks,
+  logger: Logger,
+): { stop: () => void } {
+  let scanCountsByPoolId = new Map<string, number>();
 
   async function unlockOrphanedJobs(): Promise<void> {
     const { rows } = await pgPool.query<{ poolId: string }>(SELECT_UNLOCKED_POOL_IDS);
-    const unlockedIds = rows.map((row) => row.poolId).filter((id) => !poolIds.includes(id));
-    // Two consecutive scans must agree, which gives a live process time to reconnect.
-    const orphanedIds = unlockedIds.filter((id) => previousUnlockedIds.includes(id));
-    previousUnlockedIds = unlockedIds;
+    const unlockedIds = rows.map((row) => row.poolId).filter((id) => !poolLocks.isOwnPool(id));
+    const getScanCount = (poolId: string): number => scanCountsByPoolId.get(poolId) ?? 0;
+    scanCountsByPoolId = new Map(unlockedIds.map((id) => [id, getScanCount(id) + 1]));
+    const orphanedIds = unlockedIds.filter((id) => getScanCount(id) >= REQUIRED_SCAN_COUNT);
     if (orphanedIds.length > 0) {
       await pgPool.query('select graphile_worker.force_unlock_workers($1)', [orphanedIds]);
     }
@@ -58,10 +40,5 @@ export async function startOrphanedJobRecovery({
     );
   }, SCAN_INTERVAL_MS);
 
-  return {
-    async stop() {
-      clearInterval(timer);
-      await connection.close();
-    },
-  };
+  return { stop: () => clearInterval(timer) };
 }
