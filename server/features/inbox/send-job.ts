@@ -1,6 +1,7 @@
 import type { Item } from '@inbox/core/models/item';
 import type { ServerContext } from '../../platform/context';
 import type { Row } from '../../platform/db/database';
+import { retryOnConnectionError } from '../../platform/db/retry-on-connection-error';
 import { bindJob, enqueueJob, type BoundJob } from '../../platform/jobs/jobs';
 import { addMilliseconds } from '../../platform/time';
 import { writeWorkspace } from '../../platform/workspace-write';
@@ -78,17 +79,21 @@ export function bindSendJob(
     if (!delivery) return;
     const outcome = await attemptDelivery(delivery, payload.retryCount);
     if (outcome) {
-      await writeWorkspace(context, payload.workspaceId, (write) =>
-        advanceSendStatus(write, payload.itemId, outcome),
+      // Repeating the whole job instead of this write would send an email a second time.
+      await retryOnConnectionError(() =>
+        writeWorkspace(context, payload.workspaceId, (write) =>
+          advanceSendStatus(write, payload.itemId, outcome),
+        ),
       );
       return;
     }
     const delayMs = context.settings.sendRetryDelayMs * BACKOFF_FACTOR ** payload.retryCount;
+    // With the key, a job that runs twice still leaves one pending retry.
     await enqueueJob(
       context.db,
       job,
       { ...payload, retryCount: payload.retryCount + 1 },
-      { runAt: addMilliseconds(new Date(), delayMs) },
+      { runAt: addMilliseconds(new Date(), delayMs), key: `retry-send:${payload.itemId}` },
     );
   });
 }
