@@ -3,6 +3,7 @@ import { LIMITS } from '@inbox/core/limits';
 import { createSmsNetwork } from '@inbox/dev/stand-ins/sms-network';
 import inboundSmsRecord from '../../../test/stand-ins/inbound-sms-record.json';
 import type { TestBusiness } from '../../../test/support/test-business';
+import { CLOSED_WEEK } from '../../../test/support/test-hours';
 import { createSolidPng } from '../../../test/support/test-images';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { waitUntil } from '../../../test/support/wait-until';
@@ -51,18 +52,34 @@ test('rejects an unsigned callback', async () => {
   expect(response.status).toBe(401);
 });
 
-test('a text posted twice in a row and twice at once is one item, one unread and one alert', async () => {
-  await business.api.registerPushToken({ pushToken: 'owner-token' });
-  const postText = () => business.receiveText('Hello', { received_at: '2026-10-02T17:04:11Z' });
-
+async function postTextFourTimes() {
+  const record = { received_at: new Date().toISOString() };
+  const postText = () => business.receiveText('Hello', record);
   await postText();
   await postText();
   await Promise.all([postText(), postText()]);
+}
+
+test('a text posted twice in a row and twice at once is one item, one unread and one alert', async () => {
+  await business.api.registerPushToken({ pushToken: 'owner-token' });
+
+  await postTextFourTimes();
   await server.context.backgroundTasks.waitUntilIdle();
 
   expect(await business.listNewestItems()).toHaveLength(1);
   expect(await business.getNewestConversation()).toMatchObject({ unreadCount: 1 });
   expect(server.push.sentAlerts).toMatchObject([{ title: '(415) 555-0123', body: 'Hello' }]);
+});
+
+test('a text posted twice in a row and twice at once gets one auto-reply', async () => {
+  await business.api.updateBusinessHours({ days: CLOSED_WEEK });
+
+  await postTextFourTimes();
+
+  expect(await business.listNewestItems()).toMatchObject([
+    { autoReply: false },
+    { autoReply: true },
+  ]);
 });
 
 test('identical texts with different carrier IDs are two items', async () => {

@@ -42,6 +42,28 @@ test('repeated requests with one ID send one text', async () => {
   expect(listSentBodies()).toEqual(['Hello']);
 });
 
+test('a request that is repeated after the delivery sends no second text', async () => {
+  const { id } = await business.sendText('Hello');
+  await waitForStatuses(['delivered']);
+
+  await business.sendText('Hello', { id });
+
+  expect(await business.listNewestItems()).toMatchObject([{ id, status: 'delivered' }]);
+  expect(listSentBodies()).toEqual(['Hello']);
+});
+
+test('a text that the carrier accepts before timing out reaches the customer once', async () => {
+  const { sendSms } = server.smsNetwork;
+  const carrier = spyOnCarrier().mockReturnValueOnce(new Promise(() => undefined));
+  await business.sendText('Hello');
+  await waitForStatuses(['delivered']);
+
+  // The carrier processes the first attempt late, so that no receipt prevents the retry.
+  await sendSms(carrier.mock.calls[0][0]);
+
+  expect(listSentBodies()).toEqual(['Hello']);
+});
+
 test('retries a timed-out send with the item ID as idempotency key', async () => {
   const carrier = spyOnCarrier().mockReturnValueOnce(new Promise(() => undefined));
   const { id } = await business.sendText('Hello');
