@@ -1,7 +1,5 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { ITEM_DEFAULTS, itemSchema, type Item } from '@inbox/core/models/item';
-import { getItemSearchTokens } from '@inbox/core/rules/search';
-import { sql, type RawBuilder } from 'kysely';
 import { v7 as generateId } from 'uuid';
 import type { Database } from '../../platform/db/database';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
@@ -9,11 +7,9 @@ import { createIdConflictError, createNotFoundError } from '../../platform/http/
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findConversation, getConversation, saveConversation } from './conversation-store';
 import { applyItemState, applyNewItem, createConversation } from './conversation-summary';
+import { buildSearchVector } from './search-lexemes';
 
 export const ITEM_COLUMNS = Object.keys(itemSchema.entries) as (keyof Item)[];
-
-// Keeps the vector below PostgreSQL's 1 MB limit even if every token has its maximum length.
-const MAX_SEARCH_TOKEN_COUNT = 5000;
 
 type RequiredItemFields = Pick<Item, 'kind' | 'direction' | 'status' | 'fromAddr' | 'toAddr'>;
 
@@ -24,16 +20,15 @@ export type NewItem = RequiredItemFields &
 type ItemValues = Omit<Item, 'attachments' | 'email'> & {
   attachments: string;
   email: string | null;
-  searchVector: RawBuilder<string>;
+  searchVector: string;
 };
 
-function toItemValues(item: Item): ItemValues {
-  const searchTokens = getItemSearchTokens(item).slice(0, MAX_SEARCH_TOKEN_COUNT);
+function toItemValues(workspaceId: string, item: Item): ItemValues {
   return {
     ...item,
     attachments: JSON.stringify(item.attachments),
     email: item.email && JSON.stringify(item.email),
-    searchVector: sql`array_to_tsvector(${searchTokens}::text[])`,
+    searchVector: buildSearchVector(workspaceId, item),
   };
 }
 
@@ -92,7 +87,7 @@ export async function insertItem(
   );
   await tx
     .insertInto('items')
-    .values({ ...toItemValues(item), workspaceId: workspace.id, dedupeKey, sendKey })
+    .values({ ...toItemValues(workspace.id, item), workspaceId: workspace.id, dedupeKey, sendKey })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirstOrThrow(() => createIdConflictError());
@@ -106,7 +101,11 @@ export async function updateItem(
   changes: ItemChanges,
 ): Promise<Item> {
   const item: Item = { ...previous, ...changes, sequence: write.sequence };
-  await write.tx.updateTable('items').set(toItemValues(item)).where('id', '=', item.id).execute();
+  await write.tx
+    .updateTable('items')
+    .set(toItemValues(write.workspace.id, item))
+    .where('id', '=', item.id)
+    .execute();
   await saveConversation(
     write,
     applyItemState(await getConversation(write, item.conversationId), item),

@@ -10,13 +10,17 @@ export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
 const sortKeySchema = v.tuple([timestampSchema, idSchema]);
 
+export function decodePageCursor(cursor: string): [time: string, id: string] {
+  return decodeCursor(cursor, sortKeySchema);
+}
+
 /** The keyset condition for rows ordered by (`timeColumn`, id) descending. */
 export function isBeforeCursor(
   timeColumn: string,
   cursor: string | undefined,
 ): RawBuilder<boolean> {
   if (!cursor) return sql`true`;
-  const [time, id] = decodeCursor(cursor, sortKeySchema);
+  const [time, id] = decodePageCursor(cursor);
   return sql`(${sql.ref(timeColumn)}, id) < (${time}, ${id})`;
 }
 
