@@ -9,13 +9,13 @@ import { build } from 'esbuild';
  * Runs `npm run build` into a new directory, so that parallel tests do not overwrite each other.
  * The directory is inside the repository because the bundle resolves packages from node_modules.
  */
-export async function buildServer() {
+export async function buildServer(providersEntryPoint = 'test/production/providers-module.ts') {
   const outputDirectory = resolve('server/dist', `test-${randomUUID()}`);
   await promisify(execFile)('npm', ['run', 'build', '--', '--outdir', outputDirectory]);
 
   const providersModulePath = join(outputDirectory, 'providers-module.js');
   await build({
-    entryPoints: ['test/production/providers-module.ts'],
+    entryPoints: [providersEntryPoint],
     outfile: providersModulePath,
     bundle: true,
     packages: 'external',

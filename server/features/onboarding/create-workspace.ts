@@ -12,7 +12,7 @@ import { insertOwnerMember, lockUser } from '../team/members';
 type CreateRoute = typeof onboardingRoutes.createWorkspace;
 
 export function createWorkspace(
-  { db, clock, settings }: ServerContext,
+  { db, clock, settings }: Pick<ServerContext, 'db' | 'clock' | 'settings'>,
   userId: string,
   { name, localPart, timeZone }: RouteInput<CreateRoute>,
 ): Promise<RouteOutput<CreateRoute>> {
