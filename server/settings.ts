@@ -65,6 +65,10 @@ const SETTING_DEFINITIONS = {
   mailDomain: ['MAIL_DOMAIN', hostnameSchema],
   smtpUrl: ['SMTP_URL', createUrlSchema(['smtp', 'smtps'])],
   inboundSmtpPort: ['INBOUND_SMTP_PORT', v.optional(portSchema, '2525')],
+  smtpConnectionsPerClient: [
+    'SMTP_CONNECTIONS_PER_CLIENT',
+    v.optional(positiveIntegerSchema, '50'),
+  ],
   smtpTlsCertFile: ['SMTP_TLS_CERT_FILE', v.optional(v.string())],
   smtpTlsKeyFile: ['SMTP_TLS_KEY_FILE', v.optional(v.string())],
   mxHostname: ['MX_HOSTNAME', hostnameSchema],

@@ -27,8 +27,8 @@ export const emailRoutes = {
         ),
         /** Defaults to the address that the recipient last wrote to, else the free address. */
         from: v.optional(emailAddressSchema),
-        subject: v.optional(createTextSchema('A subject', LIMITS.emailSubjectLength), ''),
-        body: v.optional(createTextSchema('An email', LIMITS.emailBodyLength), ''),
+        subject: v.nullish(createTextSchema('A subject', LIMITS.emailSubjectLength), ''),
+        body: v.nullish(createTextSchema('An email', LIMITS.emailBodyLength), ''),
         /** Defaults to the recipient's last email if the subject is empty or matches its subject. */
         replyToItemId: v.optional(idSchema),
         attachmentIds: v.optional(

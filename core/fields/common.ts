@@ -1,6 +1,6 @@
-import { IANAZone } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 import * as v from 'valibot';
-import { toStorableText } from '../rules/storable-text';
+import { toSingleLine, toStorableText } from '../rules/storable-text';
 
 export const idSchema = v.pipe(v.string(), v.uuid('That isn’t a valid ID.'), v.toLowerCase());
 
@@ -10,12 +10,11 @@ const INVALID_TIMESTAMP = 'Enter a date and time like 2026-10-02T17:04:11Z.';
 /** Accepts any UTC offset and outputs the canonical form, in which timestamps compare as text. */
 export const timestampSchema = v.pipe(
   v.string(),
-  v.isoTimestamp(INVALID_TIMESTAMP),
-  v.check(
-    (text) => Date.parse(text) >= 0 && Date.parse(text) < MAX_TIMESTAMP_MS,
-    INVALID_TIMESTAMP,
-  ),
-  v.transform((text) => new Date(text).toISOString()),
+  // A time without an offset is ambiguous.
+  v.regex(/^[\d-]{10}[T ][\d:.]{5,18}(Z|[+-][\d:]{2,5})$/, INVALID_TIMESTAMP),
+  v.transform((text) => DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toMillis()),
+  v.check((epochMs) => epochMs >= 0 && epochMs < MAX_TIMESTAMP_MS, INVALID_TIMESTAMP),
+  v.transform((epochMs) => new Date(epochMs).toISOString()),
 );
 
 export const emptySchema = v.object({});
@@ -29,8 +28,16 @@ export function createTextSchema(label: string, maxLength: number): v.GenericSch
   return v.pipe(textSchema, v.trim(), v.maxLength(maxLength, message));
 }
 
+/** `createTextSchema` for a value that is shown, spoken or mailed as one line. */
+export function createLineSchema(label: string, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    createTextSchema(label, maxLength),
+    v.transform((text) => toSingleLine(text, maxLength)),
+  );
+}
+
 export const businessNameSchema = v.pipe(
-  createTextSchema('A business name', 80),
+  createLineSchema('A business name', 80),
   v.nonEmpty('Enter your business name.'),
 );
 

@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { normalizeUnicode } from './normalize-unicode';
 
 const DEFAULT_REGION = 'US';
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
@@ -47,7 +48,7 @@ export function formatPhoneNumber(address: string): string {
 }
 
 export function isEmergencyNumber(typed: string): boolean {
-  return /^1?(911|988)$/.test(typed.normalize('NFKC').replace(/\D/g, ''));
+  return /^1?(911|988)$/.test(normalizeUnicode(typed, 'NFKC').replace(/\D/g, ''));
 }
 
 /** Returns the user-facing reason why `e164` may not be called or texted, or null if it may. */

@@ -1,5 +1,6 @@
 import type { Contact } from '../models/contact';
 import type { Item } from '../models/item';
+import { normalizeUnicode } from './normalize-unicode';
 import { parsePhoneNumber, WITHHELD_ADDRESS, formatPhoneNumber } from './phone-numbers';
 
 const OVERLONG_TOKEN = /^(.{40}).+/u;
@@ -10,8 +11,7 @@ const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
 
 /** Splits text into lower-case words without diacritics. Tokens never hold a search operator. */
 export function tokenizeText(text: string): string[] {
-  const words = text
-    .normalize('NFKD')
+  const words = normalizeUnicode(text, 'NFKD')
     .toLowerCase()
     .replace(DIACRITICS_AND_APOSTROPHES, '')
     .replace(UNSPACED_CHARACTER, ' $& ')

@@ -1,3 +1,5 @@
+import { normalizeUnicode } from './normalize-unicode';
+
 export type SmsKeyword = 'opt_out' | 'opt_in' | 'urgent';
 
 const OPT_OUT_WORDS = [
@@ -14,8 +16,7 @@ const OPT_IN_WORDS = ['START', 'UNSTOP'];
 
 /** Matches only a whole message, ignoring case, whitespace and punctuation. */
 export function parseSmsKeyword(body: string): SmsKeyword | null {
-  const word = body
-    .normalize('NFKC')
+  const word = normalizeUnicode(body, 'NFKC')
     .replace(/[^\p{L}\p{N}]/gu, '')
     .toUpperCase();
   if (OPT_OUT_WORDS.includes(word)) return 'opt_out';

@@ -1,4 +1,5 @@
 import type { Item } from '../models/item';
+import { removeEmailDecoration } from './email-decoration';
 import { toSingleLine } from './storable-text';
 
 export const SNIPPET_LENGTH = 140;
@@ -26,7 +27,8 @@ function describeAttachments(attachments: Item['attachments']): string {
 export function getItemText(item: Item): string {
   if (item.kind === 'call') return describeCall(item);
   if (item.kind === 'voicemail') return describeTranscript(item);
-  const parts = [item.subject, item.body].filter((part) => part?.trim());
+  const body = item.kind === 'email' ? removeEmailDecoration(item.body ?? '') : item.body;
+  const parts = [item.subject, body].filter((part) => part?.trim());
   return parts.join(' – ') || describeAttachments(item.attachments);
 }
 

@@ -6,7 +6,14 @@ export function toStorableText(text: string): string {
   return text.replaceAll('\0', '').replace(LONE_SURROGATE, '\uFFFD');
 }
 
-/** Collapses whitespace and truncates to `maxLength` UTF-16 units without splitting a pair. */
+/**
+ * Replaces each run of whitespace and control characters with a space, and truncates to `maxLength`
+ * UTF-16 units without splitting a pair.
+ */
 export function toSingleLine(text: string, maxLength: number): string {
-  return text.replace(/\s+/g, ' ').trim().slice(0, maxLength).replace(LONE_SURROGATE, '');
+  return text
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, maxLength)
+    .replace(LONE_SURROGATE, '');
 }

@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { LIMITS } from '@inbox/core/limits';
 import type { Database } from '@inbox/server/platform/db/database';
 import { ApiError } from '@inbox/server/platform/http/api-error';
+import { setJsonBodyParser } from '@inbox/server/platform/http/body-parsers';
 import { handleError } from '@inbox/server/platform/http/error-handler';
 import { toListenError } from '@inbox/server/platform/startup-error';
 import { fastify, type FastifyError } from 'fastify';
@@ -50,6 +51,7 @@ export async function startCustomerPhone(
     );
   });
 
+  setJsonBodyParser(http);
   await registerCallRoutes(http, { host: publicHost, sipPort: stack.sipPort });
   const hostFile = registerFileHost(http);
   http.get('/businesses', () => listBusinesses(stack.server.context.db));

@@ -3,8 +3,11 @@ import PostalMime from 'postal-mime';
 import { createApiClient, type ApiClient } from '../client/api-client';
 import { onboardBusiness } from '../client/onboard-business';
 import { waitUntil } from '../client/wait-until';
-import type { AdjustableClock } from '../server/adjustable-clock';
-import type { FullStack } from '../server/start-full-stack';
+import { createAdjustableClock, type AdjustableClock } from '../server/adjustable-clock';
+import { runStatement } from '../server/local-database';
+import { allocateFreeAddresses } from '../server/ports';
+import { startFullStack, type FullStack } from '../server/start-full-stack';
+import type { StackOptions } from '../server/start-stack';
 import { subscribeBusiness } from '../stand-ins/payments/subscribe-business';
 import { DEMO_BUSINESS, DEMO_TEAMMATE } from './demo-business';
 import { DEMO_CUSTOMERS, type DemoCustomer, type DemoTime } from './demo-history';
@@ -56,14 +59,8 @@ async function replayCustomer(
   }
 }
 
-/** Creates the demo business and a week of its history, in a new database. */
-export async function seedDemoIfNeeded(stack: FullStack, clock: AdjustableClock): Promise<void> {
+async function createDemoBusiness(stack: FullStack, clock: AdjustableClock): Promise<void> {
   const { context } = stack.server;
-  // Address rows are never deleted, so one shows that the database has been used before.
-  if (await context.db.selectFrom('emailAddresses').select('id').limit(1).executeTakeFirst())
-    return;
-
-  console.log('Creating the demo business…');
   const business = await onboardBusiness(stack.origin, DEMO_BUSINESS);
   const { workspaceId } = await business.api.getBusinessHours();
   await subscribeBusiness(context, workspaceId, 'business');
@@ -71,5 +68,31 @@ export async function seedDemoIfNeeded(stack: FullStack, clock: AdjustableClock)
   const teammate = await addDemoTeammate(stack, business.api);
   for (const customer of DEMO_CUSTOMERS)
     await replayCustomer({ stack, business, teammate }, clock, customer);
-  clock.reset();
+}
+
+/** Address rows are never deleted, so one shows that the database has been used before. */
+async function isDatabaseUsed(databaseUrl: string): Promise<boolean> {
+  const hasRows = async (query: string): Promise<boolean> =>
+    (await runStatement(databaseUrl, query)).rows.length > 0;
+  const isMigrated = await hasRows("select from pg_tables where tablename = 'email_addresses'");
+  return isMigrated && hasRows('select from email_addresses limit 1');
+}
+
+/**
+ * Creates the demo business and a week of its history, in a new database. It runs a server of its
+ * own on free ports, because no other client may reach a server whose clock is set back.
+ */
+export async function seedDemoIfNeeded(
+  options: Pick<StackOptions, 'databaseUrl' | 'environment' | 'dnsZoneFile'>,
+): Promise<void> {
+  if (await isDatabaseUsed(options.databaseUrl)) return;
+
+  console.log('Creating the demo business…');
+  const clock = createAdjustableClock();
+  const stack = await startFullStack({
+    ...options,
+    clock,
+    addresses: await allocateFreeAddresses(),
+  });
+  await createDemoBusiness(stack, clock).finally(stack.stop);
 }

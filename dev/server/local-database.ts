@@ -32,11 +32,14 @@ function getQuotedDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<pg.QueryResult> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   try {
     await client.connect();
-    await client.query(statement);
+    return await client.query(statement);
   } catch (error) {
     throw toConnectionError(error, databaseUrl);
   } finally {
@@ -56,8 +59,8 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   }
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runStatement(
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runStatement(
     replaceDatabaseName(databaseUrl, 'postgres'),
     `drop database if exists ${getQuotedDatabaseName(databaseUrl)} with (force)`,
   );

@@ -6,7 +6,6 @@ import { startWithCleanup, type CleanupStack } from '@inbox/server/platform/clea
 import { StartupError } from '@inbox/server/platform/startup-error';
 import { DEMO_BUSINESS } from '../demo/demo-business';
 import { seedDemoIfNeeded } from '../demo/seed-demo';
-import { createAdjustableClock } from './adjustable-clock';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './local-database';
 import { assertPortIsFree, getDevAddresses, LOOPBACK_HOST, type StackAddresses } from './ports';
 import { startAppBundler } from './start-app-bundler';
@@ -60,16 +59,10 @@ async function runUntilSignal(cleanups: CleanupStack): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopSignal.abort());
   const stopRequested = once(stopSignal.signal, 'abort');
 
-  const clock = createAdjustableClock();
-  const stack = await startFullStack({
-    databaseUrl,
-    addresses,
-    clock,
-    environment: process.env,
-    dnsZoneFile: DNS_ZONE_FILE,
-  });
+  const options = { databaseUrl, environment: process.env, dnsZoneFile: DNS_ZONE_FILE };
+  await seedDemoIfNeeded(options);
+  const stack = await startFullStack({ ...options, addresses });
   cleanups.add(stack.stop);
-  await seedDemoIfNeeded(stack, clock);
   const bundler = values['with-app'] ? await startAppBundler(addresses, stack.origin) : undefined;
   if (bundler) cleanups.add(bundler.stop);
 

@@ -21,7 +21,9 @@ export const LOCAL_ENVIRONMENT = {
   CALLBACK_SECRET: `whsec_${Buffer.from('local-development-callback-secret').toString('base64')}`,
   MAIL_DOMAIN: 'inbox.test',
   MX_HOSTNAME: 'mx.inbox.test',
+  // Every local client has the same IP address.
   HOURLY_SIGN_UP_LIMIT: '100000',
+  SMTP_CONNECTIONS_PER_CLIENT: '200',
   LOG_LEVEL: 'warn',
 };
 

@@ -16,6 +16,7 @@ import {
 } from '../../platform/http/access';
 import { createNotFoundError, parseInput } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
+import { setRawBodyParser } from '../../platform/http/body-parsers';
 import { createRecurringJob } from '../../platform/jobs/jobs';
 import { createSessionFinder } from '../auth/sessions';
 import { createFileLink, verifyFileLink } from './file-links';
@@ -48,10 +49,7 @@ function registerFileRoutes(scope: FastifyInstance, context: ServerContext): voi
     return sendFile(context.db, reply, await getFile(context.db, workspaceId, id));
   });
 
-  scope.removeAllContentTypeParsers();
-  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
-    done(null, body),
-  );
+  setRawBodyParser(scope);
   scope.put<{ Body: Buffer | undefined }>(
     FILE_PATH,
     // onRequest rejects an anonymous upload before its body is buffered.

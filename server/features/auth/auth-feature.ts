@@ -1,4 +1,5 @@
 import { authRoutes } from '@inbox/core/contract/auth';
+import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
@@ -29,7 +30,11 @@ export function createAuthFeature(context: ServerContext): Feature {
     routes: bindRoutes(authRoutes, {
       async signUp({ input: { email, password }, clientIp }) {
         await throttleAttempt(context, [
-          { key: `sign-up:ip:${clientIp}`, limit: settings.hourlySignUpLimit, windowMs: HOUR_MS },
+          {
+            key: `sign-up:ip:${getClientNetwork(clientIp)}`,
+            limit: settings.hourlySignUpLimit,
+            windowMs: HOUR_MS,
+          },
         ]);
         const passwordHash = await hashNewPassword(password, 'password');
         const userId = await insertUser(db, { email, passwordHash, createdAt: clock.now() });
@@ -74,7 +79,7 @@ export function createAuthFeature(context: ServerContext): Feature {
       },
     }),
     jobs: [
-      bindJob(sendResetLinkJob, ({ email }) => sendResetLink(context, email)),
+      bindJob(sendResetLinkJob, ({ userId }) => sendResetLink(context, userId)),
       createRecurringJob('delete-expired-credentials', '17 3 * * *', async () => {
         await deleteExpiredSessions(db, clock.now());
         await deleteExpiredResets(db, clock.now());

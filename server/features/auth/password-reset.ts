@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { defineJob, enqueueJob } from '../../platform/jobs/jobs';
@@ -15,30 +16,40 @@ const RESET_LINK_LIFETIME_MS = HOUR_MS;
 export const sendResetLinkJob = defineJob({
   name: 'send-reset-link',
   pool: 'mail',
-  payloadSchema: v.object({ email: v.string() }),
+  payloadSchema: v.object({ userId: v.nullable(v.string()) }),
 });
 
-/** The job looks up the account, so neither the response nor its timing reveals one. */
+/**
+ * Queues a job even without an account, so that neither the response nor its timing reveals one.
+ * The payload holds no address, because a job can outlive the account.
+ */
 export async function requestPasswordReset(
   context: ServerContext,
   email: string,
   clientIp: string,
 ): Promise<void> {
   await throttleAttempt(context, [
-    { key: `reset:ip:${clientIp}`, limit: 30, windowMs: HOUR_MS },
+    { key: `reset:ip:${getClientNetwork(clientIp)}`, limit: 30, windowMs: HOUR_MS },
     { key: `reset:account:${email}`, limit: 5, windowMs: HOUR_MS },
   ]);
-  await enqueueJob(context.db, sendResetLinkJob, { email });
+  const user = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  await enqueueJob(context.db, sendResetLinkJob, { userId: user?.id ?? null });
 }
 
 export async function sendResetLink(
   { db, clock, mailer, settings }: ServerContext,
-  email: string,
+  userId: string | null,
 ): Promise<void> {
   const user = await db
     .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
+    .select(['id', 'email'])
+    .where('id', '=', userId)
+    // A deleted owner's row remains, without a password, until the business is erased.
+    .where('passwordHash', '!=', '')
     .executeTakeFirst();
   if (!user) return;
   const token = generateToken();
@@ -48,7 +59,7 @@ export async function sendResetLink(
     .values({ tokenHash: computeSha256(token), userId: user.id, expiresAt })
     .execute();
   await mailer.sendSystemMail({
-    to: email,
+    to: user.email,
     subject: 'Reset your password',
     text: [
       'Open this link to choose a new password for Business Phone Inbox:',

@@ -1,3 +1,4 @@
+import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { ApiError, createFieldError } from '../../platform/http/api-error';
@@ -51,7 +52,7 @@ async function findUserIdByCredentials(
   { email, password, clientIp }: Credentials,
 ): Promise<string | null> {
   const quotas = [
-    { key: `sign-in:ip:${clientIp}`, limit: 50, windowMs: SIGN_IN_WINDOW_MS },
+    { key: `sign-in:ip:${getClientNetwork(clientIp)}`, limit: 50, windowMs: SIGN_IN_WINDOW_MS },
     getAccountQuota(email),
   ];
   // Counted first and refunded on success, so that parallel guesses cannot outrun the limit.

@@ -2,9 +2,13 @@ import type { Contact } from '@inbox/core/models/contact';
 import { getContactName } from '@inbox/core/rules/contact-names';
 
 const MAX_LINE_BYTES = 75;
+const LINE_BREAK = /\r\n|[\r\n\u2028\u2029]/g;
 
 function escapeValue(text: string): string {
-  return text.replace(/[\\,;]/g, '\\$&').replace(/\r\n|\r|\n/g, '\\n');
+  return text
+    .replace(/[\\,;]/g, '\\$&')
+    .replace(LINE_BREAK, '\\n')
+    .replace(/\p{Cc}/gu, ' ');
 }
 
 /** Continues a long line after CRLF and a space, without splitting a character. */

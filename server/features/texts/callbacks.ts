@@ -11,6 +11,7 @@ import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import { ApiError, parseInput } from '../../platform/http/api-error';
+import { setRawBodyParser } from '../../platform/http/body-parsers';
 import { writeWorkspace } from '../../platform/workspace-write';
 import { advanceSendStatus, type SendOutcome } from '../inbox/send-queue';
 import { receiveText } from './receive-text';
@@ -41,9 +42,10 @@ async function applyReceipt(context: ServerContext, receipt: SmsReceipt): Promis
 export function registerSmsCallbacks(scope: FastifyInstance, context: ServerContext): void {
   const webhook = new Webhook(context.settings.callbackSecret);
 
-  function readSignedPayload({ body = '', headers }: FastifyRequest): unknown {
+  function readSignedPayload(request: FastifyRequest): unknown {
+    const body = (request.body as Buffer | undefined)?.toString() ?? '';
     try {
-      webhook.verify(body as string, headers as Record<string, string>, { jsonParse: false });
+      webhook.verify(body, request.headers as Record<string, string>, { jsonParse: false });
     } catch (error) {
       if (!(error instanceof WebhookVerificationError)) throw error;
       throw new ApiError(401, { code: 'invalid_signature', message: `${error.message}.` });
@@ -52,9 +54,7 @@ export function registerSmsCallbacks(scope: FastifyInstance, context: ServerCont
   }
 
   // The signature covers the raw body, so Fastify must not parse it first.
-  scope.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, body, done) =>
-    done(null, body),
-  );
+  setRawBodyParser(scope);
 
   scope.post(INBOUND_SMS_PATH, { bodyLimit: INBOUND_BODY_LIMIT_BYTES }, async (request) => {
     const sms = parseInput(inboundSmsSchema, readSignedPayload(request));

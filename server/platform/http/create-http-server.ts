@@ -13,6 +13,8 @@ import { MINUTE_MS } from '../time';
 import type { FindSession } from './access';
 import { createNotFoundError } from './api-error';
 import { mountRoutes } from './bind-routes';
+import { setJsonBodyParser } from './body-parsers';
+import { handleClientError } from './client-error-handler';
 import { handleError } from './error-handler';
 import { buildOpenApiDocument } from './openapi';
 
@@ -35,6 +37,13 @@ export async function createHttpServer(
     requestTimeout: 10 * MINUTE_MS,
     trustProxy: context.settings.trustedProxies,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
+  });
+  // Fastify closes only the connections that are idle when it stops. One with a request in progress
+  // would then stay open, and delay the stop, for its whole keep-alive timeout.
+  http.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!http.server.listening) reply.header('connection', 'close');
+    done();
   });
   http.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
@@ -71,6 +80,7 @@ export async function createHttpServer(
   });
   http.get(SOCKET_PATH, { websocket: true }, (socket) => socketHub.acceptSocket(socket));
 
+  setJsonBodyParser(http);
   for (const { routes = [], registerHttp } of features) {
     mountRoutes(http, routes, findSession);
     if (registerHttp) await http.register(async (scope) => registerHttp(scope));

@@ -1,6 +1,7 @@
 import { MEGABYTE } from '@inbox/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from './api-error';
+import { sendCardPage } from '../pages/send-card-page';
+import { ApiError, createNotFoundError } from './api-error';
 
 function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
@@ -9,6 +10,7 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
     const limit = Math.round(request.routeOptions.bodyLimit / MEGABYTE);
     return new ApiError(413, { code: 'too_large', message: `That is over the ${limit} MB limit.` });
   }
+  if (error.code === 'FST_ERR_BAD_URL') return createNotFoundError('page');
   if (status < 500) return new ApiError(status, { code: 'bad_request', message: error.message });
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
@@ -18,11 +20,16 @@ function toApiError(error: FastifyError | ApiError, request: FastifyRequest): Ap
   });
 }
 
+/** Answers with JSON, or with a page if a browser has navigated to the URL. */
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { status, body } = toApiError(error, request);
-  reply.code(status).type('application/json').send(body);
+  if (request.headers['sec-fetch-dest'] === 'document') {
+    sendCardPage(reply.code(status), 'That didn’t work', body.message);
+  } else {
+    reply.code(status).type('application/json').send(body);
+  }
 }

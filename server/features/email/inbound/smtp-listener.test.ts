@@ -1,45 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { connect } from 'node:net';
-import { createInterface } from 'node:readline';
 import { LIMITS, MEGABYTE } from '@inbox/core/limits';
 import { sql } from 'kysely';
+import { connectSmtpClient, type SmtpClient } from '../../../../test/support/smtp-client';
 import type { TestBusiness } from '../../../../test/support/test-business';
 import { receiveEmail } from '../../../../test/support/test-mail';
 import { setUpTestServer } from '../../../../test/support/test-server';
 
 const server = setUpTestServer({ POSTMASTER_ADDRESS: 'operator@inbox.test' });
 let business: TestBusiness;
-let client: Awaited<ReturnType<typeof connectSmtpClient>>;
-
-async function connectSmtpClient() {
-  const socket = connect(server.smtpPort, '127.0.0.1');
-  const lines = createInterface({ input: socket })[Symbol.asyncIterator]();
-
-  async function readReply(): Promise<string> {
-    const { value } = await lines.next();
-    return value[3] === '-' ? `${value}\n${await readReply()}` : value;
-  }
-
-  /** Returns the reply to the last command. */
-  async function sendCommands(...commands: string[]) {
-    let reply = '';
-    for (const command of commands) {
-      socket.write(`${command}\r\n`);
-      reply = await readReply();
-    }
-    return reply;
-  }
-
-  await readReply();
-  const extensions = await sendCommands('EHLO client.example.org');
-  await sendCommands('MAIL FROM:<jo@example.org>');
-  return { socket, extensions, sendCommands };
-}
+let client: SmtpClient;
 
 beforeEach(async () => {
   business = await server.createBusiness();
-  client = await connectSmtpClient();
+  client = await connectSmtpClient(server.smtpPort);
+  await client.sendCommands('MAIL FROM:<jo@example.org>');
 });
 
 afterEach(() => client.socket.destroy());

@@ -11,6 +11,7 @@ import type { ServerContext } from '../../../platform/context';
 import { toListenError } from '../../../platform/startup-error';
 import { MINUTE_MS, SECOND_MS } from '../../../platform/time';
 import type { MailWorkers } from '../mail-workers';
+import { createConnectionLimit } from './connection-limit';
 import { createMessageSpool } from './message-spool';
 import { receiveEmail } from './receive-email';
 import { findRecipient, type Recipient } from './recipients';
@@ -87,6 +88,7 @@ export function createSmtpListener(context: ServerContext, workers: MailWorkers)
     maxClients: MAX_CLIENT_COUNT,
     socketTimeout: IDLE_TIMEOUT_MS,
     closeTimeout: CLOSE_TIMEOUT_MS,
+    ...createConnectionLimit(settings.smtpConnectionsPerClient),
     onRcptTo: (address, _session, callback) => sendReply(acceptRecipient(address), callback),
     onData: (stream, session, callback) => sendReply(acceptMessage(stream, session), callback),
   });

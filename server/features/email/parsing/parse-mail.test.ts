@@ -66,14 +66,49 @@ describe('wrong or missing character sets', () => {
   });
 });
 
-test('shows an inline text file in the body', async () => {
-  const { body } = await parseLines(
-    ...['Content-Type: multipart/mixed; boundary=b', '', '--b', '', 'See the list', '--b'],
-    ...['Content-Disposition: inline; filename=parts.txt', '', 'Elbow', '--b--'],
+describe('a named text part', () => {
+  const MULTIPART_HEADER = ['Content-Type: multipart/mixed;', ' boundary="b"', ''];
+  const BODY_PART = ['--b', '', 'See the list'];
+  const INLINE_HEADER = 'Content-Disposition: inline;\r\n\tfilename=parts.txt';
+  const createFilePart = (header = INLINE_HEADER) => ['--b', header, '', 'Elbow', '--b--'];
+
+  test.each([INLINE_HEADER, 'Content-Type: text/plain; name="parts.txt"'])(
+    'is an attachment with %j',
+    async (header) => {
+      const mail = await parseLines(...MULTIPART_HEADER, ...BODY_PART, ...createFilePart(header));
+
+      expect(mail).toMatchObject({ body: 'See the list', attachments: [{ name: 'parts.txt' }] });
+    },
   );
 
-  expect(body).toMatch(/^See the list\s+Elbow$/);
+  test('is the body if no text precedes it', async () => {
+    expect((await parseLines(...MULTIPART_HEADER, ...createFilePart())).body).toBe('Elbow');
+  });
+
+  test('is unchanged inside an attached message', async () => {
+    const message = [...MULTIPART_HEADER, ...BODY_PART, ...createFilePart()];
+
+    const { attachments } = await parseLines(
+      ...['Content-Type: multipart/mixed; boundary=outer', '', '--outer', '', 'Forwarded'],
+      ...['--outer', 'Content-Type: message/rfc822', '', ...message, '--outer--'],
+    );
+
+    expect(Buffer.from(attachments[0]!.content).toString()).toContain('Disposition: inline');
+  });
 });
+
+test.each([
+  ['the same', 'Mon, 5 Oct 2026 09:00:00 +0000', true],
+  ['another', 'Tue, 6 Oct 2026 09:00:00 +0000', false],
+])(
+  'without ID or date, %s first Received header decides on a redelivery',
+  async (_, date, expected) => {
+    const first = await parseLines('Received: by a; Mon, 5 Oct 2026 09:00:00 +0000', '', 'Hi');
+    const second = await parseLines('Received: by relay', `Received: by a; ${date}`, '', 'Hi');
+
+    expect(Buffer.from(first.dedupeKey!).equals(second.dedupeKey!)).toBe(expected);
+  },
+);
 
 test('truncates a very long text, and says so', async () => {
   const { body } = await parseLines('', 'word '.repeat(100_000));

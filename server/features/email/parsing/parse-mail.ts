@@ -5,6 +5,7 @@ import PostalMime, { type Address, type Attachment, type Email, type Mailbox } f
 import { hasAutomaticMarker } from './automatic-mail';
 import { parseDeliveryReport, type DeliveryReport } from './delivery-report';
 import { getMailHtml, getMailText, truncateMailText } from './mail-text';
+import { markTextFiles } from './mark-text-files';
 import { repairEncoding } from './repair-encoding';
 import { splitQuotedText } from './split-quoted-text';
 
@@ -101,14 +102,17 @@ function findBodyOffset(raw: Uint8Array): number {
 
 /** Covers the content too, because some senders reuse one Message-ID for different messages. */
 function computeDedupeKey(email: Email, raw: Uint8Array): Uint8Array | null {
-  // Without either header, the same words sent on another day would look like a redelivery.
-  if (!email.messageId && !email.date) return null;
+  // The oldest Received header dates a message whose author gave it neither an ID nor a date.
+  const origin =
+    email.messageId ?? email.date ?? email.headers.findLast(({ key }) => key === 'received')?.value;
+  // Without any of them, the same words sent on another day would look like a redelivery.
+  if (!origin) return null;
   const headers = email.headers
     .filter(({ key }) => IDENTITY_HEADER.test(key))
     .map(({ key, value }) => `${key}:${value}`)
     .sort();
   return createHash('sha256')
-    .update(JSON.stringify(['email', headers]))
+    .update(JSON.stringify(['email', origin, headers]))
     .update(raw.subarray(findBodyOffset(raw)))
     .digest();
 }
@@ -140,7 +144,8 @@ function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
 }
 
 export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
-  return toParsedMail(await PostalMime.parse(raw, { forceRfc822Attachments: true }), raw);
+  const email = await PostalMime.parse(markTextFiles(raw), { forceRfc822Attachments: true });
+  return toParsedMail(email, raw);
 }
 
 /** For a message that `parseMail` rejects: its sender and subject, and a note as its body. */
