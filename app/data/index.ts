@@ -19,6 +19,7 @@ export {
   useConversationCount,
   useHasMissedCall,
   useItem,
+  useLastReplierId,
   useUnreadCount,
   useUpdateConversation,
 } from './replica/replica-hooks';

@@ -13,6 +13,7 @@ import {
   selectConversation,
   selectConversationList,
   selectHasMissedCall,
+  selectLastReplies,
 } from './replica-selectors';
 
 type OptionalKey = string | null | undefined;
@@ -37,6 +38,13 @@ export function useCachedContacts(): Contact[] {
 
 export function useHasMissedCall(): boolean {
   return useAppSelector(selectHasMissedCall);
+}
+
+/** Returns the member ID of the conversation's last reply, or null if no reply is cached. */
+export function useLastReplierId(conversationId: string): string | null {
+  return useAppSelector(
+    (state) => selectLastReplies(state).get(conversationId)?.handledByMemberId ?? null,
+  );
 }
 
 export function useItem(id: OptionalKey): Item | undefined {

@@ -79,3 +79,18 @@ export const selectHasMissedCall = createSelector(
         direction === 'in' && (kind === 'voicemail' || status === 'missed'),
     ),
 );
+
+/** The newest cached text or email that a member has sent, by conversation ID. */
+export const selectLastReplies = createSelector(
+  [(state: AppState) => state.replica.items],
+  (items): Map<string, Item> => {
+    const lastReplies = new Map<string, Item>();
+    for (const item of Object.values(items)) {
+      const isMessage = item.kind === 'sms' || item.kind === 'email';
+      if (!isMessage || item.handledByMemberId === null || item.sendAt !== null) continue;
+      const lastRepliedAt = lastReplies.get(item.conversationId)?.occurredAt ?? '';
+      if (item.occurredAt > lastRepliedAt) lastReplies.set(item.conversationId, item);
+    }
+    return lastReplies;
+  },
+);

@@ -44,7 +44,10 @@ function copyNewestItems(source: Replica, target: Replica): void {
   );
   let itemCount = 0;
   let textLength = 0;
-  for (const item of sortNewestFirst(Object.values(source.items))) {
+  const candidates = Object.values(source.items).filter((item) =>
+    timelines.has(item.conversationId),
+  );
+  for (const item of sortNewestFirst(candidates)) {
     const timeline = timelines.get(item.conversationId);
     if (!timeline) continue;
     timeline.isTruncated ||=

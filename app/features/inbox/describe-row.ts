@@ -1,3 +1,4 @@
+import type { Member } from '@inbox/core/models/business';
 import type { Contact } from '@inbox/core/models/contact';
 import type { Conversation } from '@inbox/core/models/conversation';
 import type { Item, ItemKind } from '@inbox/core/models/item';
@@ -26,7 +27,10 @@ export interface RowSource {
   draft?: Draft;
   /** The text that matched a search. */
   excerpt?: string;
-  assigneeName?: string;
+  members: Member[];
+  currentMemberId: string;
+  /** Null if the last reply is not cached. */
+  lastReplierId: string | null;
   now: number;
 }
 
@@ -52,8 +56,13 @@ const PREFIXES = {
   failed: { text: 'Not sent:', color: 'danger' },
   queued: { text: 'Queued:', color: 'warning' },
   draft: { text: 'Draft:', color: 'accent' },
-  outbound: { text: 'You:', color: 'secondaryText' },
 } satisfies Record<string, Label>;
+
+function getAuthorPrefix({ members, currentMemberId, lastReplierId }: RowSource): Label {
+  const isOwnReply = members.length === 1 || lastReplierId === currentMemberId;
+  const firstName = members.find(({ id }) => id === lastReplierId)?.displayName.split(' ')[0];
+  return { text: isOwnReply ? 'You:' : `${firstName ?? 'Sent'}:`, color: 'secondaryText' };
+}
 
 function getPreview(source: RowSource): Pick<RowDescription, 'prefix' | 'snippet'> {
   const { conversation, unsentItem, draft, excerpt } = source;
@@ -69,7 +78,7 @@ function getPreview(source: RowSource): Pick<RowDescription, 'prefix' | 'snippet
   }
   if (unsentItem) return { prefix: PREFIXES.queued, snippet };
   const isOutbound = conversation?.lastItemDirection === 'out' && !isCall;
-  return { prefix: isOutbound ? PREFIXES.outbound : undefined, snippet };
+  return { prefix: isOutbound ? getAuthorPrefix(source) : undefined, snippet };
 }
 
 function getChannel({ conversation, unsentItem }: RowSource): IconLabel {
@@ -84,7 +93,7 @@ function getChannel({ conversation, unsentItem }: RowSource): IconLabel {
   };
 }
 
-function listTags({ conversation, assigneeName, now }: RowSource): IconLabel[] {
+function listTags({ conversation, members, currentMemberId, now }: RowSource): IconLabel[] {
   const tags: IconLabel[] = [];
   if (conversation?.isUrgent) tags.push({ text: 'Urgent', icon: 'alert-circle', color: 'danger' });
   if (conversation?.snoozedUntil) {
@@ -94,9 +103,10 @@ function listTags({ conversation, assigneeName, now }: RowSource): IconLabel[] {
     const text = formatWaitingTime(conversation.waitingSince, now);
     tags.push({ text, icon: 'time-outline', color: 'warning' });
   }
-  if (assigneeName !== undefined) {
+  const assignee = members.find(({ id }) => id === conversation?.assigneeId);
+  if (assignee?.status === 'active') {
     tags.push({
-      text: `Assigned to ${assigneeName}`,
+      text: `Assigned to ${assignee.id === currentMemberId ? 'you' : assignee.displayName}`,
       icon: 'person-outline',
       color: 'secondaryText',
     });

@@ -6,6 +6,7 @@ import {
   useCurrentMember,
   useDraftPreview,
   useIsReadOnly,
+  useLastReplierId,
 } from '../../data';
 import type { ConversationTarget } from '../../navigation/routes';
 import { createThemedStyles, Touchable } from '../../ui';
@@ -24,12 +25,6 @@ interface InboxRowProps extends InboxEntry {
   onOpenMenu: (state: TriageMenuState) => void;
 }
 
-function useAssigneeName(assigneeId: string | null | undefined): string | undefined {
-  const { members } = useBusiness();
-  if (useCurrentMember().id === assigneeId) return 'you';
-  return members.find(({ id, status }) => id === assigneeId && status === 'active')?.displayName;
-}
-
 /** Subscribes to its own conversation, so that a change re-renders no other row. */
 export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode {
   const { conversationId, unsentItem, excerpt, now, isSelected, onOpen, onOpenMenu } = props;
@@ -37,12 +32,16 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode 
   const conversation = useConversation(conversationId);
   const contact = useContact(conversationId);
   const draft = useDraftPreview(conversationId);
-  const assigneeName = useAssigneeName(conversation?.assigneeId);
+  const team = {
+    members: useBusiness().members,
+    currentMemberId: useCurrentMember().id,
+    lastReplierId: useLastReplierId(conversationId),
+  };
   const isReadOnly = useIsReadOnly();
   const triage = useTriageActions();
   const [isSwiping, setIsSwiping] = useState(false);
 
-  const row = describeRow({ conversation, contact, unsentItem, draft, excerpt, assigneeName, now });
+  const row = describeRow({ conversation, contact, unsentItem, draft, excerpt, now, ...team });
   const openActionMenu = (): void => onOpenMenu({ conversationId, openSheet: 'actions' });
   const openSnoozeSheet = (): void => onOpenMenu({ conversationId, openSheet: 'snooze' });
   const actions =

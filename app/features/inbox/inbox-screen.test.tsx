@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { RefreshControl, Share, StyleSheet } from 'react-native';
 import { renderScreen, startBackend } from '../../../test/app/render-app';
 import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
-import type { ThreadOverrides } from '../../../test/stand-ins/model-builders';
+import { buildMember, type ThreadOverrides } from '../../../test/stand-ins/model-builders';
 import { draftChanged } from '../../data/drafts/drafts-slice';
 
 const getPastTimestamp = (minuteCount: number) =>
@@ -87,6 +87,18 @@ describe('rows', () => {
     await renderInbox();
 
     expect(await findRow(label)).toBeOnTheScreen();
+  });
+
+  it('names the teammate who replied last', async () => {
+    const { backend } = await renderInbox([]);
+    const teammate = buildMember({ id: 'sam', role: 'teammate', displayName: 'Sam Okafor' });
+    backend.updateBusiness({ members: [buildMember(), teammate] });
+
+    backend.addThread({
+      items: [{ direction: 'out', body: 'On my way', handledByMemberId: teammate.id }],
+    });
+
+    expect(await findRow(/Text, Sam: On my way/)).toBeOnTheScreen();
   });
 
   it('shows a draft in place of the snippet', async () => {
