@@ -52,7 +52,9 @@ export function openCallSession(
     async join(ticket, onDisconnect) {
       const joiningCall = getCall();
       if (!joiningCall) return;
-      await (joiningCall.status === 'dialing'
+      // A ring that the system refused, as under Do Not Disturb, still needs its audio session.
+      const isUnreported = joiningCall.status === 'dialing' || joiningCall.needsRingtone;
+      await (isUnreported
         ? systemCallScreen?.reportOutgoing(toSystemCall(joiningCall))
         : systemCallScreen?.reportAnswered(callId));
       const joinedAudio = await calling.join(ticket, { onDisconnect });

@@ -1,5 +1,9 @@
 import type { CallParty, CallUpdate } from '@inbox/core/contract/calls';
-import { createFakeCalling } from '../../../test/stand-ins/fake-calling';
+import {
+  createFakeCalling,
+  createFakeSystemCallScreen,
+} from '../../../test/stand-ins/fake-calling';
+import type { SystemCallScreen } from '../../providers/calling';
 import { createEmitter } from '../../providers/create-emitter';
 import { createCallController } from './create-call-controller';
 import { createCurrentCallStore } from './current-call';
@@ -17,10 +21,10 @@ afterEach(() => jest.clearAllTimers());
 
 const flushPromises = () => jest.advanceTimersByTimeAsync(0);
 
-function startController() {
+function startController(systemCallScreen?: SystemCallScreen) {
   const updates = createEmitter<[unknown]>();
   const services = {
-    calling: createFakeCalling(),
+    calling: createFakeCalling(systemCallScreen),
     lane: { send: jest.fn(), onMessage: updates.subscribe, onConnect: () => jest.fn() },
     placeCall: jest.fn(async () => ({ ticket: 'ticket', party: PARTY })),
     answerCall: jest.fn(async () => ({ ticket: 'ticket' })),
@@ -83,6 +87,18 @@ test('a double tap on Answer claims the call once', async () => {
   await Promise.all([controller.answerCall(), controller.answerCall()]);
 
   expect(answerCall).toHaveBeenCalledTimes(1);
+});
+
+test('a ring that the system refused is reported as a new call when it is answered', async () => {
+  const systemCallScreen = createFakeSystemCallScreen();
+  systemCallScreen.reportIncoming.mockRejectedValue(new Error('Filtered by Do Not Disturb'));
+  const { controller, sendUpdate } = startController(systemCallScreen);
+  sendUpdate('first', 'ringing');
+  await flushPromises();
+
+  await controller.answerCall();
+
+  expect(systemCallScreen.reportOutgoing.mock.calls).toMatchObject([[{ callId: 'first' }]]);
 });
 
 test('audio that connects after a hang-up is left at once', async () => {

@@ -46,7 +46,7 @@ export function playRecording(options: PlaybackOptions): () => void {
     });
   }
 
-  setAudioModeAsync({ playsInSilentMode: true })
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
     .then(options.getUrl)
     .then(loadRecording)
     .catch(reportError);

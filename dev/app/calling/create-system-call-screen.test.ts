@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createSystemCallScreen } from './create-system-call-screen';
 
 const CALL = { callId: 'call-1', displayName: 'Rosa Díaz', phoneNumber: '+14155550123' };
@@ -30,13 +31,15 @@ function setUpScreen() {
   return { screen, system, actions, emit };
 }
 
-test('shows the caller’s name and number', async () => {
+test('shows the caller’s name, which on iOS requires omitting the number', async () => {
   const { screen, system } = setUpScreen();
   await screen.reportIncoming(CALL);
 
-  expect(system.reportIncomingCall.mock.calls).toMatchObject([
-    [{ caller: { displayName: CALL.displayName, phoneNumber: CALL.phoneNumber } }],
-  ]);
+  expect(system.reportIncomingCall.mock.lastCall[0].caller).toEqual({
+    id: CALL.phoneNumber,
+    displayName: CALL.displayName,
+    phoneNumber: Platform.OS === 'ios' ? undefined : CALL.phoneNumber,
+  });
 });
 
 test('passes on the user’s input under the app’s callId', async () => {

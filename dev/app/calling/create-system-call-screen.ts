@@ -6,6 +6,7 @@ import type {
 } from '@inbox/app/providers/calling';
 import { createEmitter } from '@inbox/app/providers/create-emitter';
 import type * as CallKitTelecom from 'expo-callkit-telecom';
+import { Platform } from 'react-native';
 
 const NATIVE_END_REASONS = {
   remote_ended: 'remoteEnded',
@@ -26,7 +27,9 @@ interface ReportedCall {
 
 function toParticipant(call: SystemCall): CallKitTelecom.CallParticipant {
   const { displayName, phoneNumber } = call;
-  return { id: phoneNumber ?? call.callId, displayName, phoneNumber };
+  const id = phoneNumber ?? call.callId;
+  // On iOS, expo-callkit-telecom shows `displayName` only for a participant without `phoneNumber`.
+  return Platform.OS === 'ios' ? { id, displayName } : { id, displayName, phoneNumber };
 }
 
 /** Adapts CallKit (iOS) and Core-Telecom (Android). `system` is expo-callkit-telecom. */

@@ -12,7 +12,7 @@ const VIBRATION_PATTERN =
 
 /** Rings and vibrates until the returned function is called. */
 export function startRinger(): () => void {
-  void setAudioModeAsync({ playsInSilentMode: false });
+  void setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'doNotMix' });
   // Stopping a player would otherwise deactivate the audio session that the answered call needs.
   const player = createAudioPlayer(createRingtoneUri(), { keepAudioSessionActive: true });
   player.loop = true;
