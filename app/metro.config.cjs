@@ -1,0 +1,4 @@
+require('tsx/cjs');
+const { createMetroConfig } = require('./create-metro-config');
+
+module.exports = createMetroConfig(__dirname);
