@@ -37,6 +37,8 @@ export function createAppConfig({ applicationId, assetsDirectory }: AppVariant):
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { UIBackgroundModes: ['audio', 'voip', 'remote-notification'] },
+      // Without it, iOS holds back the alerts for calls and URGENT texts during a Focus.
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
     android: {
       package: applicationId,

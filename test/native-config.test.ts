@@ -56,6 +56,10 @@ describe('the app', () => {
     expect(config.entitlements).toHaveProperty('aps-environment');
   });
 
+  test('has the iOS entitlement for time-sensitive alerts', () => {
+    expect(config.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  });
+
   test('requests only the Android permissions that it uses', () => {
     expect(config.requestedPermissions).toEqual([
       'INTERNET',
