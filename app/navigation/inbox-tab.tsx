@@ -18,10 +18,7 @@ export function InboxTab({
   const isWideLayout = useIsWideLayout();
   const openConversation = useOpenConversation();
   const target = route.params?.target;
-  const splitView = useMemo<SplitView>(
-    () => ({ target, closeConversation: () => navigation.setParams({ target: undefined }) }),
-    [navigation, target],
-  );
+  const splitView = useMemo<SplitView>(() => ({ target }), [target]);
 
   // When the window narrows, as on rotating a tablet, the open conversation moves to the stack.
   useEffect(() => {

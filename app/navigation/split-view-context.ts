@@ -4,7 +4,6 @@ import type { ConversationTarget } from './routes';
 export interface SplitView {
   /** The conversation shown beside the inbox. */
   target: ConversationTarget | undefined;
-  closeConversation: () => void;
 }
 
 export const SplitViewContext = createContext<SplitView | null>(null);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScreenProps } from './screen';
@@ -12,7 +12,6 @@ const FIELD_MESSAGE_OFFSET = 56;
 interface FormScreenProps extends Pick<ScreenProps, 'background' | 'edges' | 'children'> {
   /** Pinned to the bottom of the screen, and above the keyboard while it is open. */
   footer?: ReactNode;
-  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** A scrolling column of fields or list sections that keeps the focused field visible. */
@@ -20,7 +19,6 @@ export function FormScreen({
   background = 'groupedBackground',
   edges,
   footer,
-  refreshControl,
   children,
 }: FormScreenProps): ReactNode {
   const { colors } = useTheme();
@@ -32,7 +30,7 @@ export function FormScreen({
         bottomOffset={FIELD_MESSAGE_OFFSET + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        refreshControl={refreshControl}
+
         contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: insets.bottom }]}
       >
         <View style={[styles.column, styles.body]}>{children}</View>

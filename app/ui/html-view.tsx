@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { HtmlViewProps } from './html-view-props';
-import { showErrorToast } from './toasts';
+import { openExternalUrl } from './open-external-url';
 
 const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel):/i;
 
 /** Lets only the inline document load in the web view, and hands links to the system. */
 function handleLoadRequest({ url }: WebViewNavigation): boolean {
-  if (EXTERNAL_URL_PATTERN.test(url)) {
-    Linking.openURL(url).catch(() => showErrorToast('Couldn’t open the link'));
-  }
+  if (EXTERNAL_URL_PATTERN.test(url)) openExternalUrl(url);
   return url.startsWith('about:blank');
 }
 
@@ -23,6 +21,7 @@ export function HtmlView({ html, title, style }: HtmlViewProps): ReactNode {
         source={{ html }}
         javaScriptEnabled={false}
         incognito
+        nestedScrollEnabled
         // WebView opens a URL outside `originWhitelist` itself, whatever its scheme.
         originWhitelist={['*']}
         setSupportMultipleWindows={false}

@@ -13,7 +13,7 @@ export function getErrorMessage(error: unknown): string {
 }
 
 /** Sets `error` on the field that it names, or on the form's root, which `FormError` renders. */
-export function setServerError<Values extends FieldValues>(
+function setServerError<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
 ): void {

@@ -1,16 +1,8 @@
 import type { EmailAddress } from '@inbox/core/contract/addresses';
 import { useState, type ReactNode } from 'react';
 import { api } from '../../data';
-import {
-  ActionMenu,
-  confirmAction,
-  copyText,
-  getErrorMessage,
-  Icon,
-  ListRow,
-  useSnackbar,
-  type MenuAction,
-} from '../../ui';
+import { ActionMenu, confirmAction, copyText, Icon, ListRow, type MenuAction } from '../../ui';
+import { useAwaitMutation } from '../editing/use-await-mutation';
 import { useAddressPermissions } from './use-address-permissions';
 
 function describeAddress(
@@ -26,7 +18,7 @@ export function AddressRow({ emailAddress }: { emailAddress: EmailAddress }): Re
   const { id, address, domainId, isPrimary } = emailAddress;
   const { isLocked, canManage } = useAddressPermissions();
   const [removeAddress] = api.useRemoveAddressMutation();
-  const showSnackbar = useSnackbar();
+  const awaitMutation = useAwaitMutation();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   async function confirmRemoval(): Promise<void> {
@@ -36,9 +28,7 @@ export function AddressRow({ emailAddress }: { emailAddress: EmailAddress }): Re
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    const { error } = await removeAddress({ id });
-    if (error) showSnackbar({ message: getErrorMessage(error) });
+    if (isConfirmed) await awaitMutation(removeAddress({ id }));
   }
 
   const actions: MenuAction[] = [

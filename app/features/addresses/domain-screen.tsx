@@ -14,6 +14,7 @@ import {
   showToast,
   useSnackbar,
 } from '../../ui';
+import { useAwaitMutation } from '../editing/use-await-mutation';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { DnsRecordCard } from './dns-record-card';
 import { DomainStatusCard } from './domain-status-card';
@@ -60,7 +61,7 @@ function CheckButton({ domain }: { domain: Domain }): ReactNode {
 function RemoveButton({ domain }: { domain: Domain }): ReactNode {
   const navigation = useAppNavigation();
   const [removeDomain, { isLoading }] = api.useRemoveDomainMutation();
-  const showSnackbar = useSnackbar();
+  const awaitMutation = useAwaitMutation();
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -70,9 +71,7 @@ function RemoveButton({ domain }: { domain: Domain }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const { error } = await removeDomain({ id: domain.id });
-    if (error) showSnackbar({ message: getErrorMessage(error) });
-    else navigation.goBack();
+    if (await awaitMutation(removeDomain({ id: domain.id }))) navigation.goBack();
   }
 
   return (

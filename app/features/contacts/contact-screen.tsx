@@ -1,10 +1,8 @@
-import type { Contact } from '@inbox/core/models/contact';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { api, useContact } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { ErrorState, LoadingState, Screen } from '../../ui';
 import { ContactCard } from './contact-card';
 import { ContactEditor } from './contact-editor';
+import { ContactLoader } from './contact-loader';
 
 /** Shows the contact `contactId`, or without one the form for a new contact. */
 export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>): ReactNode {
@@ -22,31 +20,4 @@ export function ContactScreen({ route, navigation }: RootScreenProps<'Contact'>)
     );
   }
   return <ContactEditor contact={{ phones: phone ? [phone] : [], emails: email ? [email] : [] }} />;
-}
-
-export function EditContactScreen({ route }: RootScreenProps<'EditContact'>): ReactNode {
-  return (
-    <ContactLoader
-      id={route.params.contactId}
-      renderContact={(contact) => <ContactEditor contact={contact} />}
-    />
-  );
-}
-
-interface ContactLoaderProps {
-  id: string;
-  renderContact: (contact: Contact) => ReactNode;
-}
-
-function ContactLoader({ id, renderContact }: ContactLoaderProps): ReactNode {
-  const cachedContact = useContact(id);
-  // Also fetched when cached: a snapshot can drop the cached row while its form is in use.
-  const { data, error, refetch } = api.useGetContactQuery({ id: cachedContact?.id ?? id });
-  const contact = cachedContact ?? data;
-  if (contact) return renderContact(contact);
-  return (
-    <Screen background="groupedBackground">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-    </Screen>
-  );
 }

@@ -4,23 +4,19 @@ import { StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Badge, EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
-import { useDebouncedValue } from '../editing/use-debounced-value';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { ContactList } from './contact-list';
 import { useContactList } from './use-contact-list';
 
-const SEARCH_DELAY_MS = 200;
-
 export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): ReactNode {
   const isReadOnly = useIsReadOnly();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const [query, setQuery] = useState('');
   const list = useContactList({ routeName: 'listContacts', query });
 
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () =>
-        !isReadOnly && (
+        isReadOnly ? null : (
           <IconButton
             icon="add"
             iconSize={28}
@@ -54,8 +50,8 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
       <OfflineBanner message="These are the contacts saved on this phone." />
       <SearchField
         label="Search contacts"
-        value={searchText}
-        onChangeText={setSearchText}
+        value={query}
+        onChangeText={setQuery}
         style={styles.search}
       />
       <ContactList

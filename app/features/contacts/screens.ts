@@ -1,7 +1,8 @@
 import type { ScreenDefinition } from '../../navigation/routes';
 import { BlockedScreen } from './blocked-screen';
-import { ContactScreen, EditContactScreen } from './contact-screen';
+import { ContactScreen } from './contact-screen';
 import { ContactsScreen } from './contacts-screen';
+import { EditContactScreen } from './edit-contact-screen';
 
 declare module '../../navigation/routes' {
   interface RootRoutes {

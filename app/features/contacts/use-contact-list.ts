@@ -5,6 +5,9 @@ import { getContactName } from '@inbox/core/rules/contact-names';
 import { getContactSearchTerms, getContactSearchText } from '@inbox/core/rules/search';
 import { api, useCachedContacts, useIsOnline } from '../../data';
 import { SERVER_STATE_TAG } from '../../data/api/api';
+import { useDebouncedValue } from '../editing/use-debounced-value';
+
+const SEARCH_DELAY_MS = 200;
 
 interface ContactListRequest {
   routeName: 'listContacts' | 'listBlockedContacts';
@@ -46,7 +49,8 @@ function filterCachedContacts(
 }
 
 /** Pages through the server's list, or filters the cached contacts while offline. */
-export function useContactList(request: ContactListRequest): ContactListState {
+export function useContactList({ routeName, query }: ContactListRequest): ContactListState {
+  const request = { routeName, query: useDebouncedValue(query?.trim(), SEARCH_DELAY_MS) };
   const isOnline = useIsOnline();
   const cachedContacts = useCachedContacts();
   const {

@@ -4,10 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar, EmptyState, ErrorState, LoadingState, SearchField, spacing } from '../../ui';
 import { useContactList, type ContactListState } from '../contacts/use-contact-list';
-import { useDebouncedValue } from '../editing/use-debounced-value';
 import { DialerRow } from './dialer-row';
-
-const SEARCH_DELAY_MS = 200;
 
 function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
   const rows = list.contacts.flatMap((contact) =>
@@ -46,15 +43,14 @@ function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
 }
 
 export function ContactSearch(): ReactNode {
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const [query, setQuery] = useState('');
   const list = useContactList({ routeName: 'listContacts', query });
   return (
     <>
       <SearchField
         label="Search contacts"
-        value={searchText}
-        onChangeText={setSearchText}
+        value={query}
+        onChangeText={setQuery}
         style={styles.search}
       />
       <ContactPhoneList list={list} />

@@ -3,12 +3,11 @@ import { isAllDay } from '@inbox/core/rules/hours';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  ActionMenu,
   Button,
   Chip,
   DateTimeField,
   FieldMessage,
-  IconButton,
+  MenuButton,
   spacing,
   Switch,
   Text,
@@ -58,7 +57,6 @@ function listMenuActions({ day, onChange, onCopyToAllDays }: DayEditorProps): Me
 
 export function DayEditor(props: DayEditorProps): ReactNode {
   const { dayName, day, hint, error, isCopySuggested, onChange, onCopyToAllDays } = props;
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   // A picker's wheel can pass through start = end, which must not unmount the open picker.
   const [pickedWindow, setPickedWindow] = useState<OpeningWindow>();
   const hasPickers =
@@ -76,10 +74,11 @@ export function DayEditor(props: DayEditorProps): ReactNode {
           {dayName}
         </Text>
         {day.open ? (
-          <IconButton
+          <MenuButton
             icon="ellipsis-horizontal"
             label={`More options for ${dayName}`}
-            onPress={() => setIsMenuVisible(true)}
+            menuTitle={dayName}
+            actions={listMenuActions(props)}
           />
         ) : (
           <Text color="secondaryText">Closed</Text>
@@ -132,12 +131,6 @@ export function DayEditor(props: DayEditorProps): ReactNode {
           )}
         </View>
       )}
-      <ActionMenu
-        title={dayName}
-        isVisible={isMenuVisible}
-        actions={listMenuActions(props)}
-        onClose={() => setIsMenuVisible(false)}
-      />
     </View>
   );
 }

@@ -19,14 +19,14 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () =>
-        canReorder && (
+        canReorder ? (
           <Button
             label={isReordering ? 'Done' : 'Reorder'}
             variant="plain"
             size="compact"
             onPress={() => setIsReorderRequested(!isReordering)}
           />
-        ),
+        ) : null,
     });
   }, [navigation, canReorder, isReordering]);
 

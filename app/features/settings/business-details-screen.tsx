@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import * as v from 'valibot';
 import { api, useBusiness } from '../../data';
-import { FieldMessage, FormTextField, Text } from '../../ui';
+import { FieldMessage, Text } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { useEditor } from '../editing/use-editor';
 import { TimeZoneField } from './time-zone-field';
 
@@ -21,8 +22,8 @@ export function BusinessDetailsScreen(): ReactNode {
   });
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="name"
         label="Business name"
         hint="If you change it, check your greeting, auto-replies and signature too."

@@ -1,8 +1,8 @@
 import { teamRoutes } from '@inbox/core/contract/team';
 import type { ReactNode } from 'react';
 import { api, useCurrentMember } from '../../data';
-import { FormTextField } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
+import { EditorTextField } from '../editing/editor-text-field';
 import { useEditor } from '../editing/use-editor';
 
 export function DisplayNameScreen(): ReactNode {
@@ -16,8 +16,8 @@ export function DisplayNameScreen(): ReactNode {
   });
   return (
     <EditorScreen editor={editor}>
-      <FormTextField
-        control={editor.form.control}
+      <EditorTextField
+        editor={editor}
         name="displayName"
         label="Name"
         hint="Shown in the inbox on the replies and calls you handle."

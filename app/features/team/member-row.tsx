@@ -1,9 +1,9 @@
 import type { Member } from '@inbox/core/models/business';
 import { isInviteExpired } from '@inbox/core/rules/team';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMember } from '../../data';
-import { ActionMenu, Avatar, Badge, IconButton, spacing, Text, type Tone } from '../../ui';
+import { Avatar, Badge, MenuButton, spacing, Text, type Tone } from '../../ui';
 import { useMemberActions } from './use-member-actions';
 
 function getStatusBadge(member: Member): { label: string; tone: Tone } {
@@ -18,7 +18,7 @@ function getStatusBadge(member: Member): { label: string; tone: Tone } {
 export function MemberRow({ member }: { member: Member }): ReactNode {
   const isCurrentMember = useCurrentMember().id === member.id;
   const actions = useMemberActions(member);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
   return (
     <View style={styles.row}>
       <Avatar name={member.displayName} size={40} />
@@ -34,18 +34,13 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
         </Text>
       </View>
       {actions.length > 0 && (
-        <IconButton
+        <MenuButton
           icon="ellipsis-horizontal"
           label={`Manage ${member.email}`}
-          onPress={() => setIsMenuVisible(true)}
+          menuTitle={member.email}
+          actions={actions}
         />
       )}
-      <ActionMenu
-        title={member.email}
-        actions={actions}
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-      />
     </View>
   );
 }
