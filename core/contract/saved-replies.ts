@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema, idSchema } from '../fields/common';
+import { createLineSchema, createTextSchema, idSchema } from '../fields/common';
 import { LIMITS } from '../limits';
 import { savedReplySchema } from '../models/business';
 import type { RouteTable } from './route';
@@ -9,7 +9,7 @@ export const MAX_SAVED_REPLY_COUNT = 100;
 
 export const savedReplyContentSchema = v.object({
   title: v.pipe(
-    createTextSchema('A title', LIMITS.savedReplyTitleLength),
+    createLineSchema('A title', LIMITS.savedReplyTitleLength),
     v.nonEmpty('Give the reply a title.'),
   ),
   body: v.pipe(

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { emailAddressSchema } from '../fields/addresses';
-import { createTextSchema, emptySchema, idSchema } from '../fields/common';
+import { createLineSchema, emptySchema, idSchema } from '../fields/common';
 import { newPasswordSchema } from '../fields/passwords';
 import { memberSchema } from '../models/business';
+import { normalizeUnicode } from '../rules/normalize-unicode';
 import { sessionTokenSchema } from './auth';
 import type { RouteTable } from './route';
 
@@ -14,8 +15,7 @@ const INVALID_INVITE_CODE = `Enter the ${INVITE_CODE_LENGTH}-character code from
 
 function normalizeInviteCode(typed: string): string {
   const code = /[?&]code=([\w-]+)/.exec(typed)?.[1] ?? typed;
-  return code
-    .normalize('NFKC')
+  return normalizeUnicode(code, 'NFKC')
     .toUpperCase()
     .replace(/[^A-Z0-9]/g, '')
     .replace(/O/g, '0')
@@ -29,7 +29,7 @@ export const inviteCodeSchema = v.pipe(
   v.length(INVITE_CODE_LENGTH, INVALID_INVITE_CODE),
 );
 
-const displayNameSchema = v.pipe(createTextSchema('A name', 60), v.nonEmpty('Enter your name.'));
+const displayNameSchema = v.pipe(createLineSchema('A name', 60), v.nonEmpty('Enter your name.'));
 
 const inviteSchema = v.object({
   businessName: v.string(),

@@ -3,9 +3,9 @@ import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { ApiError } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
+import { writeAsMember } from '../../platform/member-write';
 import { consumeQuota } from '../../platform/quotas';
 import { MINUTE_MS } from '../../platform/time';
-import { writeWorkspace } from '../../platform/workspace-write';
 import { registerAppDomainRecords } from './app-domain-records';
 import { listAddresses } from './business-addresses';
 import { checkDomain } from './check-domain';
@@ -41,16 +41,16 @@ export function createAddressesFeature(context: ServerContext): Feature {
         };
       },
       addAddress: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) =>
+        writeAsMember(context, actor, (write) =>
           addExtraAddress(write, settings.mailDomain, input),
         ),
-      async removeAddress({ input, actor: { workspaceId } }) {
-        await writeWorkspace(context, workspaceId, (write) => removeExtraAddress(write, input.id));
+      async removeAddress({ input, actor }) {
+        await writeAsMember(context, actor, (write) => removeExtraAddress(write, input.id));
         return {};
       },
-      async addDomain({ input, actor: { workspaceId } }) {
-        await assertCheckAllowed(context, workspaceId);
-        const domain = await addDomain(context, workspaceId, input.name);
+      async addDomain({ input, actor }) {
+        await assertCheckAllowed(context, actor.workspaceId);
+        const domain = await addDomain(context, actor, input.name);
         return toDomain(await checkDomain(context, domain), settings);
       },
       getDomain: async ({ input, actor }) =>
@@ -60,8 +60,8 @@ export function createAddressesFeature(context: ServerContext): Feature {
         const domain = await getDomain(db, workspaceId, input.id);
         return toDomain(await checkDomain(context, domain), settings);
       },
-      async removeDomain({ input, actor: { workspaceId } }) {
-        await writeWorkspace(context, workspaceId, (write) => removeDomain(write, input.id));
+      async removeDomain({ input, actor }) {
+        await writeAsMember(context, actor, (write) => removeDomain(write, input.id));
         return {};
       },
     }),

@@ -6,11 +6,8 @@ import type { ServerContext } from '../../platform/context';
 import type { Database, Row } from '../../platform/db/database';
 import { ApiError, createFieldError, createNotFoundError } from '../../platform/http/api-error';
 import { generateDkimKey } from '../../platform/mail/dkim-keys';
-import {
-  markBusinessChanged,
-  writeWorkspace,
-  type WorkspaceWrite,
-} from '../../platform/workspace-write';
+import { writeAsMember, type ActingMember } from '../../platform/member-write';
+import { markBusinessChanged, type WorkspaceWrite } from '../../platform/workspace-write';
 import { assertBusinessPlan } from './business-plan';
 
 const MAX_DOMAIN_COUNT = 10;
@@ -62,13 +59,14 @@ function toClaimableName(unicodeName: string, mailDomain: string): string {
 
 export async function addDomain(
   context: ServerContext,
-  workspaceId: string,
+  actor: ActingMember,
   unicodeName: string,
 ): Promise<Row<'domains'>> {
+  const { workspaceId } = actor;
   const name = toClaimableName(unicodeName, context.settings.mailDomain);
   const dkimKey = await generateDkimKey(context.settings.secretKey);
 
-  return writeWorkspace(context, workspaceId, async ({ tx, workspace, now }) => {
+  return writeAsMember(context, actor, async ({ tx, workspace, now }) => {
     assertBusinessPlan(workspace);
     const domains = await listDomains(tx, workspaceId);
     if (domains.some((domain) => domain.name === name)) {

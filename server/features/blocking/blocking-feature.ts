@@ -4,7 +4,8 @@ import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
 import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findOrCreateContact, getContact, saveContact } from '../contacts/contact-store';
 import { listContacts } from '../contacts/list-contacts';
 import { findConversation, saveConversation } from '../inbox/conversation-store';
@@ -30,12 +31,16 @@ export function createBlockingFeature(context: ServerContext): Feature {
       listBlockedContacts: ({ input: { cursor }, actor: { workspaceId } }) =>
         listContacts(context.db, { workspaceId, filter: 'blocked', cursor }),
       blockAddress: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, async (write) =>
+        writeAsMember(context, actor, async (write) =>
           setBlocked(write, await findOrCreateContact(write, input.address), true),
         ),
-      setContactBlocked: ({ input, actor: { workspaceId } }) =>
-        writeWorkspace(context, workspaceId, async (write) =>
-          setBlocked(write, await getContact(write.tx, workspaceId, input.id), input.isBlocked),
+      setContactBlocked: ({ input, actor }) =>
+        writeAsMember(context, actor, async (write) =>
+          setBlocked(
+            write,
+            await getContact(write.tx, actor.workspaceId, input.id),
+            input.isBlocked,
+          ),
         ),
     }),
   };

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../platform/context';
 import type { MemberActor } from '../../platform/http/access';
 import { ApiError } from '../../platform/http/api-error';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import type { CallTicket } from '../../providers/call-control';
 import { listMembers } from '../team/members';
 import { isHeld } from './call-machine';
@@ -17,10 +17,11 @@ function createCallEndedError(): ApiError {
 /** The workspace lock orders simultaneous answers, and every one but the first gets a 409. */
 export async function answerCall(
   context: ServerContext,
-  { workspaceId, memberId, deviceId }: MemberActor,
+  actor: MemberActor,
   callId: string,
 ): Promise<CallTicket> {
-  const call = await writeWorkspace(context, workspaceId, async (write) => {
+  const { workspaceId, memberId, deviceId } = actor;
+  const call = await writeAsMember(context, actor, async (write) => {
     const previous = await getCall(write, callId);
     const next = await applyCallEvent(context, write, previous, { type: 'answer', deviceId });
     if (!isHeld(next)) throw createCallEndedError();

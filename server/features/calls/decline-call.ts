@@ -3,7 +3,7 @@ import type { RouteInput } from '@inbox/core/contract/route';
 import type { ServerContext } from '../../platform/context';
 import type { MemberActor } from '../../platform/http/access';
 import { createFieldError } from '../../platform/http/api-error';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { queueText } from '../texts/send-text';
 import { getCall } from './call-store';
 import { applyCallEvent } from './call-transitions';
@@ -14,9 +14,9 @@ export async function declineCall(
   actor: MemberActor,
   { id, text }: RouteInput<typeof callRoutes.declineCall>,
 ): Promise<void> {
-  const { workspaceId, memberId } = actor;
+  const { memberId } = actor;
   const hasText = text !== undefined;
-  const { party } = await writeWorkspace(context, workspaceId, async (write) => {
+  const { party } = await writeAsMember(context, actor, async (write) => {
     await dropUnsubscribedDevices(context, write);
     const call = await getCall(write, id);
     return applyCallEvent(context, write, call, { type: 'decline', memberId, hasText });

@@ -4,7 +4,7 @@ import { getBarredReason } from '@inbox/core/rules/phone-numbers';
 import type { ServerContext } from '../../platform/context';
 import { assertPlanNotCanceled, type MemberActor } from '../../platform/http/access';
 import { createFieldError, createIdConflictError } from '../../platform/http/api-error';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { findOrCreateContact } from '../contacts/contact-store';
 import { getBusinessNumber } from '../numbers/business-numbers';
 import { isCallIdUsed, listLiveCalls } from './call-store';
@@ -14,13 +14,14 @@ import { declineRingingCalls } from './ringing-calls';
 
 export async function placeCall(
   context: ServerContext,
-  { workspaceId, memberId, deviceId }: MemberActor,
+  actor: MemberActor,
   { id, to }: RouteInput<typeof callRoutes.placeCall>,
 ): Promise<RouteOutput<typeof callRoutes.placeCall>> {
+  const { workspaceId, memberId, deviceId } = actor;
   const barredReason = getBarredReason(to, context.settings.allowedCountries);
   if (barredReason) throw createFieldError('to', barredReason);
 
-  const call = await writeWorkspace(context, workspaceId, async (write) => {
+  const call = await writeAsMember(context, actor, async (write) => {
     assertPlanNotCanceled(write.workspace);
     const businessNumber = await getBusinessNumber(write.tx, workspaceId);
     if (to === businessNumber) throw createFieldError('to', 'That’s your own business number.');

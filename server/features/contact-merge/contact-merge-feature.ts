@@ -7,7 +7,8 @@ import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findContactByAddress, getContact } from '../contacts/contact-store';
 import { updateContact } from '../contacts/edit-contact';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
@@ -67,11 +68,11 @@ export function createContactMergeFeature(context: ServerContext): Feature {
   return {
     routes: bindRoutes(contactMergeRoutes, {
       mergeContacts: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => saveWithMerge(write, input)),
+        writeAsMember(context, actor, (write) => saveWithMerge(write, input)),
       acceptMergeSuggestion: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => acceptSuggestion(write, input)),
+        writeAsMember(context, actor, (write) => acceptSuggestion(write, input)),
       dismissMergeSuggestion: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => dismissSuggestion(write, input)),
+        writeAsMember(context, actor, (write) => dismissSuggestion(write, input)),
     }),
   };
 }

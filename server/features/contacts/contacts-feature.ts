@@ -3,7 +3,7 @@ import { parseContactAddress } from '@inbox/core/fields/contact-addresses';
 import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { findContactByAddress, getContact } from './contact-store';
 import { createContact, deleteContact, updateContact } from './edit-contact';
 import { listContacts } from './list-contacts';
@@ -20,14 +20,14 @@ export function createContactsFeature(context: ServerContext): Feature {
       },
       getContact: ({ input, actor }) => getContact(db, actor.workspaceId, input.id),
       createContact: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => createContact(write, input)),
-      updateContact: ({ input: { id, ...details }, actor: { workspaceId } }) =>
-        writeWorkspace(context, workspaceId, async (write) =>
-          updateContact(write, await getContact(write.tx, workspaceId, id), details),
+        writeAsMember(context, actor, (write) => createContact(write, input)),
+      updateContact: ({ input: { id, ...details }, actor }) =>
+        writeAsMember(context, actor, async (write) =>
+          updateContact(write, await getContact(write.tx, actor.workspaceId, id), details),
         ),
-      deleteContact: ({ input, actor: { workspaceId } }) =>
-        writeWorkspace(context, workspaceId, async (write) => {
-          await deleteContact(write, await getContact(write.tx, workspaceId, input.id));
+      deleteContact: ({ input, actor }) =>
+        writeAsMember(context, actor, async (write) => {
+          await deleteContact(write, await getContact(write.tx, actor.workspaceId, input.id));
           return {};
         }),
     }),

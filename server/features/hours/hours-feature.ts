@@ -2,7 +2,7 @@ import { hoursRoutes } from '@inbox/core/contract/hours';
 import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { getBusinessHours, updateBusinessHours } from './business-hours';
 import {
   dismissWaitingCustomers,
@@ -16,15 +16,15 @@ export function createHoursFeature(context: ServerContext): Feature {
     routes: bindRoutes(hoursRoutes, {
       getBusinessHours: ({ actor }) => getBusinessHours(context.db, actor.workspaceId),
       updateBusinessHours: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => updateBusinessHours(write, input)),
+        writeAsMember(context, actor, (write) => updateBusinessHours(write, input)),
       startBusyPeriod: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => startBusyPeriod(write, input.until)),
-      endBusyPeriod: ({ actor }) => writeWorkspace(context, actor.workspaceId, endBusyPeriod),
+        writeAsMember(context, actor, (write) => startBusyPeriod(write, input.until)),
+      endBusyPeriod: ({ actor }) => writeAsMember(context, actor, endBusyPeriod),
       listWaitingCustomers: async ({ actor }) => ({
         customers: await listWaitingCustomers(context.db, actor.workspaceId),
       }),
       dismissWaitingCustomers: ({ actor }) =>
-        writeWorkspace(context, actor.workspaceId, dismissWaitingCustomers),
+        writeAsMember(context, actor, dismissWaitingCustomers),
     }),
   };
 }

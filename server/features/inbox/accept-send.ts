@@ -2,9 +2,10 @@ import type { Item } from '@inbox/core/models/item';
 import type { ServerContext } from '../../platform/context';
 import { assertPlanNotCanceled } from '../../platform/http/access';
 import { ApiError, createIdConflictError } from '../../platform/http/api-error';
+import { writeAsMember, type ActingMember } from '../../platform/member-write';
 import { consumeQuota, type Quota } from '../../platform/quotas';
 import { DAY_MS } from '../../platform/time';
-import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
 import type { Settings } from '../../settings';
 import { findItem } from './item-store';
 import type { Channel } from './send-queue';
@@ -53,7 +54,7 @@ export async function assertSendAllowed(
 }
 
 interface SendRequest {
-  workspaceId: string;
+  actor: ActingMember;
   itemId: string;
   channel: Channel;
 }
@@ -61,10 +62,10 @@ interface SendRequest {
 /** Runs `queueItem` at most once per item ID, after the plan and daily limit checks. */
 export function acceptSend(
   context: ServerContext,
-  { workspaceId, itemId, channel }: SendRequest,
+  { actor, itemId, channel }: SendRequest,
   queueItem: (write: WorkspaceWrite) => Promise<Item>,
 ): Promise<Item> {
-  return writeWorkspace(context, workspaceId, async (write) => {
+  return writeAsMember(context, actor, async (write) => {
     const repeatedItem = await findRepeatedItem(write, { id: itemId, kind: channel });
     if (repeatedItem) return repeatedItem;
 

@@ -3,6 +3,7 @@ import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
 import { bindJob } from '../../platform/jobs/jobs';
+import { writeAsMember } from '../../platform/member-write';
 import { writeWorkspace } from '../../platform/workspace-write';
 import { assertSendAllowed } from './accept-send';
 import { cancelItem } from './cancel-item';
@@ -23,7 +24,7 @@ export function createInboxFeature(context: ServerContext): Feature {
       },
       listItems: ({ input, actor }) => listItems(db, actor.workspaceId, input),
       markConversationRead: ({ input: { id, sequence = Infinity }, actor }) =>
-        writeWorkspace(context, actor.workspaceId, async (write) => {
+        writeAsMember(context, actor, async (write) => {
           const conversation = await getConversation(write, id);
           const hasSeenAll = sequence >= conversation.unreadSequence;
           return saveConversation(
@@ -32,7 +33,7 @@ export function createInboxFeature(context: ServerContext): Feature {
           );
         }),
       retryItem: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, async (write) => {
+        writeAsMember(context, actor, async (write) => {
           const item = await getItem(write.tx, actor.workspaceId, input.id);
           if (item.status !== 'failed' || (item.kind !== 'sms' && item.kind !== 'email'))
             return item;
@@ -40,7 +41,7 @@ export function createInboxFeature(context: ServerContext): Feature {
           return requeueItem(write, item);
         }),
       async cancelItem({ input, actor }) {
-        await writeWorkspace(context, actor.workspaceId, (write) => cancelItem(write, input.id));
+        await writeAsMember(context, actor, (write) => cancelItem(write, input.id));
         return {};
       },
     }),

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { clearPushToken } from './send-alert';
 
 async function getNotificationPrefs(db: Database, memberId: string): Promise<NotificationPrefs> {
@@ -26,7 +26,7 @@ export function createNotificationsFeature(context: ServerContext): Feature {
     routes: bindRoutes(notificationRoutes, {
       getNotificationPrefs: ({ actor }) => getNotificationPrefs(db, actor.memberId),
       updateNotificationPrefs: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, async ({ tx }) => {
+        writeAsMember(context, actor, async ({ tx }) => {
           const prefs = { ...(await getNotificationPrefs(tx, actor.memberId)), ...input };
           const mutedTopics = Object.entries(prefs)
             .filter(([, isEnabled]) => !isEnabled)

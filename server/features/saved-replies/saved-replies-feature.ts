@@ -3,17 +3,18 @@ import type { SavedReply } from '@inbox/core/models/business';
 import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
+import { writeAsMember, type ActingMember } from '../../platform/member-write';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { deleteSavedReply, listSavedReplies, moveSavedReply, putSavedReply } from './saved-replies';
 
 export function createSavedRepliesFeature(context: ServerContext): Feature {
   function changeList(
-    workspaceId: string,
+    actor: ActingMember,
     applyChange: (write: WorkspaceWrite) => Promise<void>,
   ): Promise<{ savedReplies: SavedReply[] }> {
-    return writeWorkspace(context, workspaceId, async (write) => {
+    return writeAsMember(context, actor, async (write) => {
       await applyChange(write);
-      return { savedReplies: await listSavedReplies(write.tx, workspaceId) };
+      return { savedReplies: await listSavedReplies(write.tx, actor.workspaceId) };
     });
   }
 
@@ -23,11 +24,11 @@ export function createSavedRepliesFeature(context: ServerContext): Feature {
         savedReplies: await listSavedReplies(context.db, actor.workspaceId),
       }),
       putSavedReply: ({ input, actor }) =>
-        changeList(actor.workspaceId, (write) => putSavedReply(write, input)),
+        changeList(actor, (write) => putSavedReply(write, input)),
       moveSavedReply: ({ input, actor }) =>
-        changeList(actor.workspaceId, (write) => moveSavedReply(write, input)),
+        changeList(actor, (write) => moveSavedReply(write, input)),
       deleteSavedReply: ({ input, actor }) =>
-        changeList(actor.workspaceId, (write) => deleteSavedReply(write, input.id)),
+        changeList(actor, (write) => deleteSavedReply(write, input.id)),
     }),
   };
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type Invite } from '@inbox/core/contract/team';
 import { isInviteExpired } from '@inbox/core/rules/team';
+import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { ApiError } from '../../platform/http/api-error';
@@ -76,7 +77,11 @@ export async function verifyInviteCode(
   code: string,
   clientIp: string,
 ): Promise<PendingInvite> {
-  const quota = { key: `invite-code:ip:${clientIp}`, limit: 20, windowMs: 15 * MINUTE_MS };
+  const quota = {
+    key: `invite-code:ip:${getClientNetwork(clientIp)}`,
+    limit: 20,
+    windowMs: 15 * MINUTE_MS,
+  };
   await throttleAttempt(context, [quota]);
   const invite = await getPendingInvite(context.db, code, context.clock.now());
   await refundQuota(context.db, quota);

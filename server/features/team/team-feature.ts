@@ -3,7 +3,7 @@ import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { bindRoutes } from '../../platform/http/bind-routes';
 import { bindJob } from '../../platform/jobs/jobs';
-import { writeWorkspace } from '../../platform/workspace-write';
+import { writeAsMember } from '../../platform/member-write';
 import { acceptInvite, joinTeam } from './accept-invite';
 import { verifyInviteCode } from './invite-codes';
 import { registerInvitePage } from './invite-page';
@@ -19,19 +19,15 @@ export function createTeamFeature(context: ServerContext): Feature {
         return { members: await listMembers(context.db, actor.workspaceId) };
       },
       inviteTeammate: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => inviteTeammate(write, input.email)),
+        writeAsMember(context, actor, (write) => inviteTeammate(write, input.email)),
       resendInvite: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => resendInvite(write, input.id)),
+        writeAsMember(context, actor, (write) => resendInvite(write, input.id)),
       async removeMember({ input, actor }) {
-        await writeWorkspace(context, actor.workspaceId, (write) =>
-          removeMember(context, write, input.id),
-        );
+        await writeAsMember(context, actor, (write) => removeMember(context, write, input.id));
         return {};
       },
       updateDisplayName: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) =>
-          updateMember(write, actor.memberId, input),
-        ),
+        writeAsMember(context, actor, (write) => updateMember(write, actor.memberId, input)),
       async lookUpInvite({ input, clientIp }) {
         const { memberId, workspaceId, ...invite } = await verifyInviteCode(
           context,

@@ -17,10 +17,11 @@ import { assertMediaCanFit, loadMedia } from './media';
 
 export function queueText(
   context: ServerContext,
-  { workspaceId, memberId }: Pick<MemberActor, 'workspaceId' | 'memberId'>,
+  actor: MemberActor,
   { id, to, body, attachmentIds, sendAt }: RouteInput<typeof textRoutes.sendText>,
 ): Promise<Item> {
-  return acceptSend(context, { workspaceId, itemId: id, channel: 'sms' }, async (write) => {
+  const { workspaceId, memberId } = actor;
+  return acceptSend(context, { actor, itemId: id, channel: 'sms' }, async (write) => {
     const barredReason = getBarredReason(to, context.settings.allowedCountries);
     if (barredReason) throw createFieldError('to', barredReason);
     const fromAddr = await getBusinessNumber(write.tx, workspaceId);

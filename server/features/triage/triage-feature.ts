@@ -7,6 +7,7 @@ import type { Feature } from '../../platform/feature';
 import { createFieldError } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
 import { bindJob, defineJob, enqueueJob } from '../../platform/jobs/jobs';
+import { writeAsMember } from '../../platform/member-write';
 import type { Lane } from '../../platform/socket/lane';
 import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
 import { getContact } from '../contacts/contact-store';
@@ -78,9 +79,9 @@ export function createTriageFeature(context: ServerContext): Feature {
   return {
     routes: bindRoutes(triageRoutes, {
       updateConversation: ({ input, actor }) =>
-        writeWorkspace(context, actor.workspaceId, (write) => updateConversation(write, input)),
+        writeAsMember(context, actor, (write) => updateConversation(write, input)),
       addNote: ({ input: { id, conversationId, body }, actor }) =>
-        writeWorkspace(context, actor.workspaceId, async (write) => {
+        writeAsMember(context, actor, async (write) => {
           const repeatedNote = await findRepeatedItem(write, { id, kind: 'note' });
           if (repeatedNote) return repeatedNote;
           const contact = await getContact(write.tx, actor.workspaceId, conversationId);

@@ -27,13 +27,17 @@ export interface ActorByAccess extends Record<Access, unknown> {
 
 export type FindSession = (token: string) => Promise<Session | null>;
 
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
+}
+
 export async function requireSession(
   request: FastifyRequest,
   findSession: FindSession,
 ): Promise<Session> {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const session = token ? await findSession(token) : null;
-  if (!session) throw new ApiError(401, { code: 'unauthorized', message: 'Sign in to continue.' });
+  if (!session) throw createUnauthorizedError();
   return session;
 }
 

@@ -96,10 +96,11 @@ function assertAttachmentsFit(attachments: Attachment[]): void {
 
 export function queueEmail(
   context: ServerContext,
-  { workspaceId, memberId }: Pick<MemberActor, 'workspaceId' | 'memberId'>,
+  actor: MemberActor,
   input: EmailInput,
 ): Promise<Item> {
-  return acceptSend(context, { workspaceId, itemId: input.id, channel: 'email' }, async (write) => {
+  const { workspaceId, memberId } = actor;
+  return acceptSend(context, { actor, itemId: input.id, channel: 'email' }, async (write) => {
     const ownAddresses = await listSenderAddresses(write.tx, workspaceId);
     if (ownAddresses.includes(input.to)) {
       throw createFieldError('to', 'That’s your own business address.');
