@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { Providers } from '../providers/providers';
 import type { Settings } from '../settings';
 import type { BackgroundTasks } from './background-tasks';
-import type { Database } from './db/database';
+import type { DatabasePool } from './db/database';
 import type { EventBus } from './event-bus';
 import type { Mailer } from './mail/mailer';
 import type { Lane } from './socket/lane';
@@ -13,7 +13,7 @@ export interface ServerContext {
   settings: Settings;
   logger: Logger;
   clock: Clock;
-  db: Database;
+  db: DatabasePool;
   bus: EventBus;
   backgroundTasks: BackgroundTasks;
   mailer: Mailer;

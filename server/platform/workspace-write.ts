@@ -5,6 +5,7 @@ import { createNotFoundError } from './http/api-error';
 
 /** A transaction that holds its workspace's lock. It must make no network call. */
 export interface WorkspaceWrite {
+  /** Pipelined: statements that are started together run in call order, in one round trip. */
   tx: Database;
   /** The locked row. */
   workspace: Row<'workspaces'>;
@@ -25,7 +26,7 @@ export async function writeWorkspace<Result>(
   operation: (write: WorkspaceWrite) => Promise<Result>,
 ): Promise<Result> {
   const afterCommitTasks: (() => unknown)[] = [];
-  const result = await context.db.transaction().execute(async (tx) => {
+  const result = await context.db.runPipelinedTransaction('write', async (tx) => {
     const workspace = await tx
       .updateTable('workspaces')
       .set((eb) => ({ sequence: eb('sequence', '+', 1) }))

@@ -17,12 +17,13 @@ export async function findContacts(
   contactIds: string[],
 ): Promise<Contact[]> {
   if (contactIds.length === 0) return [];
-  return db
+  const contacts = await db
     .selectFrom('contacts')
     .select(CONTACT_COLUMNS)
-    .where('workspaceId', '=', workspaceId)
     .where('id', '=', sql<string>`any(${contactIds})`)
     .execute();
+  // As an SQL condition, this would let the planner scan all of a large workspace's contacts.
+  return contacts.filter((contact) => contact.workspaceId === workspaceId);
 }
 
 export async function getContact(

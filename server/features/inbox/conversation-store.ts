@@ -1,4 +1,5 @@
 import { conversationSchema, type Conversation } from '@inbox/core/models/conversation';
+import * as v from 'valibot';
 import type { Database } from '../../platform/db/database';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
 import { createNotFoundError } from '../../platform/http/api-error';
@@ -31,15 +32,16 @@ export async function getConversation(
 }
 
 /** Inserts or replaces the row, stamped with the write's sequence. */
-export function saveConversation(
+export async function saveConversation(
   { tx, sequence }: WorkspaceWrite,
   conversation: ConversationRow,
 ): Promise<Conversation> {
   const row = { ...conversation, sequence };
-  return tx
+  await tx
     .insertInto('conversations')
     .values(row)
     .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .returning(CONVERSATION_COLUMNS)
-    .executeTakeFirstOrThrow();
+    .execute();
+  // Parsing drops the columns that only the server uses.
+  return v.parse(conversationSchema, row);
 }

@@ -81,16 +81,21 @@ export async function insertItem(
     sequence,
   };
 
-  await saveConversation(
-    write,
-    applyNewItem(conversation ?? createConversation(contact, item), item),
-  );
-  await tx
-    .insertInto('items')
-    .values({ ...toItemValues(workspace.id, item), workspaceId: workspace.id, dedupeKey, sendKey })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => createIdConflictError());
+  const summary = applyNewItem(conversation ?? createConversation(contact, item), item);
+  await Promise.all([
+    saveConversation(write, summary),
+    tx
+      .insertInto('items')
+      .values({
+        ...toItemValues(workspace.id, item),
+        workspaceId: workspace.id,
+        dedupeKey,
+        sendKey,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => createIdConflictError()),
+  ]);
   return item;
 }
 

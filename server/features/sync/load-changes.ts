@@ -5,7 +5,7 @@ import {
 } from '@inbox/core/contract/sync';
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
 import { sql } from 'kysely';
-import type { Database, Row } from '../../platform/db/database';
+import type { Database, DatabasePool, Row } from '../../platform/db/database';
 import { CONTACT_COLUMNS, findContacts } from '../contacts/contact-store';
 import { CONVERSATION_COLUMNS } from '../inbox/conversation-store';
 import { FILTER_PREDICATES } from '../inbox/filter-predicates';
@@ -14,9 +14,12 @@ import { getWorkspace } from '../workspaces/workspaces';
 import { loadBusiness } from './load-business';
 
 const MAX_DELTA_ROW_COUNT = 500;
+const TOMBSTONE_COLUMNS = ['entity', 'id', 'sequence', 'replacedById'] as const;
 
 // "unread" and "needs_reply" are included so that the app's badges count old conversations too.
 const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snoozed'];
+
+type ChangedRows = Pick<Changes, 'conversations' | 'contacts' | 'items' | 'tombstones'>;
 
 async function loadSnapshot(tx: Database, workspace: Row<'workspaces'>): Promise<Changes> {
   const conversationsById = new Map<string, Conversation>();
@@ -51,74 +54,50 @@ async function loadSnapshot(tx: Database, workspace: Row<'workspaces'>): Promise
 }
 
 /** Returns null if a table has more changed rows than a delta may hold. */
-async function loadDelta(
+async function findChangedRows(
   tx: Database,
-  workspace: Row<'workspaces'>,
+  workspaceId: string,
   since: number,
-): Promise<Changes | null> {
-  const isChanged = sql<boolean>`workspace_id = ${workspace.id} and sequence > ${since}`;
+): Promise<ChangedRows | null> {
   const limit = MAX_DELTA_ROW_COUNT + 1;
-  const conversations = await tx
-    .selectFrom('conversations')
-    .select(CONVERSATION_COLUMNS)
-    .where(isChanged)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
-  const contacts = await tx
-    .selectFrom('contacts')
-    .select(CONTACT_COLUMNS)
-    .where(isChanged)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
-  const items = await tx
-    .selectFrom('items')
-    .select(ITEM_COLUMNS)
-    .where(isChanged)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
-  const tombstones = await tx
-    .selectFrom('tombstones')
-    .select(['entity', 'id', 'sequence', 'replacedById'])
-    .where(isChanged)
-    .orderBy('sequence')
-    .limit(limit)
-    .execute();
-  if ([conversations, contacts, items, tombstones].some((rows) => rows.length === limit))
-    return null;
-
-  const changedContactIds = new Set(contacts.map((contact) => contact.id));
-  const otherContactIds = conversations
-    .map((row) => row.contactId)
-    .filter((id) => !changedContactIds.has(id));
-  return {
-    sequence: workspace.sequence,
-    isSnapshot: false,
-    business: workspace.businessSequence > since ? await loadBusiness(tx, workspace) : null,
-    conversations,
-    contacts: [...contacts, ...(await findContacts(tx, workspace.id, otherContactIds))],
-    items,
-    tombstones,
-  };
+  const changesOnly = sql`
+    where workspace_id = ${workspaceId} and sequence > ${since} order by sequence limit ${limit}`;
+  const contactQuery = tx.selectFrom('contacts').select(CONTACT_COLUMNS);
+  const [conversations, changedContacts, items, tombstones, unchangedContacts] = await Promise.all([
+    tx.selectFrom('conversations').select(CONVERSATION_COLUMNS).modifyEnd(changesOnly).execute(),
+    contactQuery.modifyEnd(changesOnly).execute(),
+    tx.selectFrom('items').select(ITEM_COLUMNS).modifyEnd(changesOnly).execute(),
+    tx.selectFrom('tombstones').select(TOMBSTONE_COLUMNS).modifyEnd(changesOnly).execute(),
+    contactQuery
+      .where(
+        'id',
+        '=',
+        sql<string>`any(array(select contact_id from conversations ${changesOnly}))`,
+      )
+      .where('sequence', '<=', since)
+      .execute(),
+  ]);
+  const isOverLimit = [conversations, changedContacts, items, tombstones].some(
+    (rows) => rows.length === limit,
+  );
+  if (isOverLimit) return null;
+  return { conversations, contacts: [...changedContacts, ...unchangedContacts], items, tombstones };
 }
 
-export function loadChanges(
-  db: Database,
-  workspaceId: string,
-  since: number | undefined,
-): Promise<Changes> {
+export function loadChanges(db: DatabasePool, workspaceId: string, since = 0): Promise<Changes> {
   // One database snapshot makes the rows exactly the state at the returned sequence.
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (tx) => {
-      const workspace = await getWorkspace(tx, workspaceId);
-      // A client is ahead of the server after a restore from backup.
-      const canUseDelta = since !== undefined && since > 0 && since <= workspace.sequence;
-      const delta = canUseDelta ? await loadDelta(tx, workspace, since) : null;
-      return delta ?? loadSnapshot(tx, workspace);
-    });
+  return db.runPipelinedTransaction('snapshot', async (tx) => {
+    const [workspace, changedRows] = await Promise.all([
+      getWorkspace(tx, workspaceId),
+      since > 0 ? findChangedRows(tx, workspaceId, since) : null,
+    ]);
+    // A client is ahead of the server after a restore from backup.
+    if (!changedRows || since > workspace.sequence) return loadSnapshot(tx, workspace);
+    return {
+      sequence: workspace.sequence,
+      isSnapshot: false,
+      business: workspace.businessSequence > since ? await loadBusiness(tx, workspace) : null,
+      ...changedRows,
+    };
+  });
 }

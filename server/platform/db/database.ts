@@ -1,8 +1,11 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, sql, type Selectable } from 'kysely';
+import { sql, type Kysely, type Selectable } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../../settings';
 import { getErrorCode, StartupError } from '../startup-error';
+import { acquireConnection, type Connection } from './connection';
+import { createTransactionRunner, type RunPipelinedTransaction } from './pipelined-transaction';
+import { createQueryBuilder } from './query-builder';
 import type { AddressTables } from './tables/addresses';
 import type { BillingTables } from './tables/billing';
 import type { CallTables } from './tables/calls';
@@ -11,6 +14,7 @@ import type { FoundationTables } from './tables/foundation';
 import type { InboxTables } from './tables/inbox';
 import type { SetupTables } from './tables/setup';
 import type { TeamTables } from './tables/team';
+import { createTypeParsers } from './type-parsers';
 
 export type Tables = FoundationTables &
   InboxTables &
@@ -23,16 +27,17 @@ export type Tables = FoundationTables &
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<Tables>;
+export type DatabasePool = Database & { runPipelinedTransaction: RunPipelinedTransaction };
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 export const CONNECT_TIMEOUT_MS = 10_000;
 
-function createTypeParsers(): pg.CustomTypesConfig {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
-  return types;
-}
+/**
+ * No statement runs long enough to repay JIT compilation. The page cost is that of an SSD: at the
+ * default, a plan that is reused across businesses may read all of one's rows and then sort them.
+ */
+const SESSION_SETTINGS = `
+  set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`;
 
 export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -62,24 +67,24 @@ export function toConnectionError(error: unknown, databaseUrl: string): StartupE
 export async function connectDatabase(
   settings: Pick<Settings, 'databaseUrl' | 'databasePoolSize'>,
   logger: Logger,
-): Promise<Database> {
+): Promise<DatabasePool> {
   const pool = createPool(
     {
       connectionString: settings.databaseUrl,
       max: settings.databasePoolSize,
       types: createTypeParsers(),
+      pipeline: true,
+      onConnect: (client): unknown => client.query(SESSION_SETTINGS),
     },
     logger,
   );
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const connect = (): Promise<Connection> => acquireConnection(pool);
+  const db = createQueryBuilder({ connect, end: () => pool.end() });
   try {
     await sql`select 1`.execute(db);
   } catch (error) {
     await db.destroy();
     throw toConnectionError(error, settings.databaseUrl);
   }
-  return db;
+  return Object.assign(db, { runPipelinedTransaction: createTransactionRunner(connect) });
 }

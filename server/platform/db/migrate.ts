@@ -16,7 +16,7 @@ export async function applyMigrations(
     };
   }
   const migrator = new Migrator({
-    db: db.withoutPlugins(),
+    db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
   const { error } = await migrator.migrateToLatest();
