@@ -1,9 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { SNAPSHOT_ITEM_COUNT } from '@inbox/core/contract/sync';
 import { PAGE_SIZE } from '@inbox/core/limits';
-import type { Page, Route } from 'playwright-core';
+import { suggestSamePerson } from '@inbox/server/features/contact-merge/suggest-same-person';
+import { updateItem } from '@inbox/server/features/inbox/item-store';
+import { writeWorkspace } from '@inbox/server/platform/workspace-write';
+import type { BrowserContextOptions, Page, Route } from 'playwright-core';
 import sharp from 'sharp';
 import { CUSTOMER_PHONE, OTHER_CUSTOMER_PHONE, type TestBusiness } from '../support/test-business';
+import { insertInboundItems } from '../support/test-items';
 import { CUSTOMER_EMAIL, receiveEmail, waitForSentEmail } from '../support/test-mail';
 import { waitUntil } from '../support/wait-until';
 import { getButton, getField, waitForText } from './app-actions';
@@ -26,8 +30,8 @@ const createPhoto = (width: number) =>
     .jpeg()
     .toBuffer();
 
-async function openConversation() {
-  const app = await harness.openApp(business);
+async function openConversation(contextOptions?: BrowserContextOptions) {
+  const app = await harness.openApp(business, contextOptions);
   await getButton(app, 'New message').click();
   await getButton(app, /^Jo Park/).click();
   await getField(app, 'Message').waitFor();
@@ -108,11 +112,14 @@ test('a text that the carrier rejects shows the reason, and Retry delivers it', 
 
 test('the timeline stays in place when an older page loads and a text arrives', async () => {
   const textCount = 2 * PAGE_SIZE;
-  for (let index = 0; index < textCount; index++) await business.receiveText(`Text ${index}`);
-  // Another conversation fills the snapshot, so that this one has to load page by page.
-  for (let index = 0; index < SNAPSHOT_ITEM_COUNT; index++) {
-    await business.receiveText(`Other ${index}`, { from: OTHER_CUSTOMER_PHONE });
-  }
+  await insertInboundItems(harness, business, [
+    ...Array.from({ length: textCount }, (_, index) => ({
+      body: `Text ${index}`,
+      occurredAt: new Date(index).toISOString(),
+    })),
+    // Another conversation fills the snapshot, so that this one has to load page by page.
+    ...Array(SNAPSHOT_ITEM_COUNT).fill({ body: 'Hello', fromAddr: OTHER_CUSTOMER_PHONE }),
+  ]);
   const app = await openConversation();
   const timeline = app.getByTestId('timeline');
   const getBubble = (index: number) => timeline.getByText(`Text ${index}`, { exact: true });
@@ -134,4 +141,28 @@ test('the timeline stays in place when an older page loads and a text arrives', 
 
   await waitUntil(async () => expect(await getScrollHeight()).toBeGreaterThan(scrollHeight));
   expect(await getBubble(PAGE_SIZE).boundingBox()).toEqual(expectedBox);
+});
+
+test('the timeline stays at its end when a transcript and a banner arrive together', async () => {
+  await business.api.createContact({ name: 'Pat Lee', phones: [OTHER_CUSTOMER_PHONE] });
+  await insertInboundItems(harness, business, [
+    { body: 'Hello' },
+    { kind: 'voicemail', status: 'missed', transcriptStatus: 'pending' },
+  ]);
+  const item = (await business.listNewestItems()).at(-1)!;
+  const app = await openConversation({ viewport: { width: 320, height: 568 } });
+  await app.getByTestId('timeline-voicemail').hover();
+  const transcript = `${'The water heater is leaking. '.repeat(4)}Call ${OTHER_CUSTOMER_PHONE}.`;
+
+  await writeWorkspace(harness.context, business.workspaceId, async (write) => {
+    await updateItem(write, item, { transcript, transcriptStatus: 'done' });
+    await suggestSamePerson(write, { conversationId: item.conversationId, text: transcript });
+  });
+
+  await waitForText(app, 'Pat Lee');
+  await waitUntil(async () => {
+    const voicemail = (await app.getByTestId('timeline-voicemail').boundingBox())!;
+    const composer = (await app.getByTestId('composer').boundingBox())!;
+    expect(voicemail.y + voicemail.height).toBeCloseTo(composer.y, 0);
+  });
 });

@@ -19,7 +19,7 @@ export function ConversationTitle({ customer, phone, onPress }: ConversationTitl
   const address = phone ?? customer.emails[0] ?? customer.phones[0];
   const content = (
     <>
-      <Avatar name={customer.name} size={34} />
+      {customer.name !== null && <Avatar name={customer.name} size={34} />}
       <View style={styles.labels}>
         <Text role="heading" variant="headline" {...TITLE_PROPS}>
           {getContactName(customer)}

@@ -1,8 +1,9 @@
 import type { Item } from '@inbox/core/models/item';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, MAX_CONTENT_WIDTH, radii, Separator, spacing } from '../../../ui';
+import { createThemedStyles, Separator, spacing } from '../../../ui';
 import { AttachmentList } from '../../attachments/attachment-list';
+import { TimelineCard } from '../timeline/timeline-card';
 import { CollapsibleText } from './collapsible-text';
 import { DisclosureButton } from './disclosure-button';
 import { EmailActions } from './email-actions';
@@ -34,7 +35,7 @@ export function EmailCard({ item }: { item: Item }): ReactNode {
   const body = item.body ?? '';
   const quotedText = item.quotedText ?? '';
   return (
-    <View
+    <TimelineCard
       style={[styles.card, !isInbound && styles.outbound, item.sendAt !== null && styles.scheduled]}
     >
       <View style={styles.content}>
@@ -52,19 +53,12 @@ export function EmailCard({ item }: { item: Item }): ReactNode {
           <EmailActions item={item} />
         </>
       )}
-    </View>
+    </TimelineCard>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    width: '96%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
+  card: { gap: 0, padding: 0 },
   outbound: {
     alignSelf: 'flex-end',
     borderColor: colors.accentSoft,

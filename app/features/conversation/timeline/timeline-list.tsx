@@ -1,8 +1,8 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { DateTime } from 'luxon';
-import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useImperativeHandle, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Platform, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Timeline } from '../../../data';
 import { Badge, FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
 import { useCurrentTime } from '../../inbox/use-current-time';
@@ -10,13 +10,9 @@ import { formatDay } from '../../scheduling/time-labels';
 import { OlderItemsNotice } from './older-items-notice';
 import { TimelineItem } from './timeline-item';
 import { buildTimelineRows, type TimelineRow } from './timeline-rows';
+import { useFollowNewest } from './use-follow-newest';
 
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.2,
-  // An animated scroll would trail the keyboard, which resizes the list on every frame.
-  animateAutoScrollToBottom: false,
-};
+const SCROLL_ANCHORING = { startRenderingFromBottom: true };
 
 export interface TimelineListHandle {
   scrollToNewest: () => void;
@@ -52,26 +48,18 @@ function renderRow({ item: row }: ListRenderItemInfo<TimelineRow>): ReactElement
 const getRowKey = (row: TimelineRow): string => row.key;
 const getRowType = (row: TimelineRow): string => (row.type === 'item' ? row.item.kind : row.type);
 
-function isFarFromEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distanceToEnd > layoutMeasurement.height / 2;
-}
-
 export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
   const { items, hasOlder, loadOlder } = timeline;
   const rows = useMemo(() => buildTimelineRows(items, hasOlder), [items, hasOlder]);
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
-
-  const scrollToNewest = (): void => listRef.current?.scrollToEnd({ animated: false });
+  const { isScrolledBack, scrollToNewest, handleScroll, handleResize } = useFollowNewest(
+    listRef,
+    rows,
+  );
   useImperativeHandle(ref, () => ({ scrollToNewest }));
 
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={handleResize}>
       <FlashList
         ref={listRef}
         testID="timeline"
@@ -85,7 +73,7 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
         ListHeaderComponent={<OlderItemsNotice timeline={timeline} />}
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) => setIsScrolledBack(isFarFromEnd(nativeEvent))}
+        onScroll={handleScroll}
       />
       {isScrolledBack && timeline.isLoadingOlder && (
         <View style={styles.loadingBadge}>
