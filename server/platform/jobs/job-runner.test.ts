@@ -1,4 +1,6 @@
+import { replaceDatabaseName } from '@inbox/dev/server/local-database';
 import { sql } from 'kysely';
+import pg from 'pg';
 import * as v from 'valibot';
 import { cutConnectionOnce } from '../../../test/support/cut-connection-once';
 import { createTestDatabase } from '../../../test/support/test-database';
@@ -12,13 +14,13 @@ const JOBS = (['deadlines', 'texts', 'mail', 'background'] as const).map((pool) 
   defineJob({ name: `${pool}-job`, pool, payloadSchema: v.object({}) }),
 );
 
+const logger = createLogger('silent');
 const handler = jest.fn<Promise<void>, []>();
 let database: Awaited<ReturnType<typeof createTestDatabase>>;
 let db: Database;
 let runner: Awaited<ReturnType<typeof startJobRunner>>;
 
 beforeAll(async () => {
-  const logger = createLogger('silent');
   database = await createTestDatabase();
   db = await connectDatabase({ databaseUrl: database.url, databasePoolSize: 2 }, logger);
   await migrateJobQueue(db, database.url, logger);
@@ -88,4 +90,35 @@ test('a job whose own connection is cut is repeated within the same attempt', as
   await runJobToCompletion();
 
   expect(jobRows).toEqual([{ attempts: 1 }]);
+});
+
+/** Makes the test database refuse connections while `operation` runs. */
+async function runDuringOutage(operation: () => Promise<void>) {
+  const name = new URL(database.url).pathname.slice(1);
+  const client = new pg.Client(replaceDatabaseName(database.url, 'postgres'));
+  await client.connect();
+  try {
+    await client.query(`alter database ${name} allow_connections false`);
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name],
+    );
+    await operation();
+  } finally {
+    await client.query(`alter database ${name} allow_connections true`);
+    await client.end();
+  }
+}
+
+test('jobs run again after a database outage', async () => {
+  const logDebug = jest.spyOn(logger, 'debug');
+  await runDuringOutage(() =>
+    waitUntil(() =>
+      expect(logDebug).toHaveBeenCalledWith(expect.anything(), 'Worker pool restart failed'),
+    ),
+  );
+
+  await runJobToCompletion();
+
+  expect(handler).toHaveBeenCalledTimes(1);
 });

@@ -5,7 +5,8 @@ import type { Logger } from 'pino';
 import { createBackgroundTasks } from '../background-tasks';
 import type { PoolLocks } from './pool-locks';
 
-const RESTART_DELAY_MS = 250;
+const MIN_RESTART_DELAY_MS = 250;
+const MAX_RESTART_DELAY_MS = 4000;
 /** How long a failed pool keeps its lock for the jobs that it is still running. */
 const DRAIN_TIMEOUT_MS = 2000;
 
@@ -26,6 +27,11 @@ export async function startWorkerPool(
   const tasks = createBackgroundTasks(logger);
   let activeRunner: Runner | undefined;
   let isStopping = false;
+  let restartDelayMs = MIN_RESTART_DELAY_MS;
+
+  function resetRestartDelay(): void {
+    restartDelayMs = MIN_RESTART_DELAY_MS;
+  }
 
   async function stopFailedRunner(runner: Runner, poolId: string): Promise<void> {
     const stopped = Promise.allSettled([runner.stop(), runner.promise]);
@@ -36,7 +42,8 @@ export async function startWorkerPool(
 
   async function restartRunner(): Promise<void> {
     while (!activeRunner && !isStopping) {
-      await sleep(RESTART_DELAY_MS);
+      await sleep(restartDelayMs);
+      restartDelayMs = Math.min(2 * restartDelayMs, MAX_RESTART_DELAY_MS);
       await startRunner().catch((error: unknown) =>
         logger.debug({ err: error }, 'Worker pool restart failed'),
       );
@@ -50,6 +57,7 @@ export async function startWorkerPool(
       poolId = workerPool.id;
       poolLocks.acquire(poolId);
     });
+    events.once('worker:getJob:empty', resetRestartDelay).once('job:start', resetRestartDelay);
     const failure = new Promise<{ error: unknown }>((resolve) => {
       events.once('worker:getJob:error', resolve).once('pool:fatalError', resolve);
     });
