@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { toast } from 'burnt';
 import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AppState } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Unsubscribe } from '../../providers/lane';
+import { presentToast } from '../../ui/toasts';
 import { createLocalFileStore } from './create-local-file-store';
 import { createTokenStore } from './create-token-store';
 import type { DataPlatform } from './platform';
@@ -29,17 +29,15 @@ function onForegroundChange(listener: (isForeground: boolean) => void): Unsubscr
 }
 
 export function createDevicePlatform(): DataPlatform {
+  const storage = createMMKV({ id: 'inbox' });
   return {
-    storage: createMMKV({ id: 'inbox' }),
-    tokenStore: createTokenStore(),
+    storage,
+    tokenStore: createTokenStore(storage),
     fileStore: createLocalFileStore(),
     createId: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     clearImageCache: () => Image.clearDiskCache(),
-    showToast(options) {
-      toast({ ...options, duration: options.preset === 'error' ? 5 : 1.5 });
-      AccessibilityInfo.announceForAccessibility(options.title);
-    },
+    showToast: presentToast,
     onNetworkChange,
     onForegroundChange,
   };
