@@ -1,21 +1,9 @@
 import { useEffect } from 'react';
-import {
-  useCatchUp,
-  useIsForeground,
-  useProviders,
-  useUnreadCount,
-  useVisibleConversationId,
-} from '../../data';
+import { useCatchUp, useIsForeground, useProviders, useVisibleConversationId } from '../../data';
 import { useOpenConversation } from '../../navigation/use-open-conversation';
 import { usePermissionSync } from './notification-permission';
-import { setAppBadge } from './system-notifications';
 import { usePushRegistration } from './use-push-registration';
-
-function useAppBadge(): void {
-  const unreadCount = useUnreadCount();
-  useEffect(() => void setAppBadge(unreadCount), [unreadCount]);
-  useEffect(() => () => void setAppBadge(0), []);
-}
+import { useUnreadIndicators } from './use-unread-indicators';
 
 /** Mounted while signed in. An alert with a `callId` belongs to the calls feature's ring screen. */
 export function AlertRouter(): null {
@@ -26,7 +14,7 @@ export function AlertRouter(): null {
   const isForeground = useIsForeground();
   usePermissionSync();
   usePushRegistration();
-  useAppBadge();
+  useUnreadIndicators();
 
   useEffect(() => push?.onAlertReceived(() => void catchUp()), [push, catchUp]);
 

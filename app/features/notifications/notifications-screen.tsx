@@ -5,13 +5,12 @@ import {
   Banner,
   ErrorState,
   FormScreen,
-  getErrorMessage,
   ListSection,
   LoadingState,
   SwitchRow,
-  useSnackbar,
   type IconName,
 } from '../../ui';
+import { useAwaitMutation } from '../editing/use-await-mutation';
 import { PermissionBanner } from './permission-banner';
 
 type Topic = keyof NotificationPrefs;
@@ -40,17 +39,15 @@ export function NotificationsScreen(): ReactNode {
 
 function Toggles({ savedPrefs }: { savedPrefs: NotificationPrefs }): ReactNode {
   const isOnline = useIsOnline();
-  const showSnackbar = useSnackbar();
+  const awaitMutation = useAwaitMutation();
   const [updatePrefs] = api.useUpdateNotificationPrefsMutation();
   // A switch moves at once, and moves back if its save fails.
   const [changes, setChanges] = useState<Partial<NotificationPrefs>>({});
 
   async function saveToggle(topic: Topic, isEnabled: boolean): Promise<void> {
     setChanges((previous) => ({ ...previous, [topic]: isEnabled }));
-    const { error } = await updatePrefs({ [topic]: isEnabled });
-    if (!error) return;
-    setChanges((previous) => ({ ...previous, [topic]: undefined }));
-    showSnackbar({ message: getErrorMessage(error) });
+    const isSaved = await awaitMutation(updatePrefs({ [topic]: isEnabled }));
+    if (!isSaved) setChanges((previous) => ({ ...previous, [topic]: undefined }));
   }
 
   return (

@@ -95,6 +95,22 @@ describe('alerts', () => {
     expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
   });
 
+  it('dismisses only the notifications of the conversation that is opened', async () => {
+    const { alert } = await renderWithPush();
+    jest
+      .mocked(Notifications.getPresentedNotificationsAsync)
+      .mockResolvedValueOnce([
+        { request: { identifier: 'other', content: { data: { conversationId: 'other' } } } },
+        { request: { identifier: 'opened', content: { data: alert } } },
+      ] as never);
+
+    await pressButton(/Dana Lee/);
+
+    await waitFor(() =>
+      expect(jest.mocked(Notifications.dismissNotificationAsync).mock.calls).toEqual([['opened']]),
+    );
+  });
+
   it('suppresses alerts only for the conversation on screen', async () => {
     const { push, alert } = await renderWithPush();
 

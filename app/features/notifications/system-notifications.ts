@@ -33,3 +33,16 @@ export async function setAppBadge(count: number): Promise<void> {
   // Android derives the badge from the notifications, and setting it to 0 would dismiss them all.
   if (Platform.OS === 'ios') await Notifications.setBadgeCountAsync(count);
 }
+
+/** Removes a conversation's notifications from the system's list. Their `data` is the alert. */
+export async function dismissConversationAlerts(conversationId: string): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (request.content.data?.conversationId === conversationId) {
+      await Notifications.dismissNotificationAsync(request.identifier);
+    }
+  }
+}
+
+export function dismissAllAlerts(): Promise<void> {
+  return Notifications.dismissAllNotificationsAsync();
+}

@@ -11,3 +11,7 @@ export async function requestNotificationPermission(): Promise<boolean> {
 export async function setAppBadge(count: number): Promise<void> {
   if ('setAppBadge' in navigator) await navigator.setAppBadge(count);
 }
+
+// A page without a service worker cannot list its notifications.
+export const dismissConversationAlerts = (): Promise<void> => Promise.resolve();
+export const dismissAllAlerts = (): Promise<void> => Promise.resolve();
