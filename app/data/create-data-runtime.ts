@@ -1,12 +1,13 @@
 import type { Calling } from '../providers/calling';
+import { combineUnsubscribes } from '../providers/combine-unsubscribes';
 import type { Lane, Unsubscribe } from '../providers/lane';
 import type { ProviderFactories } from '../providers/providers';
 import type { Push } from '../providers/push';
+import { api } from './api/api';
 import { createHttpClient } from './api/create-http-client';
 import { createStore, type AppStore } from './create-store';
 import { startDraftRekeying } from './drafts/start-draft-rekeying';
 import { deleteUnusedFiles } from './files/local-files';
-import { combineUnsubscribes } from './observe-state';
 import { createOutboxActions, type OutboxActions } from './outbox/create-outbox-actions';
 import { createOutboxSender } from './outbox/create-outbox-sender';
 import { startSendToasts } from './outbox/start-send-toasts';
@@ -41,9 +42,11 @@ export interface DataRuntime extends RuntimeContext {
   start: () => Unsubscribe;
 }
 
-export function createDataRuntime(options: DataRuntimeOptions): DataRuntime {
-  const { providers, platform } = options;
-  const apiUrl = options.apiUrl.replace(/\/+$/, '');
+export function createDataRuntime({
+  apiUrl,
+  providers,
+  platform,
+}: DataRuntimeOptions): DataRuntime {
   const httpClient = createHttpClient({
     apiUrl,
     getToken: () => store.getState().session.token,
@@ -81,6 +84,8 @@ export function createDataRuntime(options: DataRuntimeOptions): DataRuntime {
         startSendToasts(context),
         synchronizer.start(),
         sender.start(),
+        // Cancels RTK Query's cache eviction and polling timers.
+        () => store.dispatch(api.util.resetApiState()),
       ]);
     },
   };

@@ -14,9 +14,3 @@ export function observeState<Value>(
     if (value !== previousValue) listener(value, previousValue);
   });
 }
-
-export function combineUnsubscribes(unsubscribes: Unsubscribe[]): Unsubscribe {
-  return () => {
-    for (const unsubscribe of unsubscribes) unsubscribe();
-  };
-}

@@ -52,24 +52,12 @@ jest.mock('expo-audio', () => {
   const player = {
     play: jest.fn(),
     pause: jest.fn(),
-    replace: jest.fn(),
-    remove: jest.fn(),
     release: jest.fn(),
     seekTo: jest.fn(async () => undefined),
-    setPlaybackRate: jest.fn(),
     addListener: jest.fn(mockCreateSubscription),
-  };
-  const status = {
-    isLoaded: true,
-    playing: false,
-    didJustFinish: false,
-    currentTime: 0,
-    duration: 0,
   };
   return {
     createAudioPlayer: jest.fn(() => player),
-    useAudioPlayer: jest.fn(() => player),
-    useAudioPlayerStatus: jest.fn(() => status),
     setAudioModeAsync: jest.fn(async () => undefined),
     getRecordingPermissionsAsync: jest.fn(async () => mockGrantedPermission),
     requestRecordingPermissionsAsync: jest.fn(async () => mockGrantedPermission),

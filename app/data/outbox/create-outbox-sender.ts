@@ -1,10 +1,11 @@
 import { apiContract } from '@inbox/core/contract/api-contract';
 import type { Item } from '@inbox/core/models/item';
+import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import { OFFLINE_ERROR, toApiError, type ApiError } from '../api/api-error';
 import type { AppState } from '../create-store';
 import { deleteFilesIfUnused, uploadAttachment } from '../files/local-files';
-import { combineUnsubscribes, observeState } from '../observe-state';
+import { observeState } from '../observe-state';
 import { rowsReceived } from '../replica/replica-slice';
 import { resolveContactId } from '../replica/replica-state';
 import type { RuntimeContext } from '../runtime-context';

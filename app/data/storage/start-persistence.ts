@@ -1,6 +1,7 @@
+import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import type { AppState } from '../create-store';
-import { combineUnsubscribes, observeState } from '../observe-state';
+import { observeState } from '../observe-state';
 import type { Replica } from '../replica/replica-state';
 import { trimReplica } from '../replica/trim-replica';
 import type { RuntimeContext } from '../runtime-context';

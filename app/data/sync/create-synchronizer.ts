@@ -1,7 +1,8 @@
+import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import { createEmitter } from '../../providers/create-emitter';
 import type { Lane, Unsubscribe } from '../../providers/lane';
 import { api, SERVER_STATE_TAG } from '../api/api';
-import { combineUnsubscribes, observeState } from '../observe-state';
+import { observeState } from '../observe-state';
 import type { AppState } from '../create-store';
 import type { RuntimeContext } from '../runtime-context';
 import { connectivityChanged, foregroundChanged } from '../session/device-slice';

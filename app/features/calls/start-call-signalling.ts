@@ -1,6 +1,7 @@
 import { callUpdateSchema, type CallUpdate } from '@inbox/core/contract/calls';
 import * as v from 'valibot';
 import type { SystemCallEndReason } from '../../providers/calling';
+import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import { acknowledgeCall } from './acknowledge-call';
 import { requestCallEnd } from './call-actions';
@@ -79,13 +80,10 @@ export function startCallSignalling(runtime: CallRuntime): Unsubscribe {
   }
 
   const timer = setInterval(refreshCurrentCall, ACKNOWLEDGE_INTERVAL_MS);
-  const unsubscribes = [
+  return combineUnsubscribes([
+    () => clearInterval(timer),
     lane.onMessage(handleUpdate),
     lane.onConnect(refreshCurrentCall),
     store.subscribe(acknowledgeWaitingCalls),
-  ];
-  return () => {
-    clearInterval(timer);
-    for (const unsubscribe of unsubscribes) unsubscribe();
-  };
+  ]);
 }
