@@ -1,6 +1,6 @@
 export { api } from './api/api';
-export { OFFLINE_ERROR, toApiError, type ApiError } from './api/api-error';
-export { createDataRuntime, type DataRuntime } from './create-data-runtime';
+export { OFFLINE_ERROR, toApiError } from './api/api-error';
+export { createDataRuntime } from './create-data-runtime';
 export { DataProvider, useApiUrl, useCatchUp, useLane, useProviders } from './data-provider';
 export { useDraft, useDraftChannel, useDraftPreview, type DraftEditor } from './drafts/draft-hooks';
 export { hasDraftContent, type Draft, type DraftChannel } from './drafts/drafts-slice';
@@ -25,7 +25,7 @@ export {
 } from './replica/replica-hooks';
 export { useConversationList, type ConversationList } from './replica/use-conversation-list';
 export { useInboxSearch } from './replica/use-inbox-search';
-export { useTimeline, type Timeline, type TimelineTarget } from './replica/use-timeline';
+export { useTimeline, type Timeline } from './replica/use-timeline';
 export {
   useVisibleConversation,
   useVisibleConversationId,
@@ -41,4 +41,4 @@ export {
   useSession,
   useStoredValue,
 } from './session/session-hooks';
-export type { SessionStatus } from './session/session-selectors';
+export { useDebouncedValue } from './use-debounced-value';

@@ -1,11 +1,12 @@
 import type { InboxFilter } from '@inbox/core/models/conversation';
 import { createSelector } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { toApiError } from '../api/api-error';
 import type { AppState } from '../create-store';
 import { useAppSelector } from '../data-provider';
 import { useIsOnline } from '../session/session-hooks';
+import { useDebouncedValue } from '../use-debounced-value';
 import { pageApi, type SearchMatch } from './page-api';
 import { searchReplica } from './search-replica';
 import type { ConversationList } from './use-conversation-list';
@@ -14,15 +15,6 @@ const DEBOUNCE_MS = 200;
 
 export interface InboxSearch extends Omit<ConversationList, 'conversations'> {
   matches: SearchMatch[];
-}
-
-function useIsDebounced(query: string): boolean {
-  const [debouncedQuery, setDebouncedQuery] = useState(query);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedQuery(query), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [query]);
-  return debouncedQuery === query;
 }
 
 /** Shows the matches in the cache at once, and replaces them with the server's when online. */
@@ -37,7 +29,7 @@ export function useInboxSearch(filter: InboxFilter, query: string): InboxSearch 
   const cachedMatches = useAppSelector(selectCachedMatches);
   const generation = useAppSelector((state) => state.replica.generation);
   const usesServer = useIsOnline() && query !== '';
-  const isDebounced = useIsDebounced(query);
+  const isDebounced = useDebouncedValue(query, DEBOUNCE_MS) === query;
   const search = pageApi.useSearchInboxInfiniteQuery(
     usesServer && isDebounced ? { generation, filter, query } : skipToken,
   );

@@ -3,9 +3,8 @@ import type { ContactPage } from '@inbox/core/contract/contacts';
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import { getContactName } from '@inbox/core/rules/contact-names';
 import { getContactSearchTerms, getContactSearchText } from '@inbox/core/rules/search';
-import { api, useCachedContacts, useIsOnline } from '../../data';
+import { api, useCachedContacts, useDebouncedValue, useIsOnline } from '../../data';
 import { SERVER_STATE_TAG } from '../../data/api/api';
-import { useDebouncedValue } from '../editing/use-debounced-value';
 
 const SEARCH_DELAY_MS = 200;
 

@@ -2,8 +2,9 @@ import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../data';
-import { Button, Card, copyText, Icon, IconButton, shareText, spacing, Text } from '../../ui';
+import { Button, Card, copyText, Icon, IconButton, spacing, Text } from '../../ui';
 import type { IconName } from '../../ui';
+import { shareBusiness } from '../settings/share-business';
 
 interface CopyRowProps {
   icon: IconName;
@@ -29,19 +30,17 @@ function CopyRow({ icon, noun, value }: CopyRowProps): ReactNode {
 }
 
 export function ShareCard(): ReactNode {
-  const { workspace, number, address } = useBusiness();
-  const displayNumber = formatPhoneNumber(number);
-  const sharedText = `Call or text ${workspace.name} at ${displayNumber}, or email ${address}`;
+  const business = useBusiness();
   return (
     <Card background="accentSoft" style={styles.card}>
       <Text role="heading" variant="headline">
         Share your number and address
       </Text>
       <View>
-        <CopyRow icon="call-outline" noun="Number" value={displayNumber} />
-        <CopyRow icon="mail-outline" noun="Address" value={address} />
+        <CopyRow icon="call-outline" noun="Number" value={formatPhoneNumber(business.number)} />
+        <CopyRow icon="mail-outline" noun="Address" value={business.address} />
       </View>
-      <Button label="Share" icon="share-outline" onPress={() => shareText(sharedText)} />
+      <Button label="Share" icon="share-outline" onPress={() => shareBusiness(business)} />
     </Card>
   );
 }

@@ -7,15 +7,9 @@ interface SnoozeSheetProps {
   conversation: Conversation;
   isVisible: boolean;
   onClose: () => void;
-  /** Called once a time has been chosen. */
-  onSnooze?: () => void;
 }
 
-export function SnoozeSheet({
-  conversation,
-  onSnooze,
-  ...sheetProps
-}: SnoozeSheetProps): ReactNode {
+export function SnoozeSheet({ conversation, ...sheetProps }: SnoozeSheetProps): ReactNode {
   const { snoozeConversation } = useTriageActions();
   return (
     <FutureTimeSheet
@@ -23,10 +17,7 @@ export function SnoozeSheet({
       title="Snooze until"
       confirmLabel="Snooze"
       hint="It comes back sooner if they get in touch."
-      onPick={(snoozedUntil) => {
-        void snoozeConversation(conversation, snoozedUntil);
-        onSnooze?.();
-      }}
+      onPick={(snoozedUntil) => void snoozeConversation(conversation, snoozedUntil)}
     />
   );
 }

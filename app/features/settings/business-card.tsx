@@ -2,20 +2,12 @@ import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../data';
-import {
-  Avatar,
-  copyText,
-  Icon,
-  IconButton,
-  ListRow,
-  ListSection,
-  shareText,
-  spacing,
-  Text,
-} from '../../ui';
+import { Avatar, copyText, Icon, IconButton, ListRow, ListSection, spacing, Text } from '../../ui';
+import { shareBusiness } from './share-business';
 
 export function BusinessCard(): ReactNode {
-  const { workspace, number, address } = useBusiness();
+  const business = useBusiness();
+  const { workspace, number, address } = business;
   const displayNumber = formatPhoneNumber(number);
   const copyableRows = [
     { icon: 'call-outline', text: displayNumber, confirmation: 'Number copied' },
@@ -31,9 +23,7 @@ export function BusinessCard(): ReactNode {
         <IconButton
           icon="share-outline"
           label="Share number and address"
-          onPress={() =>
-            shareText(`${workspace.name}\nCall or text: ${displayNumber}\nEmail: ${address}`)
-          }
+          onPress={() => shareBusiness(business)}
         />
       </View>
       {copyableRows.map(({ icon, text, confirmation }) => (
