@@ -20,13 +20,27 @@ export interface WorkspaceWrite {
  * The one write path for workspace data. Incrementing the workspace's counter takes its row lock,
  * which makes sequences follow commit order and serializes check-then-write rules.
  */
-export async function writeWorkspace<Result>(
+export function writeWorkspace<Result>(
   context: ServerContext,
   workspaceId: string,
   operation: (write: WorkspaceWrite) => Promise<Result>,
 ): Promise<Result> {
+  return prepareAndWriteWorkspace(context, workspaceId, () => Promise.resolve(), operation);
+}
+
+/**
+ * `writeWorkspace` that first runs `prepare` in the same transaction without the lock, so that a
+ * slow insert, such as a large file, does not delay the workspace's calls.
+ */
+export async function prepareAndWriteWorkspace<Prepared, Result>(
+  context: ServerContext,
+  workspaceId: string,
+  prepare: (tx: Database) => Promise<Prepared>,
+  operation: (write: WorkspaceWrite, prepared: Prepared) => Promise<Result>,
+): Promise<Result> {
   const afterCommitTasks: (() => unknown)[] = [];
   const result = await context.db.runPipelinedTransaction('write', async (tx) => {
+    const prepared = await prepare(tx);
     const workspace = await tx
       .updateTable('workspaces')
       .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
@@ -35,13 +49,14 @@ export async function writeWorkspace<Result>(
       .executeTakeFirstOrThrow(() => createNotFoundError('business'));
     const { sequence } = workspace;
     afterCommitTasks.push(() => context.bus.publish({ type: 'sequence', workspaceId, sequence }));
-    return operation({
+    const write: WorkspaceWrite = {
       tx,
       workspace,
       sequence,
       now: context.clock.now(),
       afterCommit: (task) => afterCommitTasks.push(task),
-    });
+    };
+    return operation(write, prepared);
   });
   for (const task of afterCommitTasks) context.backgroundTasks.start('after-commit', task);
   return result;

@@ -2,6 +2,7 @@ import { createTransport, type SendMailOptions, type SMTPSentMessageInfo } from 
 import type { Settings } from '../../settings';
 import type { Database } from '../db/database';
 import { decryptPrivateKey, getAppDkimKey, type DkimKey } from './dkim-keys';
+import { escapeEncodedWords } from './escape-encoded-words';
 
 export interface SystemMail {
   to: string;
@@ -53,6 +54,7 @@ export function createMailer({ settings, db }: { settings: Settings; db: Databas
     async sendSystemMail(mail) {
       await sendMail({
         ...mail,
+        subject: escapeEncodedWords(mail.subject),
         from: { name: 'Business Phone Inbox', address: `no-reply@${settings.mailDomain}` },
         headers: { 'Auto-Submitted': 'auto-generated' },
       });

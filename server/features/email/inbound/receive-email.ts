@@ -80,15 +80,15 @@ export async function receiveEmail(
   const report = email.deliveryReport;
 
   for (const recipient of removeDuplicateRecipients(transaction.recipients)) {
-    const { workspaceId, address, sentItem } = recipient;
-    await writeWorkspace(context, workspaceId, async (write) => {
-      // Vacation responders write to the return path too, and their replies belong in the inbox.
-      if (!sentItem || !report) {
-        await storeInboundEmail(context, write, email, address);
-      } else if (report.isFailure) {
-        const rejection = createRejection(report.recipient ?? sentItem.toAddr, report.diagnostic);
-        await advanceSendStatus(write, sentItem.id, rejection);
-      }
-    });
+    const { workspaceId, sentItem } = recipient;
+    // Vacation responders write to the return path too, and their replies belong in the inbox.
+    if (!sentItem || !report) {
+      await storeInboundEmail(context, email, recipient);
+    } else if (report.isFailure) {
+      const rejection = createRejection(report.recipient ?? sentItem.toAddr, report.diagnostic);
+      await writeWorkspace(context, workspaceId, (write) =>
+        advanceSendStatus(write, sentItem.id, rejection),
+      );
+    }
   }
 }

@@ -2,16 +2,18 @@ import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import type { Attachment } from '@inbox/core/models/item';
 import { hasForwardPrefix } from '@inbox/core/rules/email-subjects';
 import type { ServerContext } from '../../../platform/context';
+import type { Database } from '../../../platform/db/database';
 import type { InlineImage } from '../../../platform/db/tables/email';
-import { storeFile } from '../../../platform/files/file-store';
+import { deleteFile, storeFile } from '../../../platform/files/file-store';
 import type { PreparedFile } from '../../../platform/files/prepare-file';
-import type { WorkspaceWrite } from '../../../platform/workspace-write';
+import { prepareAndWriteWorkspace, type WorkspaceWrite } from '../../../platform/workspace-write';
 import { suggestSamePerson } from '../../contact-merge/suggest-same-person';
 import { findContactByAddress, findOrCreateContact } from '../../contacts/contact-store';
 import { isDuplicateDelivery, scheduleArrivalAlert } from '../../inbox/inbound-items';
 import { insertItem } from '../../inbox/item-store';
 import { queueAutoReplyEmail } from '../outbound/auto-reply-email';
 import type { ParsedMail } from '../parsing/parse-mail';
+import type { Recipient } from './recipients';
 
 export interface InboundEmail extends Omit<ParsedMail, 'attachments'> {
   raw: Buffer;
@@ -40,10 +42,11 @@ async function chooseContact(write: WorkspaceWrite, email: InboundEmail): Promis
 }
 
 async function storeFiles(
-  { tx, workspace }: WorkspaceWrite,
+  tx: Database,
+  workspaceId: string,
   email: InboundEmail,
 ): Promise<StoredFiles> {
-  const rawFile = await storeFile(tx, workspace.id, {
+  const rawFile = await storeFile(tx, workspaceId, {
     name: 'original.eml',
     contentType: 'message/rfc822',
     content: email.raw,
@@ -51,7 +54,7 @@ async function storeFiles(
   });
   const stored: StoredFiles = { rawFileId: rawFile.id, attachments: [], inlineImages: [] };
   for (const { contentId, ...file } of email.files) {
-    const attachment = await storeFile(tx, workspace.id, file);
+    const attachment = await storeFile(tx, workspaceId, file);
     stored.attachments.push(attachment);
     if (contentId && file.contentType.startsWith('image/')) {
       stored.inlineImages.push({ contentId, fileId: attachment.id });
@@ -60,19 +63,21 @@ async function storeFiles(
   return stored;
 }
 
-/** Stores the email as an item, also for a canceled plan. A redelivery changes nothing. */
-export async function storeInboundEmail(
+async function insertEmailItem(
   context: ServerContext,
   write: WorkspaceWrite,
-  email: InboundEmail,
+  { rawFileId, attachments, inlineImages, ...email }: InboundEmail & StoredFiles,
   toAddr: string,
 ): Promise<void> {
   const dedupeKey = email.dedupeKey ? Buffer.from(email.dedupeKey) : undefined;
-  if (dedupeKey && (await isDuplicateDelivery(write, dedupeKey))) return;
+  if (dedupeKey && (await isDuplicateDelivery(write, dedupeKey))) {
+    const fileIds = [rawFileId, ...attachments.map(({ id }) => id)];
+    for (const fileId of fileIds) await deleteFile(write.tx, fileId);
+    return;
+  }
 
   const { fromAddr, replyTo, to, cc, subject, body, quotedText, html } = email;
   const { messageId, referenceIds, isAutomatic, mayBeForged } = email;
-  const { rawFileId, attachments, inlineImages } = await storeFiles(write, email);
   const fromName = email.from?.name || null;
   const hasHtml = html !== null;
   const contact = await chooseContact(write, email);
@@ -107,4 +112,18 @@ export async function storeInboundEmail(
     await suggestSamePerson(write, { conversationId: item.conversationId, text: body });
   }
   await queueAutoReplyEmail(write, contact, item);
+}
+
+/** Stores the email as an item, also for a canceled plan. A redelivery changes nothing. */
+export function storeInboundEmail(
+  context: ServerContext,
+  email: InboundEmail,
+  { workspaceId, address }: Recipient,
+): Promise<void> {
+  return prepareAndWriteWorkspace(
+    context,
+    workspaceId,
+    (tx) => storeFiles(tx, workspaceId, email),
+    (write, storedFiles) => insertEmailItem(context, write, { ...email, ...storedFiles }, address),
+  );
 }

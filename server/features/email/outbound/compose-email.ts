@@ -5,6 +5,7 @@ import { renderEmailHtml, renderEmailText } from '@inbox/core/rules/email-html';
 import type { Attachment as MimePart, SendMailOptions } from 'nodemailer';
 import type { Database } from '../../../platform/db/database';
 import { findFiles, streamFile } from '../../../platform/files/file-store';
+import { escapeEncodedWords } from '../../../platform/mail/escape-encoded-words';
 import { getSignature } from '../../signature/signatures';
 import { findThreadHeaders, getMessageId } from './insert-outbound-email';
 
@@ -13,7 +14,7 @@ const AUTO_REPLY_HEADERS = { 'Auto-Submitted': 'auto-replied', 'X-Auto-Response-
 
 function createMimePart(db: Database, { id, name, contentType }: Attachment): MimePart {
   return {
-    filename: name,
+    filename: escapeEncodedWords(name),
     // A stream is encoded and signed in chunks, where a 25 MB Buffer would hold the event loop.
     content: Readable.from(streamFile(db, id), { objectMode: false }),
     // Text formats such as .ics and .csv have no signature, so nodemailer types them by name.
@@ -42,10 +43,10 @@ export async function composeEmail(
   }
 
   return {
-    from: { name: item.email?.fromName ?? '', address: item.fromAddr },
+    from: { name: escapeEncodedWords(item.email?.fromName ?? ''), address: item.fromAddr },
     to: item.toAddr,
     cc: item.email?.cc,
-    subject: item.subject ?? '',
+    subject: escapeEncodedWords(item.subject ?? ''),
     date: new Date(item.occurredAt),
     messageId: getMessageId(item),
     inReplyTo: referenceIds.at(-1),
