@@ -219,6 +219,25 @@ describe('URGENT', () => {
     expect(await listAutoReplies()).toEqual(["Closed. If it can't wait, reply URGENT."]);
   });
 
+  test.each([
+    [
+      'is invited by the missed-call text while closed',
+      false,
+      "Sorry. If it can't wait, reply URGENT.",
+    ],
+    ['is not invited by the missed-call text while open', true, 'Sorry.'],
+  ])('%s', async (_title, open, expectedReply) => {
+    await enableUrgent();
+    await business.api.updateBusinessHours({
+      days: createWeek({ open, start: '00:00', end: '00:00' }),
+      missedCallTextEnabled: true,
+      missedCallText: 'Sorry.',
+    });
+    await receiveMissedCall();
+
+    expect(await listAutoReplies()).toEqual([expectedReply]);
+  });
+
   test('raises a high-priority alert and flags the conversation', async () => {
     await enableUrgent();
     await business.receiveText('urgent!');

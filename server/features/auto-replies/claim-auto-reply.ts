@@ -23,11 +23,14 @@ function chooseReplyText(write: WorkspaceWrite, hours: BusinessHours, item: Item
   // Judged by the present, so that a delayed callback is not told a time that has already passed.
   const busyUntil = getBusyUntil(hours, write.now);
   if (busyUntil) return formatBusyNotice(busyUntil, timeZone);
-  if (item.kind !== 'sms') return hours.missedCallTextEnabled ? hours.missedCallText : '';
-  if (isOpen) return '';
-  return hours.urgentEnabled
-    ? `${hours.afterHoursSms} ${URGENT_INVITATION}`.trim()
-    : hours.afterHoursSms;
+
+  const isCall = item.kind !== 'sms';
+  const isReplyDue = isCall ? hours.missedCallTextEnabled : !isOpen;
+  if (!isReplyDue) return '';
+
+  // A missed-call text takes the slot of the after-hours text, so it carries the invitation too.
+  const replyText = isCall ? hours.missedCallText : hours.afterHoursSms;
+  return hours.urgentEnabled && !isOpen ? `${replyText} ${URGENT_INVITATION}`.trim() : replyText;
 }
 
 /**
