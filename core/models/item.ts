@@ -65,6 +65,8 @@ export const itemSchema = v.object({
   failureReason: v.nullable(v.string()),
   /** Set while a queued item is scheduled for later and can still be cancelled. */
   sendAt: v.nullable(v.string()),
+  /** When a message was written, if a schedule or a retry has since moved its occurredAt. */
+  writtenAt: v.nullish(v.string(), null),
 });
 
 export type Attachment = v.InferOutput<typeof attachmentSchema>;
@@ -88,4 +90,5 @@ export const ITEM_DEFAULTS = {
   autoReply: false,
   failureReason: null,
   sendAt: null,
+  writtenAt: null,
 } satisfies Partial<Item>;

@@ -96,6 +96,7 @@ create table items (
   auto_reply boolean not null,
   failure_reason text,
   send_at timestamptz(3),
+  written_at timestamptz(3),
   dedupe_key bytea,
   send_key uuid,
   is_rejected boolean not null default false,

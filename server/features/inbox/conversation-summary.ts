@@ -82,7 +82,9 @@ function applyReplyState(conversation: ConversationRow, item: Item): Conversatio
       replyItemId: null,
     };
   }
-  const answersLastRequest = countsAsReply(item) && item.occurredAt >= (lastRequestAt ?? '');
+  // A message that is sent later cannot answer what arrived after it was written.
+  const writtenAt = item.writtenAt ?? item.occurredAt;
+  const answersLastRequest = countsAsReply(item) && writtenAt >= (lastRequestAt ?? '');
   if (!answersLastRequest) return conversation;
   return {
     ...conversation,

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../platform/context';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { sendAlert } from '../notifications/send-alert';
 
-const ALERT_TOPICS: Record<Exclude<ItemKind, 'note'>, Alert['topic']> = {
+export const ALERT_TOPICS: Record<Exclude<ItemKind, 'note'>, Alert['topic']> = {
   call: 'calls',
   voicemail: 'voicemail',
   sms: 'sms',

@@ -111,6 +111,7 @@ export async function requeueItem(write: WorkspaceWrite, previous: Item): Promis
     failureReason: null,
     sendAt: null,
     occurredAt,
+    writtenAt: previous.writtenAt ?? previous.occurredAt,
   });
   await startQueueIfIdle(write, item);
   return item;

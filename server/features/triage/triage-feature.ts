@@ -15,6 +15,7 @@ import { findRepeatedItem } from '../inbox/accept-send';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
 import { insertItem } from '../inbox/item-store';
 import { listMembers } from '../team/members';
+import { sendAssignmentAlert } from './assignment-alert';
 
 // Keyed by workspace and time, not by conversation, so that it still applies after a merge.
 const endSnoozesJob = defineJob({
@@ -79,7 +80,13 @@ export function createTriageFeature(context: ServerContext): Feature {
   return {
     routes: bindRoutes(triageRoutes, {
       updateConversation: ({ input, actor }) =>
-        writeAsMember(context, actor, (write) => updateConversation(write, input)),
+        writeAsMember(context, actor, async (write) => {
+          const conversation = await updateConversation(write, input);
+          if (input.assigneeId && input.assigneeId !== actor.memberId) {
+            write.afterCommit(() => sendAssignmentAlert(context, conversation));
+          }
+          return conversation;
+        }),
       addNote: ({ input: { id, conversationId, body }, actor }) =>
         writeAsMember(context, actor, async (write) => {
           const repeatedNote = await findRepeatedItem(write, { id, kind: 'note' });

@@ -4,7 +4,10 @@ import type { InboxFilter } from '@inbox/core/models/conversation';
 import type { TestBusiness } from '../../../test/support/test-business';
 import { insertInboundItems } from '../../../test/support/test-items';
 import { setUpTestServer } from '../../../test/support/test-server';
+import { addTeammate } from '../../../test/support/test-teammate';
 import { waitUntil } from '../../../test/support/wait-until';
+import { enqueueJob } from '../../platform/jobs/jobs';
+import { releaseScheduledItemJob } from '../inbox/send-queue';
 
 const FIRST_TEXT_TIME = '2026-10-02T17:04:11.000Z';
 const FAR_FUTURE = '2999-01-01T00:00:00.000Z';
@@ -23,14 +26,21 @@ async function listConversations(filter: InboxFilter) {
   return (await business.api.listConversations({ filter })).conversations;
 }
 
+const waitForLastItemStatus = (lastItemStatus: string) =>
+  waitUntil(async () =>
+    expect(await business.getNewestConversation()).toMatchObject({ lastItemStatus }),
+  );
+
 async function sendReply(expectedStatus: string) {
   const item = await business.sendText('Yes');
-  await waitUntil(async () =>
-    expect(await business.getNewestConversation()).toMatchObject({
-      lastItemStatus: expectedStatus,
-    }),
-  );
+  await waitForLastItemStatus(expectedStatus);
   return item;
+}
+
+async function releaseScheduledText(itemId: string) {
+  const { workspaceId } = business;
+  await enqueueJob(server.context.db, releaseScheduledItemJob, { workspaceId, itemId });
+  await waitForLastItemStatus('delivered');
 }
 
 describe('needs reply', () => {
@@ -69,6 +79,21 @@ describe('needs reply', () => {
     await sendReply('delivered');
 
     expect(await listConversations('needs_reply')).toEqual([]);
+  });
+
+  test('is cleared by a scheduled reply once it is sent', async () => {
+    const reply = await business.sendText('Yes', { sendAt: FAR_FUTURE });
+    await releaseScheduledText(reply.id);
+
+    expect(await listConversations('needs_reply')).toEqual([]);
+  });
+
+  test('is not cleared by a text that was scheduled before the customer wrote again', async () => {
+    const reminder = await business.sendText('See you at 9', { sendAt: FAR_FUTURE });
+    await business.receiveText('The pipe has burst');
+    await releaseScheduledText(reminder.id);
+
+    expect(await listConversations('needs_reply')).toMatchObject(stillWaiting);
   });
 
   test('is restored when a sent reply later fails', async () => {
@@ -132,6 +157,28 @@ test('a conversation cannot be assigned to a member of another business', async 
   await expect(business.api.updateConversation({ id, assigneeId: memberId })).rejects.toMatchObject(
     { field: 'assigneeId' },
   );
+});
+
+describe('assigning', () => {
+  async function collectAssignmentAlerts(assigneeId: string) {
+    await business.api.registerPushToken({ pushToken: `owner-${business.deviceId}` });
+    await business.api.updateConversation({ id, assigneeId });
+    await server.context.backgroundTasks.waitUntilIdle();
+    return server.push.sentAlerts.splice(0).filter(({ title }) => title.startsWith('Assigned'));
+  }
+
+  test('alerts only the assignee', async () => {
+    const { api, memberId, deviceId } = await addTeammate(server, business);
+    await api.registerPushToken({ pushToken: 'teammate' });
+
+    expect(await collectAssignmentAlerts(memberId)).toMatchObject([
+      { deviceId, title: 'Assigned to you: (415) 555-0123', body: 'Can you come today?' },
+    ]);
+  });
+
+  test('to oneself alerts nobody', async () => {
+    expect(await collectAssignmentAlerts(business.memberId)).toEqual([]);
+  });
 });
 
 describe('a private note', () => {
