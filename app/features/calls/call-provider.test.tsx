@@ -7,7 +7,7 @@ import { denyMicrophone, renderCalls } from '../../../test/app/render-calls';
 import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
 import { createFakeSystemCallScreen } from '../../../test/stand-ins/fake-calling';
 import { createFakePush } from '../../../test/stand-ins/fake-push';
-import { buildMember } from '../../../test/stand-ins/model-builders';
+import { buildMember, MEMBER_ID, WORKSPACE_ID } from '../../../test/stand-ins/model-builders';
 
 const queryButton = (name: string) => screen.queryByRole('button', { name });
 
@@ -52,6 +52,15 @@ describe('an incoming call', () => {
     expect(await screen.findByText('Answered by Sam')).toBeOnTheScreen();
   });
 
+  test('says that the member answered on another device', async () => {
+    const app = await renderCalls();
+    await app.startRing();
+
+    app.sendUpdate('ended', { outcome: 'answered_elsewhere', handledByMemberId: MEMBER_ID });
+
+    expect(await screen.findByText('Answered on your other device')).toBeOnTheScreen();
+  });
+
   test('can be declined with a text', async () => {
     const { backend, callId, startRing } = await renderCalls();
     await startRing();
@@ -62,6 +71,27 @@ describe('an incoming call', () => {
     await waitFor(() =>
       expect(backend.listRequests('declineCall')).toMatchObject([
         { id: callId, text: { body: "I'm on my way." } },
+      ]),
+    );
+  });
+
+  test('can be declined with a saved reply', async () => {
+    const savedReply = {
+      id: randomUUID(),
+      workspaceId: WORKSPACE_ID,
+      title: 'Photo',
+      body: 'Text me a photo.',
+      position: 0,
+    };
+    const { backend, startRing } = await renderCalls({ business: { savedReplies: [savedReply] } });
+    await startRing();
+
+    await pressButton('Decline with a text');
+    await pressButton('Photo');
+
+    await waitFor(() =>
+      expect(backend.listRequests('declineCall')).toMatchObject([
+        { text: { body: savedReply.body } },
       ]),
     );
   });

@@ -1,20 +1,14 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useBusiness } from '../../../data';
-import { Button, ListRow, ListSection, Text } from '../../../ui';
+import { Button, Text } from '../../../ui';
 import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
 import { startRinger } from '../ringer/start-ringer';
 import { CallButton, CallButtonRow } from './call-button';
+import { DeclineTexts } from './decline-texts';
 import { MicrophoneBanner } from './microphone-help';
 import { PartySummary } from './party-summary';
-
-// ASCII apostrophes keep each text in one GSM-7 segment.
-const DECLINE_TEXTS = [
-  "Sorry, I can't talk right now. I'll call you back shortly.",
-  "I'm with a customer. Text me what you need and I'll get right back to you.",
-  "I'm on my way.",
-];
 
 interface RingScreenProps {
   call: CurrentCall;
@@ -39,18 +33,7 @@ export function RingScreen({ call, controller }: RingScreenProps): ReactNode {
         </Text>
       </PartySummary>
       {isMicrophoneDenied && <MicrophoneBanner />}
-      {isChoosingText && (
-        <ListSection title="Decline and send">
-          {DECLINE_TEXTS.map((text) => (
-            <ListRow
-              key={text}
-              title={text}
-              hasChevron={false}
-              onPress={() => controller.declineCall(text)}
-            />
-          ))}
-        </ListSection>
-      )}
+      {isChoosingText && <DeclineTexts onSelect={controller.declineCall} />}
       {party.canReceiveTexts && !isChoosingText && (
         <Button
           label="Decline with a text"
