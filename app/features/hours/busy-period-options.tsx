@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { useHasTeam } from '../conversation/team-hooks';
 import { getEndAfterDuration, getNextOccurrence, toTimeOfDay } from './busy-period-times';
 import { formatLocalTime } from './format-hours';
 
@@ -31,6 +32,7 @@ interface BusyPeriodOptionsProps {
 export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): ReactNode {
   const navigation = useAppNavigation();
   const { timeZone } = useBusiness().workspace;
+  const hasTeam = useHasTeam();
   const [openedAt] = useState(() => DateTime.now().toJSDate());
   const [customTime, setCustomTime] = useState(() =>
     toTimeOfDay(getEndAfterDuration(openedAt, DEFAULT_CUSTOM_DURATION_MINUTES), timeZone),
@@ -56,8 +58,8 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
     <>
       <View style={styles.introduction}>
         <Text variant="callout" color="secondaryText">
-          Callers hear, and get by text, when you’ll be free. Afterward you get a list of who to
-          call back.
+          {hasTeam ? 'Nobody’s phone on the team will ring.' : 'Your phone won’t ring.'} Callers
+          hear, and get by text, when you’ll be free. Afterward you get a list of who to call back.
         </Text>
         {error && <Banner tone="danger" message={getErrorMessage(error)} />}
         {isBusy && (

@@ -2,12 +2,12 @@ import type { WaitingCustomer } from '@inbox/core/contract/hours';
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { api, useBusiness } from '../../data';
+import { api } from '../../data';
 import { useOpenConversation } from '../../navigation/use-open-conversation';
 import { Button, IconButton, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import { useStartCall } from '../calls/use-start-call';
 import { useAwaitMutation } from '../editing/use-await-mutation';
-import { formatLocalTime } from './format-hours';
+import { formatDayAndTime } from '../scheduling/time-labels';
 import { PromptCard } from './prompt-card';
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -50,7 +50,6 @@ export function CallBackCard(): ReactNode {
 }
 
 function CustomerRow({ customer }: { customer: WaitingCustomer }): ReactNode {
-  const { timeZone } = useBusiness().workspace;
   const openConversation = useOpenConversation();
   const startCall = useStartCall();
   const { conversationId, phone, occurredAt } = customer;
@@ -60,7 +59,7 @@ function CustomerRow({ customer }: { customer: WaitingCustomer }): ReactNode {
       <Touchable style={styles.labels} onPress={() => openConversation({ conversationId })}>
         <Text numberOfLines={1}>{name}</Text>
         <Text variant="caption" color="secondaryText">
-          {describeAttempt(customer)} at {formatLocalTime(new Date(occurredAt), timeZone)}
+          {describeAttempt(customer)} · {formatDayAndTime(occurredAt)}
         </Text>
       </Touchable>
       <IconButton

@@ -2,6 +2,7 @@ import { hoursSettingsSchema } from '@inbox/core/contract/hours';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
 import { useBusiness } from '../../data';
+import type { RootScreenProps } from '../../navigation/routes';
 import { EditorScreen } from '../editing/editor-screen';
 import { EditorTextField } from '../editing/editor-text-field';
 import { SwitchSection } from './switch-section';
@@ -9,8 +10,10 @@ import { useHoursEditor } from './use-hours-editor';
 
 const formSchema = v.pick(hoursSettingsSchema, ['missedCallTextEnabled', 'missedCallText']);
 
-export function MissedCallTextScreen(): ReactNode {
-  const editor = useHoursEditor(formSchema, useBusiness().hours);
+export function MissedCallTextScreen({ route }: RootScreenProps<'MissedCallText'>): ReactNode {
+  const { hours } = useBusiness();
+  const missedCallTextEnabled = route.params?.isInitiallyEnabled ?? hours.missedCallTextEnabled;
+  const editor = useHoursEditor(formSchema, { ...hours, missedCallTextEnabled });
   return (
     <EditorScreen editor={editor}>
       <SwitchSection

@@ -80,3 +80,11 @@ test('the sheet shows why a job could not be started', async () => {
 
   expect(await screen.findByText(/can’t connect/)).toBeOnTheScreen();
 });
+
+test('the sheet warns that a job stops the whole team’s phones ringing', async () => {
+  await renderPill({ members: [buildMember(), buildMember({ id: 'sam', role: 'teammate' })] });
+
+  await pressButton('Status: Open');
+
+  expect(screen.getByText(/^Nobody’s phone on the team will ring/)).toBeOnTheScreen();
+});

@@ -11,7 +11,7 @@ declare module '../../navigation/routes' {
     WeeklyHours: undefined;
     Holidays: undefined;
     AfterHoursReplies: undefined;
-    MissedCallText: undefined;
+    MissedCallText: { isInitiallyEnabled: boolean } | undefined;
     Greetings: undefined;
   }
 }

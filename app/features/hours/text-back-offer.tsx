@@ -34,7 +34,7 @@ export function TextBackOffer(): ReactNode {
           label="Edit the text"
           variant="plain"
           size="compact"
-          onPress={() => navigation.navigate('MissedCallText')}
+          onPress={() => navigation.navigate('MissedCallText', { isInitiallyEnabled: true })}
         />
       </View>
     </PromptCard>
