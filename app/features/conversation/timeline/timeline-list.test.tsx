@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { openConversation, TEAM_BUSINESS, TEAMMATE } from '../../../../test/app/open-conversation';
-import { fillField, pressButton } from '../../../../test/app/user-actions';
+import { fillField, pressButton, selectOption } from '../../../../test/app/user-actions';
 import { waitForRequest } from '../../../../test/app/wait-for-request';
 import { OUTBOUND_TEXT } from '../../../../test/stand-ins/item-builders';
 
@@ -75,6 +75,17 @@ test('cancels a text that is queued offline', async () => {
   await pressButton('Cancel message');
 
   await waitFor(() => expect(screen.queryByText('On my way')).toBeNull());
+});
+
+test('says that a note written offline will be saved, not sent', async () => {
+  const { backend } = await openConversation();
+  backend.setReachable(false);
+  await selectOption('Note');
+  await fillField('Private note', 'Gate code 1234');
+
+  await pressButton('Add note');
+
+  expect(await screen.findByText('Queued · Saves when you’re back online')).toBeOnTheScreen();
 });
 
 test('opens a web link', async () => {

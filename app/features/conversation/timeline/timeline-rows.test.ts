@@ -65,3 +65,13 @@ test('marks only the newest message from a person as the last outbound', () => {
 
   expect(rows.map((row) => row.isLastOutbound)).toEqual([false, true, false, false]);
 });
+
+test('puts scheduled messages last, in sending order and without day dividers', () => {
+  const rows = buildRows([
+    { ...OUTBOUND_TEXT, id: 'follow-up', sendAt: getLocalTimestamp(9) },
+    { ...OUTBOUND_TEXT, id: 'reminder', sendAt: getLocalTimestamp(6) },
+    { id: 'question', occurredAt: getLocalTimestamp(5) },
+  ]);
+
+  expect(rows.map((row) => row.key)).toEqual(['day-question', 'question', 'reminder', 'follow-up']);
+});

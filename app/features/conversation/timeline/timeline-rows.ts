@@ -41,13 +41,25 @@ function isSentByPerson({ kind, direction, autoReply }: Item): boolean {
   return direction === 'out' && !autoReply && (kind === 'sms' || kind === 'email');
 }
 
+/** Keeps scheduled messages in view, below whatever has happened since they were written. */
+function moveScheduledItemsLast(items: readonly Item[]): Item[] {
+  const scheduledItems = items
+    .filter((item): item is Item & { sendAt: string } => item.sendAt !== null)
+    .sort((a, b) => Date.parse(a.sendAt) - Date.parse(b.sendAt));
+  return [...items.filter((item) => item.sendAt === null), ...scheduledItems];
+}
+
 /**
- * Lays out `items`, given oldest first.
+ * Lays out `storedItems`, given oldest first.
  *
  * While `hasOlderItems` is set, the first item gets no day divider. The list anchors its scroll
  * position to the first visible row, and an older page could move that divider.
  */
-export function buildTimelineRows(items: readonly Item[], hasOlderItems: boolean): TimelineRow[] {
+export function buildTimelineRows(
+  storedItems: readonly Item[],
+  hasOlderItems: boolean,
+): TimelineRow[] {
+  const items = moveScheduledItemsLast(storedItems);
   const lastOutbound = items.findLast((item) => isSentByPerson(item) && item.sendAt === null);
   return items.flatMap((item, index): TimelineRow[] => {
     const previous = items[index - 1];
@@ -60,7 +72,7 @@ export function buildTimelineRows(items: readonly Item[], hasOlderItems: boolean
       isLastOutbound: item === lastOutbound,
     };
     const startsDay = previous ? !isSameLocalDay(previous, item) : !hasOlderItems;
-    return startsDay
+    return startsDay && item.sendAt === null
       ? [{ type: 'day-divider', key: `day-${item.id}`, timestamp: item.occurredAt }, row]
       : [row];
   });

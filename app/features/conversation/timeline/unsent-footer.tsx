@@ -6,18 +6,30 @@ import { Button, spacing, Text, useSnackbar, type ColorName } from '../../../ui'
 import { formatDayAndTime } from '../../scheduling/time-labels';
 import { useTimelineActions } from './timeline-actions';
 
+const MESSAGE_LABELS = {
+  failed: 'Not sent.',
+  offline: 'Queued · Sends when you’re back online',
+  pending: 'Sending…',
+};
+
+/** "Sending" under a private note would read as if the customer were about to get it. */
+const NOTE_LABELS = {
+  failed: 'Not saved.',
+  offline: 'Queued · Saves when you’re back online',
+  pending: 'Saving…',
+};
+
 function describeStatus(item: Item, isWaitingOffline: boolean): { text: string; color: ColorName } {
+  const labels = item.kind === 'note' ? NOTE_LABELS : MESSAGE_LABELS;
   if (item.status === 'failed') {
-    return { text: `Not sent. ${item.failureReason ?? ''}`.trim(), color: 'danger' };
+    return { text: `${labels.failed} ${item.failureReason ?? ''}`.trim(), color: 'danger' };
   }
   const sendTime = item.sendAt && formatDayAndTime(item.sendAt);
   if (isWaitingOffline) {
-    const text = sendTime
-      ? `Queued · ${sendTime}, if you’re back online`
-      : 'Queued · Sends when you’re back online';
+    const text = sendTime ? `Queued · ${sendTime}, if you’re back online` : labels.offline;
     return { text, color: 'warning' };
   }
-  return { text: sendTime ? `Scheduled · ${sendTime}` : 'Sending…', color: 'secondaryText' };
+  return { text: sendTime ? `Scheduled · ${sendTime}` : labels.pending, color: 'secondaryText' };
 }
 
 /** The status and actions of a queued, scheduled or failed item. */
