@@ -1,10 +1,10 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
 import { formatAddress, getContactName } from '@inbox/core/rules/contact-names';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenList } from '../../navigation/screen-list';
 import { Avatar, ErrorState, LoadingState, Separator, spacing, Text, Touchable } from '../../ui';
 import type { ContactListState } from './use-contact-list';
 
@@ -67,7 +67,7 @@ export function ContactList({
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={list.contacts}
       keyExtractor={(contact) => contact.id}
       renderItem={renderRow}

@@ -1,7 +1,7 @@
 import { formatPhoneNumber, isDialable } from '@inbox/core/rules/phone-numbers';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScreenList } from '../../navigation/screen-list';
 import { Avatar, EmptyState, ErrorState, LoadingState, SearchField, spacing } from '../../ui';
 import { useContactList, type ContactListState } from '../contacts/use-contact-list';
 import { DialerRow } from './dialer-row';
@@ -22,7 +22,7 @@ function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
     );
   }
   return (
-    <FlashList
+    <ScreenList
       data={rows}
       keyExtractor={({ phone }) => phone}
       keyboardDismissMode="on-drag"

@@ -1,8 +1,8 @@
 import type { Item } from '@inbox/core/models/item';
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { describeCall } from '@inbox/core/rules/snippets';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
+import { ScreenList } from '../../navigation/screen-list';
 import { Avatar, EmptyState, ErrorState, LoadingState } from '../../ui';
 import { getCallIcon } from '../calls/call-icon';
 import { formatActivityTime } from '../inbox/format-times';
@@ -59,7 +59,7 @@ export function RecentCalls(): ReactNode {
     );
   }
   return (
-    <FlashList
+    <ScreenList
       data={rows}
       keyExtractor={({ call }) => call.id}
       renderItem={({ item }) => <RecentCallRow {...item} now={now} />}

@@ -1,8 +1,9 @@
 import type { InboxFilter } from '@inbox/core/models/conversation';
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useCatchUp, useConversationList, useInboxSearch, useOutboxItems } from '../../data';
+import { ScreenList } from '../../navigation/screen-list';
 import { useSplitView } from '../../navigation/split-view-context';
 import { useOpenConversation } from '../../navigation/use-open-conversation';
 import { EmptyInbox } from './empty-inbox';
@@ -54,7 +55,7 @@ export function InboxList({ filter, query, children }: InboxListProps): ReactNod
 
   return (
     <>
-      <FlashList<InboxEntry>
+      <ScreenList<InboxEntry>
         ref={listRef}
         testID="inbox-list"
         data={isSearching ? search.matches : listEntries}

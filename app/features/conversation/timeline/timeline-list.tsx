@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { DateTime } from 'luxon';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Timeline } from '../../../data';
+import { ScreenList } from '../../../navigation/screen-list';
 import { Badge, FLOATING_SHADOW, IconButton, spacing, Text } from '../../../ui';
 import { useCurrentTime } from '../../inbox/use-current-time';
 import { formatDay } from '../../scheduling/time-labels';
@@ -60,7 +61,7 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
 
   return (
     <View style={styles.container} onLayout={handleResize}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         testID="timeline"
         data={rows}
