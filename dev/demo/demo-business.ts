@@ -7,7 +7,8 @@ export const DEMO_BUSINESS: BusinessDetails = {
   password: 'copper-elbow-joint',
   name: 'Demo Plumbing',
   localPart: 'demo-plumbing',
-  timeZone: 'America/Los_Angeles',
+  // The app shows times in the device's zone, where the history must agree with the opening hours.
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   number: '+14155550999',
 };
 

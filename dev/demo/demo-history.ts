@@ -136,7 +136,7 @@ export const DEMO_CUSTOMERS: DemoCustomer[] = [
       {
         time: getPastDayTime(1, 9, 5),
         type: 'voicemail',
-        body: 'Hi, this is Dana on Maple Street. We have had no hot water since last night. Could you call me back?',
+        body: 'Good morning, I am calling from Maple Street. Our water heater stopped working last night. Please call me back.',
       },
       {
         time: getPastDayTime(1, 11, 30),
@@ -174,7 +174,7 @@ export const DEMO_CUSTOMERS: DemoCustomer[] = [
       {
         time: { minutesAgo: 38 },
         type: 'voicemail',
-        body: 'Hello, I got your number from a friend. A pipe under our kitchen sink is leaking and I would like to get it fixed this week. Thank you.',
+        body: 'Hello. A pipe under our kitchen sink is leaking, and I would like to get it fixed this week. Thank you.',
       },
     ],
   },
