@@ -31,3 +31,14 @@ export async function signIn(page: Page, { email, password }: Credentials) {
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
 }
+
+export const selectOption = (app: Page, name: string | RegExp) =>
+  app.getByRole('radio', { name, exact: true }).click();
+
+export const toggleSwitch = (app: Page, name: string) => app.getByRole('switch', { name }).click();
+
+/** Leaves a screen that was opened from a tab. */
+export async function returnToInbox(app: Page) {
+  await app.getByLabel('Home, back').click();
+  await openTab(app, 'Inbox');
+}
