@@ -41,9 +41,11 @@ const dateSchema = v.pipe(
 export const hoursSettingsSchema = v.object({
   days: v.pipe(v.array(daySchema), v.length(7, 'Give hours for all seven days, Monday first.')),
   holidays: v.pipe(
+    // Counted first, because parsing a date is slow.
+    v.array(v.string(INVALID_DATE)),
+    v.maxLength(MAX_HOLIDAY_COUNT, `You can have up to ${MAX_HOLIDAY_COUNT} closed dates.`),
     v.array(dateSchema),
     v.transform((dates) => [...new Set(dates)].sort()),
-    v.maxLength(MAX_HOLIDAY_COUNT, `You can have up to ${MAX_HOLIDAY_COUNT} closed dates.`),
   ),
   /** An empty reply turns that channel's after-hours reply off. */
   afterHoursSms: createTextSchema('The text reply', MAX_AUTOMATIC_TEXT_LENGTH),

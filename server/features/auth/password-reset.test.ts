@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import PostalMime from 'postal-mime';
 import type { TestBusiness } from '../../../test/support/test-business';
 import { setUpTestServer } from '../../../test/support/test-server';
@@ -6,7 +7,7 @@ import { HOUR_MS } from '../../platform/time';
 
 const NEW_PASSWORD = 'brass-ball-valve';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 let business: TestBusiness;
 
 beforeEach(async () => {
@@ -67,4 +68,20 @@ test('the response does not reveal that an email has no account', async () => {
   await expect(server.api.requestPasswordReset({ email: 'nobody@example.com' })).resolves.toEqual(
     {},
   );
+});
+
+test('a job whose mail is refused stores no address', async () => {
+  const refusal = Object.assign(new Error(`Unknown user ${business.email}`), { responseCode: 550 });
+  jest.spyOn(server.mailCatcher, 'acceptMail').mockRejectedValue(refusal);
+  const selectFailedJobs = sql`
+    select payload, last_error from graphile_worker._private_jobs where last_error is not null`;
+
+  await server.api.requestPasswordReset({ email: business.email });
+
+  const failedJobs = await waitUntil(async () => {
+    const { rows } = await selectFailedJobs.execute(server.context.db);
+    expect(rows).not.toEqual([]);
+    return rows;
+  });
+  expect(JSON.stringify(failedJobs)).not.toContain(business.email);
 });

@@ -27,6 +27,9 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const { status, body } = toApiError(error, request);
+  // Fastify would close the connection, and a client that is still sending would see only a broken
+  // pipe. While it stays open, Node discards the rest of the body.
+  if (status === 413) reply.header('connection', 'keep-alive');
   if (request.headers['sec-fetch-dest'] === 'document') {
     sendCardPage(reply.code(status), 'That didn’t work', body.message);
   } else {

@@ -1,4 +1,9 @@
-import { createTransport, type SendMailOptions, type SMTPSentMessageInfo } from 'nodemailer';
+import {
+  createTransport,
+  type NodemailerError,
+  type SendMailOptions,
+  type SMTPSentMessageInfo,
+} from 'nodemailer';
 import type { Settings } from '../../settings';
 import type { Database } from '../db/database';
 import { decryptPrivateKey, getAppDkimKey, type DkimKey } from './dkim-keys';
@@ -57,6 +62,10 @@ export function createMailer({ settings, db }: { settings: Settings; db: Databas
         subject: escapeEncodedWords(mail.subject),
         from: { name: 'Business Phone Inbox', address: `no-reply@${settings.mailDomain}` },
         headers: { 'Auto-Submitted': 'auto-generated' },
+      }).catch((error: unknown) => {
+        // A failed job stores and logs its error's message, and an SMTP reply names the recipient.
+        const { responseCode } = error as NodemailerError;
+        throw responseCode ? new Error(`SMTP server replied ${responseCode}`) : error;
       });
     },
     close: () => transport.close(),

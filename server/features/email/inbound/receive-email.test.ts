@@ -116,6 +116,17 @@ describe('redelivery', () => {
     expect(await business.listNewestItems()).toHaveLength(1);
   });
 
+  test('a copy leaves no second file', async () => {
+    await receiveRawItem(`${HEADERS}\r\nHi`);
+    await receiveRawItem(`${HEADERS}\r\nHi`);
+
+    const files = server.context.db
+      .selectFrom('files')
+      .select('name')
+      .where('workspaceId', '=', business.workspaceId);
+    expect(await files.execute()).toEqual([{ name: 'original.eml' }]);
+  });
+
   test('different messages with one Message-ID are both kept', async () => {
     await receiveRawItem(`${HEADERS}\r\nFriday`);
     await receiveRawItem(`${HEADERS}\r\nMonday`);
