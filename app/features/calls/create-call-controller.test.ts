@@ -30,7 +30,7 @@ function startController(systemCallScreen?: SystemCallScreen) {
     answerCall: jest.fn(async () => ({ ticket: 'ticket' })),
     declineCall: jest.fn(async () => ({})),
     endCall: jest.fn(async () => ({})),
-    requestMicrophone: async () => true,
+    requestMicrophone: jest.fn(async () => true),
     showMessage: jest.fn(),
   };
   const store = createCurrentCallStore();
@@ -39,6 +39,18 @@ function startController(systemCallScreen?: SystemCallScreen) {
     updates.emit({ callId, status, party: PARTY, outcome: null, handledByMemberId: null });
   return { ...services, controller, store, sendUpdate, stop: controller.start() };
 }
+
+test('the microphone is requested in advance if calls can be answered while locked', () => {
+  const { requestMicrophone } = startController(createFakeSystemCallScreen());
+
+  expect(requestMicrophone).toHaveBeenCalledTimes(1);
+});
+
+test('the microphone is not requested in advance without a system call screen', () => {
+  const { requestMicrophone } = startController();
+
+  expect(requestMicrophone).not.toHaveBeenCalled();
+});
 
 test('a call does not ring if its end was reported first', () => {
   const { store, sendUpdate } = startController();

@@ -55,6 +55,8 @@ export function createCallController(
     hasCall: () => store.getCall() !== null,
     onRemoteEnd: runtime.remoteEnds.subscribe,
     start() {
+      // The first call may be answered on the lock screen, where no prompt can be shown.
+      if (services.calling.systemCallScreen) void services.requestMicrophone();
       const stopSignalling = startCallSignalling(runtime);
       const stopSystemActions = services.calling.systemCallScreen?.onAction(
         (action) => void handleSystemAction(action),
