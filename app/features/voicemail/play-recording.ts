@@ -1,6 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioMode, type AudioPlayer } from 'expo-audio';
 
 const PROGRESS_INTERVAL_MS = 100;
+
+const AUDIO_MODE: Partial<AudioMode> = {
+  playsInSilentMode: true,
+  interruptionMode: 'doNotMix',
+  // The screen can lock before a long voicemail ends.
+  shouldPlayInBackground: true,
+};
 
 interface PlaybackOptions {
   /** Called for each playback, because a signed link expires. */
@@ -46,10 +53,7 @@ export function playRecording(options: PlaybackOptions): () => void {
     });
   }
 
-  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
-    .then(options.getUrl)
-    .then(loadRecording)
-    .catch(reportError);
+  setAudioModeAsync(AUDIO_MODE).then(options.getUrl).then(loadRecording).catch(reportError);
 
   return () => {
     phase = 'stopped';
