@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { ActionMenu, IconButton } from '../../ui';
+import type { ReactNode } from 'react';
+import { MenuButton } from '../../ui';
 import type { AttachmentSource } from './use-attachment-picker';
 
 interface AttachButtonProps {
@@ -8,26 +8,18 @@ interface AttachButtonProps {
 }
 
 export function AttachButton({ isDisabled, onSelectSource }: AttachButtonProps): ReactNode {
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   return (
-    <>
-      <IconButton
-        icon="add"
-        label="Attach"
-        iconSize={28}
-        color="secondaryText"
-        isDisabled={isDisabled}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <ActionMenu
-        title="Attach"
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        actions={[
-          { label: 'Photos', icon: 'images-outline', onPress: () => onSelectSource('photos') },
-          { label: 'Files', icon: 'document-outline', onPress: () => onSelectSource('files') },
-        ]}
-      />
-    </>
+    <MenuButton
+      icon="add"
+      label="Attach"
+      iconSize={28}
+      color="secondaryText"
+      isDisabled={isDisabled}
+      menuTitle="Attach"
+      actions={[
+        { label: 'Photos', icon: 'images-outline', onPress: () => onSelectSource('photos') },
+        { label: 'Files', icon: 'document-outline', onPress: () => onSelectSource('files') },
+      ]}
+    />
   );
 }

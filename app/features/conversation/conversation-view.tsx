@@ -55,6 +55,7 @@ export function ConversationView({
     else openContact();
   }
 
+  const hasButtons = !isReadOnly && (phone !== undefined || contact !== undefined);
   const buttons = (
     <View style={styles.buttons}>
       {phone !== undefined && (
@@ -76,7 +77,7 @@ export function ConversationView({
         title={
           customer && <ConversationTitle customer={customer} phone={phone} onPress={openContact} />
         }
-        buttons={isReadOnly ? null : buttons}
+        buttons={hasButtons ? buttons : null}
       />
       <KeyboardAvoidingView
         automaticOffset

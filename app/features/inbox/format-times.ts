@@ -1,17 +1,13 @@
 import { DateTime } from 'luxon';
+import { formatTime, getDayOffset } from '../scheduling/time-labels';
 
 const MINUTE_MS = 60_000;
-
-function getCalendarDayDifference(dateTime: DateTime, now: number): number {
-  const today = DateTime.fromMillis(now).startOf('day');
-  return Math.round(dateTime.startOf('day').diff(today, 'days').days);
-}
 
 /** "9:41 AM", "Yesterday", "Tuesday", "Oct 2" or "10/2/2025", in the device's time zone. */
 export function formatActivityTime(timestamp: string, now: number): string {
   const dateTime = DateTime.fromISO(timestamp);
-  const ageInDays = -getCalendarDayDifference(dateTime, now);
-  if (ageInDays <= 0) return dateTime.toLocaleString(DateTime.TIME_SIMPLE);
+  const ageInDays = -getDayOffset(dateTime, DateTime.fromMillis(now));
+  if (ageInDays <= 0) return formatTime(timestamp);
   if (ageInDays === 1) return 'Yesterday';
   if (ageInDays < 7) return dateTime.toLocaleString({ weekday: 'long' });
   return dateTime.hasSame(DateTime.fromMillis(now), 'year')
@@ -22,8 +18,8 @@ export function formatActivityTime(timestamp: string, now: number): string {
 /** "5:00 PM", "tomorrow, 8:00 AM" or "Mon, Oct 5, 8:00 AM". */
 export function formatFutureTime(timestamp: string, now: number): string {
   const dateTime = DateTime.fromISO(timestamp);
-  const time = dateTime.toLocaleString(DateTime.TIME_SIMPLE);
-  const dayCount = getCalendarDayDifference(dateTime, now);
+  const time = formatTime(timestamp);
+  const dayCount = getDayOffset(dateTime, DateTime.fromMillis(now));
   if (dayCount <= 0) return time;
   if (dayCount === 1) return `tomorrow, ${time}`;
   return `${dateTime.toLocaleString({ weekday: 'short', month: 'short', day: 'numeric' })}, ${time}`;

@@ -6,17 +6,21 @@ const RELATIVE_DAY_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
+/** Returns the number of calendar days from `now` to `dateTime`: -1 for yesterday. */
+export function getDayOffset(dateTime: DateTime, now: DateTime): number {
+  return Math.round(dateTime.startOf('day').diff(now.startOf('day'), 'days').days);
+}
+
 export function formatTime(timestamp: string): string {
   return DateTime.fromISO(timestamp).toLocaleString(DateTime.TIME_SIMPLE);
 }
 
 /** Returns "Today" or the like, else "Monday, Jan 4", with the year if it is not that of `now`. */
 export function formatDay(timestamp: string, now: DateTime = DateTime.now()): string {
-  const day = DateTime.fromISO(timestamp).startOf('day');
-  const dayOffset = day.diff(now.startOf('day'), 'days').days;
+  const day = DateTime.fromISO(timestamp);
   const year = day.hasSame(now, 'year') ? undefined : 'numeric';
   return (
-    RELATIVE_DAY_NAMES.get(dayOffset) ??
+    RELATIVE_DAY_NAMES.get(getDayOffset(day, now)) ??
     day.toLocaleString({ weekday: 'long', month: 'short', day: 'numeric', year })
   );
 }

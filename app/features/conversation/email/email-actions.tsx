@@ -1,10 +1,10 @@
 import { getFileUrl } from '@inbox/core/models/file-urls';
 import type { Item } from '@inbox/core/models/item';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useIsReadOnly } from '../../../data';
 import { useAppNavigation } from '../../../navigation/use-app-navigation';
-import { ActionMenu, Button, IconButton, spacing, type MenuAction } from '../../../ui';
+import { Button, MenuButton, spacing, type MenuAction } from '../../../ui';
 import { useDownload } from '../../attachments/use-download';
 import { getReplyAddressing, getReplyAllCc } from '../addressing';
 import { useTimelineActions } from '../timeline/timeline-actions';
@@ -12,7 +12,6 @@ import { useTimelineActions } from '../timeline/timeline-actions';
 const BUTTON_PROPS = { variant: 'plain', size: 'compact' } as const;
 
 function OriginalEmailMenu({ rawFileId }: { rawFileId: string }): ReactNode {
-  const [isVisible, setIsVisible] = useState(false);
   const { isDownloading, downloadFile } = useDownload();
   const downloadAction: MenuAction = {
     label: 'Download the original',
@@ -21,22 +20,15 @@ function OriginalEmailMenu({ rawFileId }: { rawFileId: string }): ReactNode {
     onPress: () => downloadFile({ url: getFileUrl(rawFileId), name: 'original.eml' }),
   };
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Email options"
-        iconSize={18}
-        color="secondaryText"
-        isDisabled={isDownloading}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionMenu
-        title="This email"
-        actions={[downloadAction]}
-        isVisible={isVisible}
-        onClose={() => setIsVisible(false)}
-      />
-    </>
+    <MenuButton
+      icon="ellipsis-horizontal"
+      label="Email options"
+      iconSize={18}
+      color="secondaryText"
+      isDisabled={isDownloading}
+      menuTitle="This email"
+      actions={[downloadAction]}
+    />
   );
 }
 

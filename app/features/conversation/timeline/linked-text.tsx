@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { Linking, Pressable, StyleSheet, Text as NativeText } from 'react-native';
+import { Pressable, StyleSheet, Text as NativeText } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { copyText, showErrorToast, Text, type TextProps } from '../../../ui';
+import { copyText, openExternalUrl, Text, type TextProps } from '../../../ui';
 import { splitTextByLinks, type TextLink } from './text-links';
 import { useTimelineActions } from './timeline-actions';
 
@@ -26,8 +26,7 @@ export function LinkedText({
   const copyFullText = (): void => void copyText(fullText);
 
   function openLink({ kind, target }: TextLink): void {
-    if (kind === 'url')
-      Linking.openURL(target).catch(() => showErrorToast('Couldn’t open the link'));
+    if (kind === 'url') openExternalUrl(target);
     else showAddressMenu(target);
   }
 
