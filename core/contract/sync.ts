@@ -20,6 +20,8 @@ const tombstoneSchema = v.object({
 const changesSchema = v.object({
   /** The value to pass as `since` next time. */
   sequence: v.number(),
+  /** Sequences are comparable only within one history. A restore from backup begins another. */
+  historyId: v.string(),
   /** The rows are the newest part of the workspace and replace everything older in the replica. */
   isSnapshot: v.boolean(),
   /** Null if unchanged. */
@@ -51,6 +53,8 @@ export const syncRoutes = {
           v.minValue(0, INVALID_SEQUENCE),
         ),
       ),
+      /** The history that `since` belongs to. If it is not the current one, the result is a snapshot. */
+      historyId: v.optional(v.string()),
     }),
     output: changesSchema,
   },

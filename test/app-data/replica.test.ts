@@ -21,7 +21,13 @@ const reduceActions = (...actions: UnknownAction[]) =>
 const receiveDelta = (since: number, changes: Partial<Changes>) =>
   changesReceived({
     since,
-    changes: { ...NO_ROWS, sequence: since + 1, isSnapshot: false, ...changes },
+    changes: {
+      ...NO_ROWS,
+      sequence: since + 1,
+      historyId: 'history',
+      isSnapshot: false,
+      ...changes,
+    },
   });
 
 const receiveSnapshot = (threads: Thread[], sequence = 1, since: number | null = null) =>
@@ -29,6 +35,7 @@ const receiveSnapshot = (threads: Thread[], sequence = 1, since: number | null =
     since,
     changes: {
       sequence,
+      historyId: 'history',
       isSnapshot: true,
       business: buildBusiness(),
       conversations: threads.map((thread) => thread.conversation),

@@ -91,7 +91,7 @@ export function createDefaultHandlers(
     signIn: () => ({ token: SESSION_TOKEN }),
     signOut: () => ({}),
     getAccount: () => data.account,
-    getChanges: ({ since }) => getChanges(since),
+    getChanges: ({ since, historyId }) => getChanges(since, historyId),
     listConversations({ filter, cursor, q: query = '' }) {
       const matchesQuery = ({ id }: Conversation) =>
         [data.contacts.get(id)?.name, data.contacts.get(id)?.phones, data.contacts.get(id)?.emails]

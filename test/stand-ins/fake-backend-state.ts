@@ -24,6 +24,7 @@ interface PublishedRows extends Partial<Pick<Changes, 'contacts' | 'conversation
 export function createFakeBackendState(options: FakeBackendOptions, onWrite: () => void) {
   const data = {
     sequence: 1,
+    historyId: 'initial-history',
     account: buildAccount(options.account),
     business: buildBusiness(options.business),
     contacts: new Map<string, Contact>(),
@@ -64,12 +65,13 @@ export function createFakeBackendState(options: FakeBackendOptions, onWrite: () 
     return data.business;
   }
 
-  function getChanges(since: number | undefined): Changes {
-    const isSnapshot = since === undefined || since > data.sequence;
+  function getChanges(since: number | undefined, historyId = data.historyId): Changes {
+    const isSnapshot = since === undefined || since > data.sequence || historyId !== data.historyId;
     const isChanged = (row: { sequence: number }) => isSnapshot || row.sequence > since;
     const conversations = sortNewestFirst([...data.conversations.values()].filter(isChanged));
     return {
       sequence: data.sequence,
+      historyId: data.historyId,
       isSnapshot,
       business: isChanged(data.business) ? data.business : null,
       conversations: conversations.slice(0, isSnapshot ? SNAPSHOT_CONVERSATION_COUNT : undefined),

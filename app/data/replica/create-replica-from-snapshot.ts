@@ -9,6 +9,7 @@ const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 export function createReplicaFromSnapshot(snapshot: Changes, generation: number): Replica {
   const replica = createEmptyReplica(generation);
   replica.cursor = snapshot.sequence;
+  replica.historyId = snapshot.historyId;
   replica.business = snapshot.business;
   storeRows(replica, snapshot);
 

@@ -25,6 +25,7 @@ function getPageCoverage(nextCursor: string | null, oldestRow?: Conversation | I
 
 function applyDelta(replica: Replica, changes: Changes): void {
   replica.cursor = changes.sequence;
+  replica.historyId = changes.historyId;
   if (changes.business) replica.business = changes.business;
   for (const tombstone of changes.tombstones) applyTombstone(replica, tombstone);
   storeRows(replica, changes);

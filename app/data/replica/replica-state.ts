@@ -8,6 +8,8 @@ import { coverageSchema, getWiderCoverage, type Coverage } from './coverage';
 export const replicaSchema = v.object({
   /** The `since` of the next request to the change feed, or null before the first snapshot. */
   cursor: v.nullable(v.number()),
+  /** The server history that `cursor` belongs to. */
+  historyId: v.optional(v.string()),
   /** Incremented by snapshots and merges, which invalidate the pages that are in flight. */
   generation: v.number(),
   business: v.nullable(businessSchema),

@@ -71,8 +71,8 @@ function copyNewestItems(source: Replica, target: Replica): void {
 
 /** Returns the newest part of `replica`, bounded in size, with its coverage narrowed to match. */
 export function trimReplica(replica: Replica): Replica {
-  const { cursor, business, replacements } = replica;
-  const trimmed = { ...createEmptyReplica(), cursor, business, replacements };
+  const { cursor, historyId, business, replacements } = replica;
+  const trimmed = { ...createEmptyReplica(), cursor, historyId, business, replacements };
   copyNewestConversations(replica, trimmed);
   copyNewestItems(replica, trimmed);
   return trimmed;

@@ -34,10 +34,11 @@ function hasRows({ business, conversations, contacts, items, tombstones }: Chang
 
 async function pullFeed(context: RuntimeContext): Promise<void> {
   const { store, httpClient } = context;
-  const since = store.getState().replica.cursor;
+  const { cursor: since, historyId } = store.getState().replica;
   try {
     const changes = await httpClient.callRoute(apiContract.getChanges, {
       since: since ?? undefined,
+      historyId,
     });
     store.dispatch(changesReceived({ since, changes }));
     if (hasRows(changes)) store.dispatch(api.util.invalidateTags([SERVER_STATE_TAG]));

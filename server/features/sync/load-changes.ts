@@ -11,6 +11,7 @@ import { CONVERSATION_COLUMNS } from '../inbox/conversation-store';
 import { FILTER_PREDICATES } from '../inbox/filter-predicates';
 import { ITEM_COLUMNS } from '../inbox/item-store';
 import { getWorkspace } from '../workspaces/workspaces';
+import { getHistoryId } from './get-history-id';
 import { loadBusiness } from './load-business';
 
 const MAX_DELTA_ROW_COUNT = 500;
@@ -21,7 +22,11 @@ const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snooze
 
 type ChangedRows = Pick<Changes, 'conversations' | 'contacts' | 'items' | 'tombstones'>;
 
-async function loadSnapshot(tx: Database, workspace: Row<'workspaces'>): Promise<Changes> {
+async function loadSnapshot(
+  tx: Database,
+  workspace: Row<'workspaces'>,
+  historyId: string,
+): Promise<Changes> {
   const conversationsById = new Map<string, Conversation>();
   for (const filter of SNAPSHOT_FILTERS) {
     const conversations = await tx
@@ -44,6 +49,7 @@ async function loadSnapshot(tx: Database, workspace: Row<'workspaces'>): Promise
     .execute();
   return {
     sequence: workspace.sequence,
+    historyId,
     isSnapshot: true,
     business: await loadBusiness(tx, workspace),
     conversations: [...conversationsById.values()],
@@ -84,17 +90,24 @@ async function findChangedRows(
   return { conversations, contacts: [...changedContacts, ...unchangedContacts], items, tombstones };
 }
 
-export function loadChanges(db: DatabasePool, workspaceId: string, since = 0): Promise<Changes> {
+export function loadChanges(
+  db: DatabasePool,
+  workspaceId: string,
+  cursor: { since?: number; historyId?: string },
+): Promise<Changes> {
+  const { since = 0 } = cursor;
   // One database snapshot makes the rows exactly the state at the returned sequence.
   return db.runPipelinedTransaction('snapshot', async (tx) => {
-    const [workspace, changedRows] = await Promise.all([
+    const [workspace, historyId, changedRows] = await Promise.all([
       getWorkspace(tx, workspaceId),
+      getHistoryId(tx),
       since > 0 ? findChangedRows(tx, workspaceId, since) : null,
     ]);
-    // A client is ahead of the server after a restore from backup.
-    if (!changedRows || since > workspace.sequence) return loadSnapshot(tx, workspace);
+    const wasRestored = since > workspace.sequence || (cursor.historyId ?? historyId) !== historyId;
+    if (!changedRows || wasRestored) return loadSnapshot(tx, workspace, historyId);
     return {
       sequence: workspace.sequence,
+      historyId,
       isSnapshot: false,
       business: workspace.businessSequence > since ? await loadBusiness(tx, workspace) : null,
       ...changedRows,

@@ -7,7 +7,7 @@ import { loadChanges } from './load-changes';
 export function createSyncFeature({ db }: ServerContext): Feature {
   return {
     routes: bindRoutes(syncRoutes, {
-      getChanges: ({ input, actor }) => loadChanges(db, actor.workspaceId, input.since),
+      getChanges: ({ input, actor }) => loadChanges(db, actor.workspaceId, input),
     }),
   };
 }

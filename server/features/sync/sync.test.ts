@@ -61,3 +61,9 @@ test('returns a snapshot to a client that is ahead of a restored server', async 
     sequence: since,
   });
 });
+
+test('returns a delta for a cursor of the current history', async () => {
+  const { historyId } = await business.api.getChanges();
+
+  expect(await business.api.getChanges({ since, historyId })).toMatchObject({ isSnapshot: false });
+});
