@@ -5,6 +5,8 @@ export interface SerialTask {
   run: () => Promise<void>;
   /** Runs the task after `delayMs`, unless an attempt begins sooner. */
   runAfter: (delayMs: number) => void;
+  /** Makes the delay after the next failure the shortest one again. */
+  resetBackoff: () => void;
   /** A disabled task, which is the initial state, makes no attempts. */
   setEnabled: (isEnabled: boolean) => void;
 }
@@ -45,6 +47,9 @@ export function createSerialTask(operation: () => Promise<void>): SerialTask {
   return {
     run,
     runAfter,
+    resetBackoff() {
+      failureCount = 0;
+    },
     setEnabled(value) {
       isEnabled = value;
       clearTimeout(retryTimer);

@@ -48,6 +48,7 @@ export function createSynchronizer(context: RuntimeContext): Synchronizer {
 
   function catchUp(): Promise<void> {
     socket.resume();
+    puller.resetBackoff();
     return puller.run();
   }
 
@@ -58,6 +59,8 @@ export function createSynchronizer(context: RuntimeContext): Synchronizer {
   function handleNetworkChange(isConnected: boolean): void {
     if (!isConnected) store.dispatch(connectivityChanged(false));
     socket.reconnect();
+    // The first request on a new network often fails, because it has no route or DNS yet.
+    puller.resetBackoff();
     void puller.run();
   }
 
