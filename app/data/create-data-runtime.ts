@@ -14,6 +14,7 @@ import { startSendToasts } from './outbox/start-send-toasts';
 import type { DataPlatform } from './platform/platform';
 import type { RuntimeContext } from './runtime-context';
 import { createSessionActions, type SessionActions } from './session/create-session-actions';
+import { createSessionRevoker } from './session/create-session-revoker';
 import { connectivityChanged } from './session/device-slice';
 import { sessionExpired } from './session/session-slice';
 import { loadSavedState } from './storage/load-saved-state';
@@ -58,6 +59,7 @@ export function createDataRuntime({
     onUnauthorized() {
       store.dispatch(sessionExpired());
       void platform.tokenStore.deleteToken();
+      void platform.clearFileCaches();
     },
   });
   const pullChanges = (): Promise<void> => synchronizer.pullChanges();
@@ -65,6 +67,7 @@ export function createDataRuntime({
   const context = { apiUrl, store, platform, httpClient };
   const synchronizer = createSynchronizer(context);
   const sender = createOutboxSender(context, pullChanges);
+  const revoker = createSessionRevoker(context);
 
   return {
     ...context,
@@ -72,18 +75,19 @@ export function createDataRuntime({
       calling: providers.calling?.({ lane: synchronizer.getLane('telephony') }),
       push: providers.push?.({ lane: synchronizer.getLane('push') }),
     },
-    session: createSessionActions(context, synchronizer),
+    session: createSessionActions(context, synchronizer, revoker),
     outbox: createOutboxActions(context, sender),
     getLane: synchronizer.getLane,
     catchUp: synchronizer.catchUp,
     start() {
       void deleteUnusedFiles(context);
       return combineUnsubscribes([
-        startPersistence(context),
+        startPersistence(context, pullChanges),
         startDraftRekeying(context),
         startSendToasts(context),
         synchronizer.start(),
         sender.start(),
+        revoker.start(),
         // Cancels RTK Query's cache eviction and polling timers.
         () => store.dispatch(api.util.resetApiState()),
       ]);

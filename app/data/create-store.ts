@@ -1,6 +1,7 @@
 import {
   combineSlices,
   configureStore,
+  createAction,
   type Store,
   type ThunkDispatch,
   type UnknownAction,
@@ -14,7 +15,7 @@ import { deviceSlice } from './session/device-slice';
 import { localDataSlice } from './session/local-data-slice';
 import { sessionSlice } from './session/session-slice';
 
-const rootReducer = combineSlices(
+const slicesReducer = combineSlices(
   api,
   deviceSlice,
   draftsSlice,
@@ -25,10 +26,19 @@ const rootReducer = combineSlices(
   sessionSlice,
 );
 
-export type AppState = ReturnType<typeof rootReducer>;
+export type AppState = ReturnType<typeof slicesReducer>;
 export type AppStore = Omit<Store<AppState>, 'dispatch'> & {
   dispatch: ThunkDispatch<AppState, ApiServices, UnknownAction>;
 };
+
+/** Replaces the slices with what another browser tab has saved. */
+export const recordsReloaded =
+  createAction<Pick<AppState, 'localData' | 'outbox' | 'drafts'>>('storage/recordsReloaded');
+
+function rootReducer(state: Partial<AppState> | undefined, action: UnknownAction): AppState {
+  const nextState = slicesReducer(state, action);
+  return recordsReloaded.match(action) ? { ...nextState, ...action.payload } : nextState;
+}
 
 export function createStore(services: ApiServices, preloadedState: Partial<AppState>): AppStore {
   return configureStore({

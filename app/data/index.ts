@@ -9,7 +9,7 @@ export type { PickedFile } from './files/local-files';
 export { useIsInOutbox, useOutbox, useOutboxItems, useUnsentCount } from './outbox/outbox-hooks';
 export type { OutgoingMessage } from './outbox/outbox-slice';
 export { createDevicePlatform } from './platform/create-device-platform';
-export type { DataPlatform } from './platform/platform';
+export { DOWNLOAD_DIRECTORY_NAME, type DataPlatform } from './platform/platform';
 export type { ConversationUpdate } from './replica/pending-updates-slice';
 export {
   useCachedContacts,

@@ -107,6 +107,16 @@ describe('an expired session', () => {
     );
   });
 
+  it('clears the cached files', async () => {
+    const { backend, platform, runtime } = await startSignedInRuntime();
+    platform.cachedFileNames.add('photo.jpg');
+
+    backend.setSessionValid(false);
+    await runtime.waitForStatus('signedOut');
+
+    expect(platform.cachedFileNames.size).toBe(0);
+  });
+
   it('discards the queued text, with a toast, after another member signs in', async () => {
     const { backend, platform, runtime } = await expireSessionWithQueuedText();
     const memberId = randomUUID();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { WebSocket as NodeWebSocket } from 'ws';
-import type { DataPlatform, Toast } from '../../app/data/platform/platform';
+import type { DataPlatform, Toast, TokenStore } from '../../app/data/platform/platform';
 import { createEmitter } from '../../app/providers/create-emitter';
 
 interface FakePlatformOptions {
@@ -9,11 +9,20 @@ interface FakePlatformOptions {
   records?: Record<string, string>;
 }
 
+function createFakeTokenStore(initialToken: string | null): TokenStore {
+  let storedToken = initialToken;
+  return {
+    readToken: () => storedToken,
+    writeToken: async (token) => void (storedToken = token),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
 /** An in-memory device. Passing the same one to a second runtime simulates a restart. */
 export function createFakePlatform({ token = null, records = {} }: FakePlatformOptions = {}) {
-  let storedToken = token;
   const storedRecords = new Map(Object.entries(records));
   const files = new Map<string, ArrayBuffer>();
+  const cachedFileNames = new Set<string>();
   const toasts: Toast[] = [];
   const networkChanges = createEmitter<[boolean]>();
   const foregroundChanges = createEmitter<[boolean]>();
@@ -23,11 +32,8 @@ export function createFakePlatform({ token = null, records = {} }: FakePlatformO
       getString: (key) => storedRecords.get(key),
       set: (key, value) => void storedRecords.set(key, value),
     },
-    tokenStore: {
-      readToken: () => storedToken,
-      writeToken: async (newToken) => void (storedToken = newToken),
-      deleteToken: async () => void (storedToken = null),
-    },
+    tokenStore: createFakeTokenStore(token),
+    revocationStore: createFakeTokenStore(null),
     fileStore: {
       // The content of an imported file is its source URI.
       async importFile(fileId, sourceUri) {
@@ -42,15 +48,17 @@ export function createFakePlatform({ token = null, records = {} }: FakePlatformO
     },
     createId: randomUUID,
     createWebSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
-    clearImageCache: async () => undefined,
+    clearFileCaches: async () => cachedFileNames.clear(),
     showToast: (toast) => void toasts.push(toast),
     onNetworkChange: networkChanges.subscribe,
     onForegroundChange: foregroundChanges.subscribe,
+    onExternalStorageChange: () => () => undefined,
   };
   return {
     ...platform,
     records: storedRecords,
     files,
+    cachedFileNames,
     toasts,
     /** Only reports the change. `backend.setReachable(false)` makes requests fail. */
     setConnected: networkChanges.emit,

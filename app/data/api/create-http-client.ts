@@ -20,8 +20,8 @@ const jsonTextSchema = v.pipe(v.string(), v.parseJson());
 interface HttpClientOptions {
   apiUrl: string;
   getToken: () => string | null;
-  onReachabilityChange: (isReachable: boolean) => void;
-  onUnauthorized: () => void;
+  onReachabilityChange?: (isReachable: boolean) => void;
+  onUnauthorized?: () => void;
 }
 
 interface RequestOptions {
@@ -79,14 +79,14 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const body = v.safeParse(jsonTextSchema, response?.text).output;
     const isErrorBody = v.is(apiErrorSchema, body);
     if (!response || (GATEWAY_STATUSES.includes(response.status) && !isErrorBody)) {
-      onReachabilityChange(false);
+      onReachabilityChange?.(false);
       throw new RequestError(OFFLINE_ERROR);
     }
-    onReachabilityChange(true);
+    onReachabilityChange?.(true);
 
     const { status } = response;
     if (status >= 400) {
-      if (token !== null && isErrorBody && body.code === 'unauthorized') onUnauthorized();
+      if (token !== null && isErrorBody && body.code === 'unauthorized') onUnauthorized?.();
       throw new RequestError({ ...(isErrorBody ? body : UNEXPECTED_ERROR), status });
     }
     const result = v.safeParse(schema, body);

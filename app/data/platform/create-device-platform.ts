@@ -1,25 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
-import { Image } from 'expo-image';
 import { AppState } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Unsubscribe } from '../../providers/lane';
 import { presentToast } from '../../ui/toasts';
+import { clearFileCaches } from './clear-file-caches';
 import { createLocalFileStore } from './create-local-file-store';
 import { createTokenStore } from './create-token-store';
+import { onExternalStorageChange } from './on-external-storage-change';
+import { onNetworkChange } from './on-network-change';
 import type { DataPlatform } from './platform';
-
-function onNetworkChange(listener: (isConnected: boolean) => void): Unsubscribe {
-  // NetInfo's own probe polls a Google URL. Only the reachability of our server matters.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  let previousType: string | undefined;
-  // NetInfo also reports the initial state, and changes of signal strength.
-  return NetInfo.addEventListener(({ type, isConnected }) => {
-    const currentType: string = isConnected === false ? 'none' : type;
-    if (previousType !== undefined && previousType !== currentType) listener(isConnected !== false);
-    previousType = currentType;
-  });
-}
 
 function onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
   // A call can launch the app in the background.
@@ -32,13 +21,15 @@ export function createDevicePlatform(): DataPlatform {
   const storage = createMMKV({ id: 'inbox' });
   return {
     storage,
-    tokenStore: createTokenStore(storage),
+    tokenStore: createTokenStore('session-token', storage),
+    revocationStore: createTokenStore('signed-out-tokens', storage),
     fileStore: createLocalFileStore(),
     createId: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
-    clearImageCache: () => Image.clearDiskCache(),
+    clearFileCaches,
     showToast: presentToast,
     onNetworkChange,
     onForegroundChange,
+    onExternalStorageChange,
   };
 }

@@ -11,13 +11,13 @@ jest.mock('expo-secure-store', () => {
 
 test('a token survives a restart', async () => {
   const { storage } = createFakePlatform();
-  await createTokenStore(storage).writeToken('token');
+  await createTokenStore('key', storage).writeToken('token');
 
-  expect(createTokenStore(storage).readToken()).toBe('token');
+  expect(createTokenStore('key', storage).readToken()).toBe('token');
 });
 
 test('a reinstalled app ignores the token left in the keychain', async () => {
-  await createTokenStore(createFakePlatform().storage).writeToken('token');
+  await createTokenStore('key', createFakePlatform().storage).writeToken('token');
 
-  expect(createTokenStore(createFakePlatform().storage).readToken()).toBeNull();
+  expect(createTokenStore('key', createFakePlatform().storage).readToken()).toBeNull();
 });

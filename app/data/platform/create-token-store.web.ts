@@ -1,17 +1,15 @@
 import type { TokenStore } from './platform';
 
-const TOKEN_KEY = 'session-token';
-
 /** A browser has no keychain. */
-export function createTokenStore(): TokenStore {
+export function createTokenStore(key: string): TokenStore {
   return {
-    readToken: () => localStorage.getItem(TOKEN_KEY),
+    readToken: () => localStorage.getItem(key),
     writeToken(token) {
-      localStorage.setItem(TOKEN_KEY, token);
+      localStorage.setItem(key, token);
       return Promise.resolve();
     },
     deleteToken() {
-      localStorage.removeItem(TOKEN_KEY);
+      localStorage.removeItem(key);
       return Promise.resolve();
     },
   };

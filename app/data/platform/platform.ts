@@ -1,5 +1,8 @@
 import type { Unsubscribe } from '../../providers/lane';
 
+/** In the system's cache directory. */
+export const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+
 export interface KeyValueStorage {
   getString: (key: string) => string | undefined;
   set: (key: string, value: string) => void;
@@ -32,12 +35,17 @@ export interface Toast {
 export interface DataPlatform {
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  /** Holds the tokens of signed-out sessions that the server has yet to end. */
+  revocationStore: TokenStore;
   fileStore: LocalFileStore;
   createId: () => string;
   createWebSocket: (url: string) => WebSocket;
-  clearImageCache: () => Promise<unknown>;
+  /** Deletes cached images and downloaded attachments. */
+  clearFileCaches: () => Promise<void>;
   showToast: (toast: Toast) => void;
   /** Called when the device loses, gains or switches its network. */
   onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;
   onForegroundChange: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  /** Called when another browser tab may have changed `storage` or the token. */
+  onExternalStorageChange: (listener: () => void) => Unsubscribe;
 }

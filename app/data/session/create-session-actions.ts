@@ -1,8 +1,8 @@
-import { apiContract } from '@inbox/core/contract/api-contract';
 import { api } from '../api/api';
 import { deleteUnusedFiles } from '../files/local-files';
 import type { RuntimeContext } from '../runtime-context';
 import type { Synchronizer } from '../sync/create-synchronizer';
+import type { SessionRevoker } from './create-session-revoker';
 import { localDataReset } from './local-data-slice';
 import { sessionStarted, signedOut } from './session-slice';
 
@@ -16,8 +16,9 @@ export interface SessionActions {
 export function createSessionActions(
   context: RuntimeContext,
   synchronizer: Synchronizer,
+  revoker: SessionRevoker,
 ): SessionActions {
-  const { store, platform, httpClient } = context;
+  const { store, platform } = context;
   return {
     async startSession(token) {
       await platform.tokenStore.writeToken(token);
@@ -26,14 +27,14 @@ export function createSessionActions(
       await synchronizer.pullChanges();
     },
     async signOut() {
-      // Best effort: offline, the server's session is left to expire.
-      httpClient.callRoute(apiContract.signOut, {}).catch(() => undefined);
+      const { token } = store.getState().session;
       store.dispatch(signedOut());
       store.dispatch(localDataReset({ memberId: null }));
       store.dispatch(api.util.resetApiState());
       await Promise.all([
+        token !== null && revoker.queueRevocation(token),
         platform.tokenStore.deleteToken(),
-        platform.clearImageCache(),
+        platform.clearFileCaches(),
         deleteUnusedFiles(context),
       ]);
     },

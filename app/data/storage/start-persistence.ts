@@ -5,15 +5,23 @@ import { observeState } from '../observe-state';
 import type { Replica } from '../replica/replica-state';
 import { trimReplica } from '../replica/trim-replica';
 import type { RuntimeContext } from '../runtime-context';
+import { reloadRecords, reloadSession } from './reload-saved-state';
 import { writeRecord, type RecordKey, type SavedRecord } from './saved-records';
 
 const REPLICA_SAVE_DELAY_MS = 1000;
 
 /** Saves what exists only on this device at once, and the replica at most once a second. */
-export function startPersistence({ store, platform }: RuntimeContext): Unsubscribe {
+export function startPersistence(
+  context: RuntimeContext,
+  pullChanges: () => Promise<void>,
+): Unsubscribe {
+  const { store, platform } = context;
+  let isReloading = false;
   let replicaTimer: ReturnType<typeof setTimeout> | null = null;
 
   function saveRecord<Key extends RecordKey>(key: Key, data: SavedRecord<Key>): void {
+    // Writing back what another tab saved could overwrite its next change.
+    if (isReloading) return;
     try {
       writeRecord(platform.storage, key, data);
     } catch {
@@ -42,7 +50,17 @@ export function startPersistence({ store, platform }: RuntimeContext): Unsubscri
     if (replica.generation !== previousReplica.generation) flushReplica();
   }
 
+  /** Without this, a tab's next save would erase the messages that another tab has queued. */
+  function handleExternalChange(): void {
+    isReloading = true;
+    const hasSessionChanged = reloadSession(context);
+    reloadRecords(context);
+    isReloading = false;
+    if (hasSessionChanged) void pullChanges();
+  }
+
   return combineUnsubscribes([
+    platform.onExternalStorageChange(handleExternalChange),
     saveOnChange('outbox', (state) => state.outbox),
     saveOnChange('drafts', (state) => state.drafts),
     saveOnChange('localData', (state) => state.localData),
