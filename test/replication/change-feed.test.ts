@@ -71,8 +71,11 @@ async function createDevice(api: ApiClient) {
   }
 
   async function requestChanges() {
-    const since = replica.cursor;
-    return changesReceived({ since, changes: await api.getChanges({ since: since ?? undefined }) });
+    const { cursor: since, historyId } = replica;
+    const changes = await api.getChanges({ since: since ?? undefined, historyId });
+    // A second snapshot would hide any error in the changes before it.
+    expect(changes.isSnapshot).toBe(since === null);
+    return changesReceived({ since, changes });
   }
 
   const toWriteResponse = (output: unknown) =>
