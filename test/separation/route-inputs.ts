@@ -46,7 +46,7 @@ export function createRouteInputs(
     'DELETE /v1/team/members/:id': { id: ids.teammate },
     'PUT /v1/push-token': { pushToken: randomUUID() },
 
-    'GET /v1/changes': { since: '1' },
+    'GET /v1/changes': { since: '1', historyId: randomUUID() },
     'GET /v1/conversations': { filter: 'all', q: 'secret', cursor: '' },
     'GET /v1/conversations/:id/items': { id: ids.contact, cursor: '' },
     'POST /v1/conversations/:id/read': { id: ids.contact },
