@@ -1,5 +1,6 @@
 import type { Conversation } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 const sortKeySchema = v.object({ time: v.string(), id: v.string() });
@@ -24,6 +25,12 @@ function isBefore(a: SortKey, b: SortKey): boolean {
 export function sortNewestFirst<Row extends Conversation | Item>(rows: Row[]): Row[] {
   return [...rows].sort((a, b) => (isBefore(getSortKey(a), getSortKey(b)) ? 1 : -1));
 }
+
+/** Memoized, so that every filter and the cache save share one sort per change. */
+export const listConversationsNewestFirst = weakMapMemoize(
+  (conversationsById: Record<string, Conversation>): readonly Conversation[] =>
+    sortNewestFirst(Object.values(conversationsById)),
+);
 
 function isWider(a: Coverage | undefined, b: Coverage | undefined): boolean {
   if (a === undefined || b === 'complete') return false;

@@ -4,24 +4,25 @@ import type { Item } from '@inbox/core/models/item';
 import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from '../create-store';
-import { isCovered, sortNewestFirst } from './coverage';
+import { isCovered, listConversationsNewestFirst, sortNewestFirst } from './coverage';
 import { getListCoverage, resolveContactId } from './replica-state';
 
-/** The cached conversations, with the updates in flight applied. */
-export const selectConversationsById = createSelector(
+/** Only the conversations that have updates in flight, with those applied, by ID. */
+const selectUpdatedConversations = createSelector(
   [(state: AppState) => state.replica.conversations, (state: AppState) => state.pendingUpdates],
-  (storedConversations, pendingUpdates): Record<string, Conversation> => {
-    const conversations = { ...storedConversations };
+  (storedConversations, pendingUpdates): Map<string, Conversation> => {
+    const conversations = new Map<string, Conversation>();
     for (const { update } of pendingUpdates) {
-      const conversation = conversations[update.id];
-      if (conversation) conversations[update.id] = { ...conversation, ...update };
+      const conversation = conversations.get(update.id) ?? storedConversations[update.id];
+      if (conversation) conversations.set(update.id, { ...conversation, ...update });
     }
     return conversations;
   },
 );
 
 export function selectConversation(state: AppState, id: string): Conversation | undefined {
-  return selectConversationsById(state)[resolveContactId(state.replica, id)];
+  const currentId = resolveContactId(state.replica, id);
+  return selectUpdatedConversations(state).get(currentId) ?? state.replica.conversations[currentId];
 }
 
 export function selectContact({ replica }: AppState, id: string): Contact | undefined {
@@ -44,16 +45,15 @@ export const selectContactsByAddress = createSelector(
 /** Newest first. */
 export const selectConversationList = createSelector(
   [
-    (state: AppState) => selectConversationsById(state),
+    (state: AppState) => listConversationsNewestFirst(state.replica.conversations),
+    (state: AppState) => selectUpdatedConversations(state),
     (state: AppState, filter: InboxFilter) => getListCoverage(state.replica, filter),
     (_: AppState, filter: InboxFilter) => filter,
   ],
-  (conversations, coverage, filter): Conversation[] =>
-    sortNewestFirst(
-      Object.values(conversations).filter(
-        (row) => matchesInboxFilter(row, filter) && isCovered(row, coverage),
-      ),
-    ),
+  (conversations, updatedConversations, coverage, filter): Conversation[] =>
+    conversations
+      .map((row) => updatedConversations.get(row.id) ?? row)
+      .filter((row) => matchesInboxFilter(row, filter) && isCovered(row, coverage)),
 );
 
 /** Oldest first. */

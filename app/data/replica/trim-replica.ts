@@ -2,7 +2,13 @@ import { SNAPSHOT_CONVERSATION_COUNT, SNAPSHOT_ITEM_COUNT } from '@inbox/core/co
 import { PAGE_SIZE } from '@inbox/core/limits';
 import type { Item } from '@inbox/core/models/item';
 import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
-import { getNarrowerCoverage, getPrefixCoverage, getSortKey, sortNewestFirst } from './coverage';
+import {
+  getNarrowerCoverage,
+  getPrefixCoverage,
+  getSortKey,
+  listConversationsNewestFirst,
+  sortNewestFirst,
+} from './coverage';
 import {
   createEmptyReplica,
   getListCoverage,
@@ -17,7 +23,7 @@ function getTextLength({ body, quotedText }: Item): number {
 }
 
 function copyNewestConversations(source: Replica, target: Replica): void {
-  const conversations = sortNewestFirst(Object.values(source.conversations));
+  const conversations = listConversationsNewestFirst(source.conversations);
   for (const filter of SNAPSHOT_FILTERS) {
     const matches = conversations
       .filter((conversation) => matchesInboxFilter(conversation, filter))

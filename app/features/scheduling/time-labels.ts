@@ -1,14 +1,21 @@
 import { DateTime } from 'luxon';
 
+const DAY_MS = 86_400_000;
+
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
   [1, 'Tomorrow'],
 ]);
 
+/** Every inbox row needs this, and Luxon's `startOf` and `diff` are slow enough to affect scrolling. */
+function getEpochDay({ year, month, day }: DateTime): number {
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
 /** Returns the number of calendar days from `now` to `dateTime`: -1 for yesterday. */
 export function getDayOffset(dateTime: DateTime, now: DateTime): number {
-  return Math.round(dateTime.startOf('day').diff(now.startOf('day'), 'days').days);
+  return getEpochDay(dateTime) - getEpochDay(now);
 }
 
 export function formatTime(timestamp: string): string {
