@@ -1,7 +1,7 @@
 import type { Locator } from 'playwright-core';
 import { insertInboundItems } from '../support/test-items';
 import { waitUntil } from '../support/wait-until';
-import { getButton } from './app-actions';
+import { getButton, returnToInbox, selectOption, waitForText } from './app-actions';
 import { setUpBrowserTest } from './set-up-browser-test';
 
 const harness = setUpBrowserTest();
@@ -48,4 +48,18 @@ test('scrolling pages on from the snapshot to the oldest conversation', async ()
     await app.mouse.wheel(0, 3000);
     expect(await getButton(app, /Job 0\./).count()).toBe(1);
   });
+});
+
+test('the list shows rows again after it was emptied behind a conversation', async () => {
+  const business = await harness.createBusiness();
+  await business.receiveText('Are you open Saturday?');
+  const app = await harness.openApp(business);
+  await selectOption(app, 'Unread');
+  await getButton(app, /Are you open Saturday/).click();
+  await returnToInbox(app);
+  await waitForText(app, 'You’re all caught up');
+
+  await selectOption(app, 'All');
+
+  await getButton(app, /Are you open Saturday/).waitFor();
 });
