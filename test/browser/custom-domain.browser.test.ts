@@ -17,8 +17,8 @@ test('records copied from the app to the DNS page verify a domain, which then re
   const dnsPage = await harness.openPage(harness.dnsServer.pageUrl);
   const app = await harness.openApp(business);
 
-  async function copyFromApp(buttonName: string) {
-    await getButton(app, buttonName).click();
+  async function copyFromApp(namePrefix: string) {
+    await getButton(app, new RegExp(`^${namePrefix}`)).click();
     return app.evaluate(() => navigator.clipboard.readText());
   }
 
@@ -29,9 +29,9 @@ test('records copied from the app to the DNS page verify a domain, which then re
 
   await dnsPage.getByLabel('Domain').fill('acme.test');
   for (const [title, type] of Object.entries(RECORD_TYPES)) {
-    const value = await copyFromApp(`Copy value: ${title}`);
+    const value = await copyFromApp(`${title}: copy value`);
     await dnsPage.getByLabel('Type').selectOption(type);
-    await dnsPage.getByLabel('Host').fill(await copyFromApp(`Copy host: ${title}`));
+    await dnsPage.getByLabel('Host').fill(await copyFromApp(`${title}: copy host`));
     await dnsPage.getByLabel('Value').fill(value);
     await getButton(dnsPage, 'Publish record').click();
     await waitForText(dnsPage, value);

@@ -1,8 +1,8 @@
 import { buffer } from 'node:stream/consumers';
-import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { readZip } from '../support/read-zip';
 import { getButton } from './app-actions';
+import { findAxeViolations } from './find-axe-violations';
 import { setUpBrowserTest } from './set-up-browser-test';
 import { checkOut, followLink, openWebAccount } from './web-account-actions';
 
@@ -72,8 +72,7 @@ test.each(['light', 'dark'] as const)(
     await page.emulateMedia({ colorScheme });
 
     const faults = await collectFaults(async () => {
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+      const violations = await findAxeViolations(page);
       return violations.map((violation) => violation.id);
     });
 

@@ -111,7 +111,7 @@ test('a refused address stays in its field, with the reason', async () => {
 test('copies a record’s value', async () => {
   await renderAddresses();
   await pressButton(/acme\.com/);
-  await pressButton('Copy value: Receive mail');
+  await pressButton(/^Receive mail: copy value/);
 
   expect(setStringAsync).toHaveBeenCalledWith('mx.inbox.test');
 });

@@ -46,7 +46,7 @@ function CopyField({ label, value, recordTitle }: CopyFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={`Copy ${label.toLowerCase()}: ${recordTitle}`}
+      aria-label={`${recordTitle}: copy ${label.toLowerCase()} ${value}`}
       style={styles.field}
       onPress={() => void copyText(value, `${label} copied`)}
     >

@@ -150,7 +150,7 @@ describe('an active call', () => {
     // The Dialer, under the call screen, has keys with the same labels.
     await selectOption('Contacts');
 
-    for (const label of ['Keypad', '4', 'Pound']) await pressButton(label);
+    for (const label of ['Keypad', '4 GHI', 'Pound']) await pressButton(label);
 
     expect(app.calling.audio.sendDigits.mock.calls).toEqual([['4'], ['#']]);
   });
@@ -166,7 +166,7 @@ describe('an active call', () => {
     await pressButton('Conversation');
 
     expect(await screen.findByText('Are you open Saturday?')).toBeOnTheScreen();
-    expect(queryButton('Return to the call with Maria Lopez')).toBeOnTheScreen();
+    expect(screen.getByHintText('Returns to the call')).toHaveTextContent(/^Maria Lopez/);
   });
 
   test('lost audio ends the call with a message', async () => {

@@ -10,7 +10,8 @@ const KEY_ROWS = [
   ['*', '0', '#'],
 ];
 const LETTERS_BY_DIGIT = ['+', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
-const KEY_LABELS: Record<string, string> = { '*': 'Star', '#': 'Pound' };
+/** The accessibility labels of the keys without letters. */
+const KEY_LABELS: Record<string, string> = { 0: '0', 1: '1', '*': 'Star', '#': 'Pound' };
 
 const KEY_WIDTH = 76;
 const MIN_KEY_HEIGHT = 44;
@@ -48,7 +49,7 @@ export function Keypad({ onPressKey, allowsPlus = false }: KeypadProps): ReactNo
     return (
       <Touchable
         key={key}
-        aria-label={KEY_LABELS[key] ?? key}
+        aria-label={KEY_LABELS[key] ?? `${key} ${letters}`}
         onPress={() => pressKey(key)}
         onLongPress={letters === '+' ? () => pressKey('+') : undefined}
         style={[styles.key, keySize]}

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, MIN_TOUCH_SIZE, radii, Sheet, Text, useTheme } from '../../ui';
+import { Button, MIN_TOUCH_SIZE, radii, Sheet, spacing, Text, useTheme } from '../../ui';
 import type { CropArea, Photo } from './render-logo';
 
 const VIEWPORT_SIZE = 220;
@@ -64,6 +64,9 @@ export function CropSheet({ photo, onCrop, onClose }: CropSheetProps): ReactNode
             </Text>
             <Slider
               accessibilityLabel={label}
+              aria-valuemin={0}
+              aria-valuemax={100}
+              aria-valuenow={Math.round(framing[name] * 100)}
               value={framing[name]}
               minimumTrackTintColor={colors.accent}
               maximumTrackTintColor={colors.separator}
@@ -87,7 +90,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     overflow: 'hidden',
   },
-  sliderRow: { flexDirection: 'row', alignItems: 'center' },
+  sliderRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
   slider: { flex: 2, height: MIN_TOUCH_SIZE },
 });

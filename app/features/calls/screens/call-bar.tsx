@@ -3,6 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   IconButton,
+  MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
   spacing,
   Text,
@@ -25,15 +26,17 @@ export function CallBar({ call, controller, onExpand }: CallBarProps): ReactNode
   const { party, isMuted } = call;
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>
-      <Touchable
-        aria-label={`Return to the call with ${party.name}`}
-        onPress={onExpand}
-        style={styles.summary}
-      >
-        <Text variant="headline" numberOfLines={1} style={styles.name}>
+      <Touchable accessibilityHint="Returns to the call" onPress={onExpand} style={styles.summary}>
+        <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {party.name}
         </Text>
-        <CallStatus call={call} variant="callout" weight="600" color="success" />
+        <CallStatus
+          call={call}
+          variant="caption"
+          weight="600"
+          color="success"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        />
       </Touchable>
       <IconButton
         label={isMuted ? 'Unmute' : 'Mute'}
@@ -64,12 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     backgroundColor: colors.successSoft,
   },
-  summary: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: MIN_TOUCH_SIZE,
-  },
-  name: { flexShrink: 1 },
+  summary: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
 }));
