@@ -6,13 +6,14 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadCount } from '../data';
 import { DialerScreen } from '../features/dialer/dialer-screen';
+import { formatBadgeCount } from '../features/inbox/format-badge-count';
 import { SettingsScreen } from '../features/settings/settings-screen';
 import { Icon, useTheme } from '../ui';
 import { InboxTab } from './inbox-tab';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
-const MAX_BADGE_COUNT = 99;
+const BADGE_STYLE = { borderWidth: 1.5, fontSize: 11, fontWeight: '600', lineHeight: 15 } as const;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,7 +34,7 @@ function createTabIcon(
 function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
   if (unreadCount === 0) return {};
   return {
-    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadge: formatBadgeCount(unreadCount),
     tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
   };
 }
@@ -48,6 +49,8 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        // The border separates the badge from the selected icon, which has the same color.
+        tabBarBadgeStyle: { ...BADGE_STYLE, borderColor: colors.background },
         tabBarLabelStyle: { fontSize: 12 },
       }}
     >

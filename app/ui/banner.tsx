@@ -5,7 +5,7 @@ import { Icon, type IconName } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { radii, spacing } from './tokens';
+import { MAX_BAR_FONT_SCALE, radii, spacing } from './tokens';
 import { TONES, type Tone } from './tones';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -23,7 +23,7 @@ interface BannerProps {
   icon?: IconName;
   action?: Action;
   onDismiss?: () => void;
-  /** Squares the corners, for a banner that spans the screen. */
+  /** A compact bar that spans the screen, above content that must stay visible. */
   isFullWidth?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -40,6 +40,8 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const maxFontScale = isFullWidth ? MAX_BAR_FONT_SCALE : undefined;
+  const messageVariant = isFullWidth && title !== undefined ? 'caption' : 'callout';
   return (
     <View
       style={[
@@ -54,14 +56,16 @@ export function Banner({
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
         aria-live="polite"
-        style={styles.text}
+        style={[styles.text, isFullWidth && styles.compactText, action && styles.textBeforeAction]}
       >
         {title !== undefined && (
-          <Text variant="callout" weight="600">
+          <Text variant="callout" weight="600" maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
         )}
-        <Text variant="callout">{message}</Text>
+        <Text variant={messageVariant} maxFontSizeMultiplier={maxFontScale}>
+          {message}
+        </Text>
       </View>
       {action && <Button variant="plain" size="compact" style={styles.action} {...action} />}
       {onDismiss && (
@@ -86,5 +90,7 @@ const styles = StyleSheet.create({
   },
   rounded: { borderRadius: radii.control },
   text: { flex: 1, padding: spacing.md },
+  compactText: { paddingVertical: spacing.sm },
+  textBeforeAction: { paddingEnd: 0 },
   action: { maxWidth: '40%' },
 });

@@ -58,6 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     minHeight: 34,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.fill,
   },

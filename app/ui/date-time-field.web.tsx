@@ -3,6 +3,9 @@ import type { DateTimeFieldProps } from './date-time-value';
 import { useTheme } from './theme';
 import { MIN_TOUCH_SIZE, radii, spacing, typography } from './tokens';
 
+/** The font stack of react-native-web's `Text`, which a DOM input does not inherit. */
+const FONT_FAMILY = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif';
+
 export function DateTimeField(props: DateTimeFieldProps): ReactNode {
   const { label, mode, value, onChange, isDisabled } = props;
   const { colors, scheme } = useTheme();
@@ -25,7 +28,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactNode {
         backgroundColor: colors.fill,
         color: colors.text,
         colorScheme: scheme,
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: FONT_FAMILY,
         fontSize: typography.callout.fontSize,
       }}
     />

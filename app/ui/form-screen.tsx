@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, type ScreenProps } from './screen';
+import { Separator } from './separator';
 import { useTheme } from './theme';
 import { MAX_CONTENT_WIDTH, spacing } from './tokens';
 
@@ -40,6 +41,7 @@ export function FormScreen({
           offset={{ opened: insets.bottom }}
           style={{ paddingBottom: insets.bottom, backgroundColor: colors[background] }}
         >
+          <Separator />
           <View
             style={[styles.column, styles.footer]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

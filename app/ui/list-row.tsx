@@ -44,19 +44,21 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon name={icon} color={color ?? 'secondaryText'} />}
-      <View style={styles.labels}>
-        <Text color={color}>{title}</Text>
-        {subtitle !== undefined && (
-          <Text variant="callout" color="secondaryText">
-            {subtitle}
+      <View style={styles.summary}>
+        <View style={styles.labels}>
+          <Text color={color}>{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="callout" color="secondaryText">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isSelected && <Icon name="checkmark" color="accent" />}
       {onPress && hasChevron && <Icon name="chevron-forward" size={16} color="secondaryText" />}
@@ -86,7 +88,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  labels: { flex: 1, paddingVertical: spacing.xs },
-  value: { maxWidth: '50%' },
+  // A value that does not fit beside the title wraps below it.
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  labels: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
   selected: { backgroundColor: colors.accentSoft },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles } from './theme';
-import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value extends string> {
@@ -40,6 +40,8 @@ export function SegmentedControl<Value extends string>({
               weight="600"
               color={isSelected ? 'accent' : 'secondaryText'}
               align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </Text>
@@ -56,7 +58,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: 3,
     borderColor: colors.fill,
     borderRadius: radii.control,

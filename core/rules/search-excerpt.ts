@@ -5,12 +5,14 @@ import { toSingleLine } from './storable-text';
 
 const LEADING_WORD_COUNT = 3;
 
+export function matchesQueryToken(word: string, queryToken: string): boolean {
+  return tokenizeText(word).some((token) => token.startsWith(queryToken));
+}
+
 /** Returns the item's text from shortly before the first word that starts with `queryToken`. */
 export function getSearchExcerpt(item: Item, queryToken: string): string {
   const words = getItemText(item).split(/\s+/);
-  const matchIndex = words.findIndex((word) =>
-    tokenizeText(word).some((token) => token.startsWith(queryToken)),
-  );
+  const matchIndex = words.findIndex((word) => matchesQueryToken(word, queryToken));
   const startIndex = Math.max(0, matchIndex - LEADING_WORD_COUNT);
   const excerpt = words.slice(startIndex, startIndex + SNIPPET_LENGTH).join(' ');
   return toSingleLine(startIndex > 0 ? `…${excerpt}` : excerpt, SNIPPET_LENGTH);

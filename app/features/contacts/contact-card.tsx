@@ -159,7 +159,7 @@ function CopyButton({ text }: { text: string }): ReactNode {
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.sm },
   name: { alignSelf: 'stretch' },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  action: { flexGrow: 1, minWidth: '45%' },
   note: { padding: spacing.lg },
 });

@@ -29,7 +29,7 @@ export function SamePersonBanner({ conversation }: { conversation: Conversation 
       isFullWidth
       icon="people-outline"
       title={holder.name ? `Same person as ${holder.name}?` : 'Same person?'}
-      message={`They mentioned ${formatAddress(address)}, which you already have.`}
+      message={`They mentioned ${formatAddress(address)}.`}
       action={{ label: 'Join', onPress: joinContacts }}
       onDismiss={() => void awaitMutation(dismissSuggestion({ id, address }))}
     />

@@ -3,7 +3,7 @@ import type { Conversation } from '@inbox/core/models/conversation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsReadOnly, type Timeline } from '../../data';
-import { Badge, Banner, spacing } from '../../ui';
+import { Badge, Banner, Separator, spacing } from '../../ui';
 import { SamePersonBanner } from '../contacts/same-person-banner';
 import { useSetBlocked } from '../contacts/use-set-blocked';
 import { formatFutureTime } from '../inbox/format-times';
@@ -22,14 +22,17 @@ function StatusBadges({ conversation, scheduledCount }: StatusBadgesProps): Reac
   const assignee = useActiveMembers().find((member) => member.id === assigneeId);
   if (!isUrgent && !assignee && snoozedUntil === null && scheduledCount === 0) return null;
   return (
-    <View style={styles.badges}>
-      {isUrgent && <Badge tone="danger" label="Urgent" />}
-      {assignee && <Badge tone="neutral" label={`Assigned to ${assignee.displayName}`} />}
-      {snoozedUntil !== null && (
-        <Badge tone="neutral" label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
-      )}
-      {scheduledCount > 0 && <Badge tone="neutral" label={`${scheduledCount} to send later`} />}
-    </View>
+    <>
+      <View style={styles.badges}>
+        {isUrgent && <Badge tone="danger" label="Urgent" />}
+        {assignee && <Badge tone="neutral" label={`Assigned to ${assignee.displayName}`} />}
+        {snoozedUntil !== null && (
+          <Badge tone="neutral" label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
+        )}
+        {scheduledCount > 0 && <Badge tone="neutral" label={`${scheduledCount} to send later`} />}
+      </View>
+      <Separator />
+    </>
   );
 }
 

@@ -1,12 +1,11 @@
 import { formatAddress, getContactName } from '@inbox/core/rules/contact-names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
+import { Avatar, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import type { Customer } from './addressing';
 import { isWithheld } from './composer/send-restriction';
 
-// A navigation bar has a fixed height.
-const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
 interface ConversationTitleProps {
   customer: Customer;

@@ -2,8 +2,11 @@ import { isDialable } from '@inbox/core/rules/phone-numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenConversation } from '../../navigation/use-open-conversation';
-import { IconButton, spacing, Text, Touchable, type ColorName } from '../../ui';
+import { IconButton, Separator, spacing, Text, Touchable, type ColorName } from '../../ui';
 import { useCallsDisabledReason, useStartCall } from '../calls/use-start-call';
+
+const AVATAR_SIZE = 48;
+const LABEL_INSET = spacing.lg + AVATAR_SIZE + spacing.md;
 
 interface DialerRowProps {
   conversationId: string;
@@ -21,27 +24,30 @@ export function DialerRow(props: DialerRowProps): ReactNode {
   const startCall = useStartCall();
   const areCallsDisabled = useCallsDisabledReason() !== null;
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => openConversation({ conversationId })} style={styles.summary}>
-        {avatar}
-        <View style={styles.labels}>
-          <Text weight="500" color={titleColor} numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="callout" color="secondaryText">
-            {subtitle}
-          </Text>
-        </View>
-      </Touchable>
-      {isDialable(phone) && (
-        <IconButton
-          icon="call-outline"
-          label={`Call ${title}`}
-          isDisabled={areCallsDisabled}
-          onPress={() => startCall(phone)}
-        />
-      )}
-    </View>
+    <>
+      <View style={styles.row}>
+        <Touchable onPress={() => openConversation({ conversationId })} style={styles.summary}>
+          {avatar}
+          <View style={styles.labels}>
+            <Text weight="500" color={titleColor} numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="callout" color="secondaryText">
+              {subtitle}
+            </Text>
+          </View>
+        </Touchable>
+        {isDialable(phone) && (
+          <IconButton
+            icon="call-outline"
+            label={`Call ${title}`}
+            isDisabled={areCallsDisabled}
+            onPress={() => startCall(phone)}
+          />
+        )}
+      </View>
+      <Separator inset={LABEL_INSET} />
+    </>
   );
 }
 

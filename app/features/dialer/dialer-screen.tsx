@@ -2,7 +2,8 @@ import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useIsOnline } from '../../data';
-import { Banner, Screen, SegmentedControl, spacing, Text } from '../../ui';
+import { TabHeader } from '../../navigation/tab-header';
+import { Banner, MAX_BAR_FONT_SCALE, Screen, SegmentedControl, spacing, Text } from '../../ui';
 import { useCallsDisabledReason } from '../calls/use-start-call';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { ContactSearch } from './contact-search';
@@ -31,15 +32,18 @@ export function DialerScreen(): ReactNode {
   const [dialedKeys, setDialedKeys] = useState('');
   return (
     <Screen edges={['top']} isCentered>
-      <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <Text role="heading" variant="largeTitle">
-            Dialer
-          </Text>
-          <Text variant="callout" color="secondaryText">
-            From {formatPhoneNumber(number)}
-          </Text>
-        </View>
+      <TabHeader title="Dialer">
+        <Text
+          variant="callout"
+          color="secondaryText"
+          align="right"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.number}
+        >
+          From {formatPhoneNumber(number)}
+        </Text>
+      </TabHeader>
+      <View style={styles.sections}>
         <SegmentedControl label="Dialer" options={SECTIONS} value={section} onChange={setSection} />
       </View>
       <CallsDisabledBanner />
@@ -51,11 +55,6 @@ export function DialerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-  },
+  number: { flexShrink: 1, marginEnd: spacing.sm },
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

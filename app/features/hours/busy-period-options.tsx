@@ -79,26 +79,24 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
           />
         );
       })}
-      <ListRow
-        title={customTime > toTimeOfDay(openedAt, timeZone) ? 'Until' : 'Until tomorrow'}
-        trailing={
-          <>
-            <DateTimeField
-              label="On a job until"
-              mode="time"
-              value={customTime}
-              onChange={setCustomTime}
-            />
-            <Button
-              label="Set"
-              variant="secondary"
-              size="compact"
-              isDisabled={isSaving}
-              onPress={() => setBusyUntil(getNextOccurrence(openedAt, customTime, timeZone))}
-            />
-          </>
-        }
-      />
+      <View style={styles.customTime}>
+        <Text style={styles.customTimeLabel}>
+          {customTime > toTimeOfDay(openedAt, timeZone) ? 'Until' : 'Until tomorrow'}
+        </Text>
+        <DateTimeField
+          label="On a job until"
+          mode="time"
+          value={customTime}
+          onChange={setCustomTime}
+        />
+        <Button
+          label="Set"
+          variant="secondary"
+          size="compact"
+          isDisabled={isSaving}
+          onPress={() => setBusyUntil(getNextOccurrence(openedAt, customTime, timeZone))}
+        />
+      </View>
       <Separator />
       <ListRow title="Business hours" icon="time-outline" onPress={openBusinessHours} />
     </>
@@ -107,4 +105,13 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  customTime: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  customTimeLabel: { flexGrow: 1 },
 });

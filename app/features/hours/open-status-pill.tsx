@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBusiness, useIsReadOnly } from '../../data';
 import {
   Icon,
+  MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   Sheet,
@@ -45,7 +46,13 @@ export function OpenStatusPill(): ReactNode {
       >
         <View style={[styles.pill, { backgroundColor: colors[background] }]}>
           <Icon name="ellipse" size={8} color={foreground} />
-          <Text variant="caption" weight="600" color={foreground} style={styles.label}>
+          <Text
+            variant="caption"
+            weight="600"
+            color={foreground}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {label}
           </Text>
           <Icon name="chevron-down" size={12} color={foreground} />
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: 30,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.full,
   },
   label: { flexShrink: 1 },

@@ -4,24 +4,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useConversationCount } from '../../data';
 import { Chip, spacing } from '../../ui';
 
-const MAX_DISPLAYED_COUNT = 99;
-
 interface FilterBarProps {
   filter: InboxFilter;
   onChange: (filter: InboxFilter) => void;
 }
 
-function appendCount(label: string, count: number): string {
-  if (count === 0) return label;
-  return `${label} · ${count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}`;
-}
-
 export function FilterBar({ filter, onChange }: FilterBarProps): ReactNode {
-  const waitingCount = useConversationCount('needs_reply');
   const snoozedCount = useConversationCount('snoozed');
   const options: [InboxFilter, string][] = [
     ['all', 'All'],
-    ['needs_reply', appendCount('Needs reply', waitingCount)],
     ['unread', 'Unread'],
     ['calls', 'Calls'],
     ['texts', 'Texts'],

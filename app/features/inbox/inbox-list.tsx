@@ -63,6 +63,7 @@ export function InboxList({ filter, query, children }: InboxListProps): ReactNod
         renderItem={({ item: entry }) => (
           <InboxRow
             {...entry}
+            query={query}
             now={now}
             isSelected={getEntryKey(entry) === selectedKey}
             onOpen={openConversation}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, createThemedStyles, Icon, radii, spacing, Text } from '../../ui';
 import type { RowDescription } from './describe-row';
+import { HighlightedWords } from './highlighted-words';
 
 /** Fits three lines at the default text size, so that all rows are equally tall. */
 const ROW_HEIGHT = 78;
@@ -10,9 +11,10 @@ interface InboxRowContentProps {
   row: RowDescription;
   /** Null for an unnamed contact, whose avatar has no initials. */
   contactName: string | null;
+  query: string;
 }
 
-export function InboxRowContent({ row, contactName }: InboxRowContentProps): ReactNode {
+export function InboxRowContent({ row, contactName, query }: InboxRowContentProps): ReactNode {
   const styles = useStyles();
   const { name, time, isUnread, channel, prefix, snippet, tags } = row;
   return (
@@ -38,7 +40,7 @@ export function InboxRowContent({ row, contactName }: InboxRowContentProps): Rea
             style={styles.fill}
           >
             {prefix && <Text variant="callout" color={prefix.color}>{`${prefix.text} `}</Text>}
-            {snippet}
+            {query === '' ? snippet : <HighlightedWords text={snippet} query={query} />}
           </Text>
           {isUnread && <View style={styles.unreadDot} />}
         </View>

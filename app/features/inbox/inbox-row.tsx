@@ -19,6 +19,8 @@ import { getTriageMenuActions, listMenuActions } from './triage-menu-actions';
 import { useTriageActions } from './use-triage-actions';
 
 interface InboxRowProps extends InboxEntry {
+  /** Empty unless the row is a search result. */
+  query: string;
   now: number;
   isSelected: boolean;
   onOpen: (target: ConversationTarget) => void;
@@ -62,7 +64,7 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode 
       onLongPress={actions && !isSwiping ? openActionMenu : undefined}
       style={isSelected && styles.selected}
     >
-      <InboxRowContent row={row} contactName={contact?.name ?? null} />
+      <InboxRowContent row={row} contactName={contact?.name ?? null} query={props.query} />
     </Touchable>
   );
   if (!actions) return button;

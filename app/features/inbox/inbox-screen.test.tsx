@@ -156,6 +156,15 @@ describe('filters', () => {
 
     await expectRowNames([name]);
   });
+
+  it('a second press on Needs reply returns to All', async () => {
+    await renderInbox();
+    await selectOption('Needs reply · 1');
+
+    await selectOption('Needs reply · 1');
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
+  });
 });
 
 describe('history beyond the cache', () => {
@@ -170,6 +179,14 @@ describe('history beyond the cache', () => {
     await fillField('Search inbox', 'sump');
 
     await expectRowNames(['Customer 100']);
+  });
+
+  it('shows the matching word of a search result in bold', async () => {
+    await renderInbox(LONG_HISTORY);
+
+    await fillField('Search inbox', 'SUM');
+
+    expect(await screen.findByText('Sump')).toHaveStyle({ fontWeight: '700' });
   });
 
   it('loads at the end of the list', async () => {

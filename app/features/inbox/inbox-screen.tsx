@@ -2,14 +2,16 @@ import type { InboxFilter } from '@inbox/core/models/conversation';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsReadOnly } from '../../data';
+import { TabHeader } from '../../navigation/tab-header';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { IconButton, Screen, SearchField, spacing, Text } from '../../ui';
+import { IconButton, Screen, SearchField, spacing } from '../../ui';
 import { HoursPrompts } from '../hours/hours-prompts';
 import { OpenStatusPill } from '../hours/open-status-pill';
 import { PermissionBanner } from '../notifications/permission-banner';
 import { PlanBanner } from '../plan/plan-banner';
 import { FilterBar } from './filter-bar';
 import { InboxList } from './inbox-list';
+import { NeedsReplyToggle } from './needs-reply-toggle';
 import { OfflineBanner } from './offline-banner';
 
 export function InboxScreen(): ReactNode {
@@ -21,10 +23,7 @@ export function InboxScreen(): ReactNode {
 
   return (
     <Screen edges={['top']}>
-      <View style={styles.header}>
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2} style={styles.title}>
-          Inbox
-        </Text>
+      <TabHeader title="Inbox">
         <View style={styles.status}>
           <OpenStatusPill />
         </View>
@@ -34,13 +33,20 @@ export function InboxScreen(): ReactNode {
           isDisabled={isReadOnly}
           onPress={() => navigation.navigate('NewMessage')}
         />
+      </TabHeader>
+      <View style={styles.searchRow}>
+        <SearchField
+          label="Search inbox"
+          placeholder="Search"
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
+        <NeedsReplyToggle
+          isSelected={filter === 'needs_reply'}
+          onChange={(isSelected) => setFilter(isSelected ? 'needs_reply' : 'all')}
+        />
       </View>
-      <SearchField
-        label="Search inbox"
-        value={searchText}
-        onChangeText={setSearchText}
-        style={styles.search}
-      />
       <FilterBar filter={filter} onChange={setFilter} />
       <InboxList filter={filter} query={query}>
         <OfflineBanner />
@@ -53,14 +59,7 @@ export function InboxScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
-    paddingStart: spacing.lg,
-  },
-  title: { flexGrow: 1, flexShrink: 0, marginEnd: spacing.sm },
   status: { flexShrink: 1 },
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  searchRow: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  search: { flex: 1 },
 });

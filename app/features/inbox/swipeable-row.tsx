@@ -4,7 +4,7 @@ import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { createThemedStyles, Icon, spacing, Text } from '../../ui';
+import { createThemedStyles, Icon, MAX_BAR_FONT_SCALE, spacing, Text } from '../../ui';
 import type { TriageMenuAction } from './triage-menu-actions';
 
 const ACTION_WIDTH = 112;
@@ -31,7 +31,12 @@ export function SwipeableRow(props: SwipeableRowProps): ReactNode {
     return (
       <View aria-hidden style={[styles.action, style]}>
         <Icon name={icon} color="onAccent" />
-        <Text variant="caption" weight="600" color="onAccent" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="caption"
+          weight="600"
+          color="onAccent"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {label}
         </Text>
       </View>

@@ -17,7 +17,7 @@ export function BusinessCard(): ReactNode {
     <ListSection>
       <View style={styles.header}>
         <Avatar name={workspace.name} />
-        <Text variant="title" numberOfLines={2} style={styles.name}>
+        <Text variant="headline" numberOfLines={3} style={styles.name}>
           {workspace.name}
         </Text>
         <IconButton

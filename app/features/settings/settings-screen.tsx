@@ -1,9 +1,11 @@
 import { PLAN_NAMES } from '@inbox/core/rules/plans';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useBusiness, useCurrentMember, useIsOwner } from '../../data';
 import type { RootRoutes } from '../../navigation/routes';
+import { TabHeader } from '../../navigation/tab-header';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { FormScreen, ListRow, ListSection, Text, type IconName } from '../../ui';
+import { FormScreen, ListRow, ListSection, spacing, type IconName } from '../../ui';
 import { BusinessCard } from './business-card';
 import { SignOutRow } from './sign-out-row';
 
@@ -30,9 +32,9 @@ export function SettingsScreen(): ReactNode {
   const isOwner = useIsOwner();
   return (
     <FormScreen edges={['top']}>
-      <Text role="heading" variant="largeTitle">
-        Settings
-      </Text>
+      <View style={styles.header}>
+        <TabHeader title="Settings" />
+      </View>
       <BusinessCard />
       <ListSection title="Replies">
         <LinkRow to="BusinessHours" icon="time-outline" title="Business hours" />
@@ -63,3 +65,8 @@ export function SettingsScreen(): ReactNode {
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Cancels FormScreen's padding, because TabHeader has its own.
+  header: { margin: -spacing.lg },
+});

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.xs,
   },
   details: { flex: 1, gap: 2, padding: spacing.md },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { maxWidth: '100%' },
 });

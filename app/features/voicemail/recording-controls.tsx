@@ -40,7 +40,7 @@ export function RecordingControls({
           value={positionSec}
           maximumValue={durationSec}
           minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.separator}
+          maximumTrackTintColor={colors.background}
           thumbTintColor={colors.accent}
           onSlidingStart={player.startScrubbing}
           onSlidingComplete={player.finishScrubbing}

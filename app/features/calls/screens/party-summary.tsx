@@ -5,6 +5,8 @@ import { Avatar, Card, spacing, Text } from '../../../ui';
 import type { Party } from '../current-call';
 
 const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
+/** In a shorter window, the last message would push Hang up off the screen. */
+const MIN_WINDOW_HEIGHT_FOR_MESSAGE = 540;
 
 interface PartySummaryProps extends PropsWithChildren {
   party: Party;
@@ -15,7 +17,9 @@ interface PartySummaryProps extends PropsWithChildren {
 /** Who is on the call. `children` is the status line under their name. */
 export function PartySummary({ party, isCompact, children }: PartySummaryProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const isLarge = !isCompact && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_AVATAR;
+  const scaledHeight = height / fontScale;
+  const isLarge = !isCompact && scaledHeight >= MIN_WINDOW_HEIGHT_FOR_AVATAR;
+  const canShowMessage = !isCompact && scaledHeight >= MIN_WINDOW_HEIGHT_FOR_MESSAGE;
   const number = formatPhoneNumber(party.address);
   const hasName = party.name !== number;
   return (
@@ -36,7 +40,7 @@ export function PartySummary({ party, isCompact, children }: PartySummaryProps):
       </Text>
       {!isCompact && hasName && <Text color="secondaryText">{number}</Text>}
       {children}
-      {!isCompact && party.lastMessage !== null && (
+      {canShowMessage && party.lastMessage !== null && (
         <Card accessible style={styles.lastMessage}>
           <Text variant="caption" color="secondaryText">
             Last message

@@ -1,9 +1,8 @@
 import type { Item } from '@inbox/core/models/item';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, Separator, spacing } from '../../../ui';
+import { Card, createThemedStyles, MAX_CONTENT_WIDTH, Separator, spacing } from '../../../ui';
 import { AttachmentList } from '../../attachments/attachment-list';
-import { TimelineCard } from '../timeline/timeline-card';
 import { CollapsibleText } from './collapsible-text';
 import { DisclosureButton } from './disclosure-button';
 import { EmailActions } from './email-actions';
@@ -35,7 +34,7 @@ export function EmailCard({ item }: { item: Item }): ReactNode {
   const body = item.body ?? '';
   const quotedText = item.quotedText ?? '';
   return (
-    <TimelineCard
+    <Card
       style={[styles.card, !isInbound && styles.outbound, item.sendAt !== null && styles.scheduled]}
     >
       <View style={styles.content}>
@@ -53,12 +52,19 @@ export function EmailCard({ item }: { item: Item }): ReactNode {
           <EmailActions item={item} />
         </>
       )}
-    </TimelineCard>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { gap: 0, padding: 0 },
+  card: {
+    width: '96%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    gap: 0,
+    padding: 0,
+  },
   outbound: {
     alignSelf: 'flex-end',
     borderColor: colors.accentSoft,

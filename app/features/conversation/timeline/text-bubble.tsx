@@ -6,8 +6,6 @@ import { AttachmentList } from '../../attachments/attachment-list';
 import { LinkedText } from './linked-text';
 import type { ItemRow } from './timeline-rows';
 
-const JOINED_CORNER_RADIUS = 5;
-
 function getBubbleColors(item: Item): { background: ColorName; foreground: ColorName } {
   if (item.direction === 'in') return { background: 'fill', foreground: 'text' };
   if (item.autoReply) return { background: 'accentSoft', foreground: 'secondaryText' };
@@ -18,10 +16,10 @@ function getBubbleColors(item: Item): { background: ColorName; foreground: Color
 
 /** The corners on the sender's side are tight, except at the top of a group. */
 function getCornerStyle(isOutbound: boolean, isGroupStart: boolean): ViewStyle {
-  const topRadius = isGroupStart ? radii.card : JOINED_CORNER_RADIUS;
+  const topRadius = isGroupStart ? radii.card : radii.bubbleTail;
   return isOutbound
-    ? { borderTopEndRadius: topRadius, borderBottomEndRadius: JOINED_CORNER_RADIUS }
-    : { borderTopStartRadius: topRadius, borderBottomStartRadius: JOINED_CORNER_RADIUS };
+    ? { borderTopEndRadius: topRadius, borderBottomEndRadius: radii.bubbleTail }
+    : { borderTopStartRadius: topRadius, borderBottomStartRadius: radii.bubbleTail };
 }
 
 export function TextBubble({
