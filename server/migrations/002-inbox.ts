@@ -105,8 +105,8 @@ create table items (
 create index items_timeline on items (conversation_id, occurred_at, id);
 create index items_changes on items (workspace_id, sequence);
 create index items_newest on items (workspace_id, occurred_at);
--- A search scans the pending list once per month of history, so the list is kept at its minimum.
-create index items_search on items using gin (search_vector) with (gin_pending_list_limit = 64);
+-- With fastupdate, a search would scan the pending list once per month of history.
+create index items_search on items using gin (search_vector) with (fastupdate = off);
 create unique index items_dedupe on items (workspace_id, dedupe_key) where dedupe_key is not null;
 create unique index items_send_key on items (send_key) where send_key is not null;
 create index items_send_queue on items (workspace_id, to_addr, occurred_at)

@@ -44,11 +44,11 @@ export async function claimAutoReply(
 ): Promise<string | null> {
   const { tx, workspace } = write;
   if (workspace.planStatus === 'canceled' || isContactBlocked(contact)) return null;
-  const slot = item.kind === 'email' ? 'email' : 'sms';
-  if (slot === 'sms' && !canReceiveTexts(contact, item.fromAddr)) return null;
-
   const replyText = chooseReplyText(write, await getBusinessHours(tx, workspace.id), item);
   if (replyText === '') return null;
+
+  const slot = item.kind === 'email' ? 'email' : 'sms';
+  if (slot === 'sms' && !canReceiveTexts(contact, item.fromAddr)) return null;
   const claim = { contactId: contact.id, slot, claimedAt: item.occurredAt } as const;
   return (await claimSlot(tx, claim)) ? replyText : null;
 }

@@ -110,14 +110,19 @@ export async function saveContact(
   return contact;
 }
 
-/** Matches `address` exactly, or creates a contact without a name for it. */
+/** The caller must have checked that no contact holds `address`. */
+export function createUnnamedContact(write: WorkspaceWrite, address: string): Promise<Contact> {
+  return saveContact(
+    write,
+    isEmailAddress(address) ? { emails: [address] } : { phones: [address] },
+  );
+}
+
+/** Matches `address` exactly. */
 export async function findOrCreateContact(
   write: WorkspaceWrite,
   address: string,
 ): Promise<Contact> {
   const contact = await findContactByAddress(write.tx, write.workspace.id, address);
-  return (
-    contact ??
-    saveContact(write, isEmailAddress(address) ? { emails: [address] } : { phones: [address] })
-  );
+  return contact ?? createUnnamedContact(write, address);
 }

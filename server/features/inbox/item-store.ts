@@ -106,14 +106,15 @@ export async function updateItem(
   changes: ItemChanges,
 ): Promise<Item> {
   const item: Item = { ...previous, ...changes, sequence: write.sequence };
-  await write.tx
-    .updateTable('items')
-    .set(toItemValues(write.workspace.id, item))
-    .where('id', '=', item.id)
-    .execute();
-  await saveConversation(
-    write,
-    applyItemState(await getConversation(write, item.conversationId), item),
-  );
+  const { tx, workspace } = write;
+  const [conversation] = await Promise.all([
+    getConversation(write, item.conversationId),
+    tx
+      .updateTable('items')
+      .set(toItemValues(workspace.id, item))
+      .where('id', '=', item.id)
+      .execute(),
+  ]);
+  await saveConversation(write, applyItemState(conversation, item));
   return item;
 }

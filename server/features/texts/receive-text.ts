@@ -8,7 +8,7 @@ import { assertPlanNotCanceled } from '../../platform/http/access';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { computeSha256 } from '../../platform/secrets';
 import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
-import { findOrCreateContact } from '../contacts/contact-store';
+import { createUnnamedContact, findContactByAddress } from '../contacts/contact-store';
 import { isDuplicateDelivery, scheduleArrivalAlert } from '../inbox/inbound-items';
 import { insertItem } from '../inbox/item-store';
 import { findWorkspaceIdByNumber } from '../numbers/business-numbers';
@@ -59,11 +59,15 @@ export async function receiveText(
   const files = await prepareMedia(sms);
 
   await writeWorkspace(context, workspaceId, async (write) => {
-    if (await isDuplicateDelivery(write, dedupeKey)) return;
+    const [isDuplicate, knownContact] = await Promise.all([
+      isDuplicateDelivery(write, dedupeKey),
+      findContactByAddress(write.tx, workspaceId, fromAddr),
+    ]);
+    if (isDuplicate) return;
     assertPlanNotCanceled(write.workspace);
     const attachments: Attachment[] = [];
     for (const file of files) attachments.push(await storeFile(write.tx, workspaceId, file));
-    const contact = await findOrCreateContact(write, fromAddr);
+    const contact = knownContact ?? (await createUnnamedContact(write, fromAddr));
     const item = await insertItem(write, contact, {
       kind: 'sms',
       direction: 'in',

@@ -13,6 +13,7 @@ import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-wr
 import { getContact } from '../contacts/contact-store';
 import { findRepeatedItem } from '../inbox/accept-send';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
+import { FILTER_PREDICATES } from '../inbox/filter-predicates';
 import { insertItem } from '../inbox/item-store';
 import { listMembers } from '../team/members';
 import { sendAssignmentAlert } from './assignment-alert';
@@ -39,7 +40,7 @@ async function endSnoozes(
       lastActivityAt: eb.fn('greatest', ['lastActivityAt', 'snoozedUntil']),
     }))
     .where('workspaceId', '=', workspace.id)
-    .where('isBlocked', '=', false)
+    .where(FILTER_PREDICATES.snoozed)
     .where('snoozedUntil', '<=', dueAt)
     .execute();
 }

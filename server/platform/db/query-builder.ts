@@ -8,7 +8,7 @@ import {
 import type { Connection } from './connection';
 import type { Database } from './database';
 import { toSnakeCase } from './identifier-case';
-import { memoize } from './memoize';
+import { memoize } from '../memoize';
 
 const getStoredName = memoize(toSnakeCase);
 

@@ -18,12 +18,16 @@ export function createResolver(dnsServers: string[]): Resolver {
   return resolver;
 }
 
+export function isNoRecordError(error: unknown): boolean {
+  return NO_RECORD_CODES.includes(getErrorCode(error) ?? '');
+}
+
 /** Returns [] if DNS answers that no record exists, and null if it times out or fails. */
 async function awaitAnswer<Answer>(query: Promise<Answer[]>): Promise<Answer[] | null> {
   try {
     return await query;
   } catch (error) {
-    return NO_RECORD_CODES.includes(getErrorCode(error) ?? '') ? [] : null;
+    return isNoRecordError(error) ? [] : null;
   }
 }
 

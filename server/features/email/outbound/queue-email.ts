@@ -6,6 +6,7 @@ import type { Attachment, Item } from '@inbox/core/models/item';
 import { findAttachmentSizeError } from '@inbox/core/rules/attachment-limits';
 import { hasReplyPrefix, isSameTopic, toReplySubject } from '@inbox/core/rules/email-subjects';
 import { toSingleLine } from '@inbox/core/rules/storable-text';
+import { sql } from 'kysely';
 import type { ServerContext } from '../../../platform/context';
 import type { Database } from '../../../platform/db/database';
 import type { MemberActor } from '../../../platform/http/access';
@@ -41,7 +42,8 @@ async function listRecentEmails(db: Database, conversationId: string): Promise<I
     .selectFrom('items')
     .select(ITEM_COLUMNS)
     .where('conversationId', '=', conversationId)
-    .where('kind', '=', 'email')
+    // A prepared statement can use the partial index only if this is not a parameter.
+    .where('kind', '=', sql.lit('email'))
     .orderBy('occurredAt', 'desc')
     .limit(RECENT_EMAIL_COUNT)
     .execute();

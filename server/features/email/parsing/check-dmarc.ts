@@ -1,5 +1,8 @@
+import type { DNSResolver } from 'mailauth';
+import { cacheAnswers } from '../../../platform/dns/cache-answers';
 import { createResolver } from '../../../platform/dns/resolver';
-import { awaitWithTimeout, SECOND_MS } from '../../../platform/time';
+import { memoize } from '../../../platform/memoize';
+import { awaitWithTimeout, SECOND_MS, systemClock } from '../../../platform/time';
 
 const CHECK_TIMEOUT_MS = 10 * SECOND_MS;
 const AMBIGUOUS_FROM_REASONS = ['multiple-from-fields', 'multiple-author-domains'];
@@ -17,6 +20,12 @@ interface DmarcTask {
   dnsServers: string[];
 }
 
+/** Most mail comes from a few domains, so the checks of a thread share one cache. */
+const getSharedResolver = memoize((dnsServersJson) => {
+  const resolver = createResolver(JSON.parse(dnsServersJson) as string[]);
+  return cacheAnswers(resolver.resolve.bind(resolver) as DNSResolver, systemClock);
+});
+
 /** A domain without a DMARC record, or whose DNS fails, does not count as forged. */
 export async function checkDmarc({
   raw,
@@ -25,10 +34,9 @@ export async function checkDmarc({
 }: DmarcTask): Promise<{ mayBeForged: boolean }> {
   // mailauth is large, and the parser threads load this module without ever calling it.
   const { authenticate } = await import('mailauth');
-  const resolver = createResolver(dnsServers);
   const authentication = authenticate(Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength), {
     ...client,
-    resolver: resolver.resolve.bind(resolver),
+    resolver: getSharedResolver(JSON.stringify(dnsServers)),
     disableArc: true,
     disableBimi: true,
   });
