@@ -53,7 +53,7 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
   const { items, hasOlder, loadOlder } = timeline;
   const rows = useMemo(() => buildTimelineRows(items, hasOlder), [items, hasOlder]);
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  const { isScrolledBack, scrollToNewest, handleScroll, handleResize } = useFollowNewest(
+  const { isScrolledBack, scrollToNewest, scrollHandlers, handleResize } = useFollowNewest(
     listRef,
     rows,
   );
@@ -74,7 +74,7 @@ export function TimelineList({ timeline, ref }: TimelineListProps): ReactNode {
         ListHeaderComponent={<OlderItemsNotice timeline={timeline} />}
         keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         keyboardShouldPersistTaps="handled"
-        onScroll={handleScroll}
+        {...scrollHandlers}
       />
       {isScrolledBack && timeline.isLoadingOlder && (
         <View style={styles.loadingBadge}>

@@ -5,11 +5,19 @@ import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 /** Within this distance of the end, the user counts as reading the newest item. */
 const FOLLOW_DISTANCE = 80;
 
+interface ScrollHandlers {
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  onScrollBeginDrag: () => void;
+  onScrollEndDrag: () => void;
+  onMomentumScrollBegin: () => void;
+  onMomentumScrollEnd: () => void;
+}
+
 interface FollowNewest {
   /** More than half a screen from the end. */
   isScrolledBack: boolean;
   scrollToNewest: () => void;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  scrollHandlers: ScrollHandlers;
   handleResize: () => void;
 }
 
@@ -23,29 +31,49 @@ export function useFollowNewest<Row>(
 ): FollowNewest {
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const isFollowingRef = useRef(true);
+  // A drag dismisses the keyboard, and the resulting resize must not undo the drag.
+  const isUserScrollingRef = useRef(false);
   const maxOffsetRef = useRef(0);
 
   const followNewest = useCallback(() => {
-    if (isFollowingRef.current) listRef.current?.scrollToEnd({ animated: false });
+    if (isFollowingRef.current && !isUserScrollingRef.current) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
   }, [listRef]);
 
   useEffect(followNewest, [followNewest, rows]);
+
+  function beginUserScroll(): void {
+    isUserScrollingRef.current = true;
+  }
+
+  function endUserScroll(): void {
+    isUserScrollingRef.current = false;
+  }
 
   return {
     isScrolledBack,
     handleResize: followNewest,
     scrollToNewest() {
       isFollowingRef.current = true;
+      endUserScroll();
       followNewest();
     },
-    handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const maxOffset = contentSize.height - layoutMeasurement.height;
-      const distanceToEnd = maxOffset - contentOffset.y;
-      // If `maxOffset` has changed, the end may have moved away rather than the user.
-      if (distanceToEnd <= FOLLOW_DISTANCE) isFollowingRef.current = true;
-      else if (maxOffset === maxOffsetRef.current) isFollowingRef.current = false;
-      maxOffsetRef.current = maxOffset;
-      setIsScrolledBack(distanceToEnd > layoutMeasurement.height / 2);
+    scrollHandlers: {
+      onScrollBeginDrag: beginUserScroll,
+      onScrollEndDrag: endUserScroll,
+      onMomentumScrollBegin: beginUserScroll,
+      onMomentumScrollEnd: endUserScroll,
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const maxOffset = contentSize.height - layoutMeasurement.height;
+        const distanceToEnd = maxOffset - contentOffset.y;
+        // If `maxOffset` has changed, the end may have moved away rather than the user.
+        const isUserScroll = isUserScrollingRef.current || maxOffset === maxOffsetRef.current;
+        if (distanceToEnd <= FOLLOW_DISTANCE) isFollowingRef.current = true;
+        else if (isUserScroll) isFollowingRef.current = false;
+        maxOffsetRef.current = maxOffset;
+        setIsScrolledBack(distanceToEnd > layoutMeasurement.height / 2);
+      },
     },
   };
 }
