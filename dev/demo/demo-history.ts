@@ -136,7 +136,7 @@ export const DEMO_CUSTOMERS: DemoCustomer[] = [
       {
         time: getPastDayTime(1, 9, 5),
         type: 'voicemail',
-        body: 'Good morning, I am calling from Maple Street. Our water heater stopped working last night. Please call me back.',
+        body: 'Hello, our water heater stopped working last night. Could you call me back when you get a chance?',
       },
       {
         time: getPastDayTime(1, 11, 30),
@@ -174,7 +174,7 @@ export const DEMO_CUSTOMERS: DemoCustomer[] = [
       {
         time: { minutesAgo: 38 },
         type: 'voicemail',
-        body: 'Hello. A pipe under our kitchen sink is leaking, and I would like to get it fixed this week. Thank you.',
+        body: 'Hello, a pipe under our kitchen sink is leaking and I would like to get it fixed this week. Thank you.',
       },
     ],
   },

@@ -44,7 +44,7 @@ export async function replayEvent(
       return stack.carrier.replayCall({
         from: phone,
         to: number,
-        voicemail: await synthesizeSpeech(event.body, 'awb'),
+        voicemail: await synthesizeSpeech(event.body),
       });
     case 'owner_text':
       await api.markConversationRead({ id });
