@@ -6,14 +6,19 @@ import { openExternalUrl } from './open-external-url';
 
 const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel):/i;
 
-/** Lets only the inline document load in the web view, and hands links to the system. */
-function handleLoadRequest({ url }: WebViewNavigation): boolean {
-  if (EXTERNAL_URL_PATTERN.test(url)) openExternalUrl(url);
-  return url.startsWith('about:blank');
-}
+/** Renders an HTML document with scripts disabled. */
+export function HtmlView({
+  html,
+  title,
+  style,
+  onLinkPress = openExternalUrl,
+}: HtmlViewProps): ReactNode {
+  /** Lets only the inline document load in the web view. */
+  function handleLoadRequest({ url }: WebViewNavigation): boolean {
+    if (EXTERNAL_URL_PATTERN.test(url)) onLinkPress(url);
+    return url.startsWith('about:blank');
+  }
 
-/** Renders an HTML document with scripts disabled. Links open outside the app. */
-export function HtmlView({ html, title, style }: HtmlViewProps): ReactNode {
   return (
     <View style={style}>
       <WebView

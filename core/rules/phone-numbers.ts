@@ -13,7 +13,8 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
 }
 
-function decodePercentEscapes(text: string): string {
+/** Decodes ASCII escapes only, so that malformed input cannot throw. */
+export function decodePercentEscapes(text: string): string {
   return text.replace(/%([0-7][0-9a-f])/gi, (_, hex: string) =>
     String.fromCharCode(parseInt(hex, 16)),
   );

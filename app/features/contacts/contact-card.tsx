@@ -1,6 +1,6 @@
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
-import { getContactName } from '@inbox/core/rules/contact-names';
-import { formatPhoneNumber, isDialable, WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
+import { getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
+import { formatPhoneNumber, isDialable } from '@inbox/core/rules/phone-numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../data';
@@ -33,7 +33,7 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const restriction = useEditRestriction('member');
   const canCall = useIsOnline() && restriction === null;
   const isBlocked = isContactBlocked(contact);
-  const isWithheld = contact.phones.includes(WITHHELD_ADDRESS);
+  const isWithheld = isWithheldCaller(contact);
   const mainPhone = contact.phones.find(isDialable);
 
   return (

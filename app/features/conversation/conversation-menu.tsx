@@ -1,6 +1,6 @@
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import type { Conversation } from '@inbox/core/models/conversation';
-import { getContactName } from '@inbox/core/rules/contact-names';
+import { getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import { useState, type ReactNode } from 'react';
 import { ActionMenu, type MenuAction } from '../../ui';
 import { useSetBlocked } from '../contacts/use-set-blocked';
@@ -8,7 +8,6 @@ import { SnoozeSheet } from '../inbox/snooze-sheet';
 import { getTriageMenuActions, listMenuActions } from '../inbox/triage-menu-actions';
 import { useTriageActions } from '../inbox/use-triage-actions';
 import { AssignMenu } from './assign-menu';
-import { isWithheld } from './composer/send-restriction';
 import { useHasTeam } from './team-hooks';
 
 interface ConversationMenuProps {
@@ -42,7 +41,7 @@ export function ConversationMenu({
       onPress: () => setOpenSheet('assign'),
     });
   }
-  if (!isWithheld(contact)) {
+  if (!isWithheldCaller(contact)) {
     const label = contact.name === null ? 'Add to contacts' : 'Edit contact';
     actions.push({ label, icon: 'person-outline', onPress: onEditContact });
   }

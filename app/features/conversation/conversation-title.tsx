@@ -1,9 +1,8 @@
-import { formatAddress, getContactName } from '@inbox/core/rules/contact-names';
+import { formatAddress, getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import type { Customer } from './addressing';
-import { isWithheld } from './composer/send-restriction';
 
 const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
 
@@ -31,7 +30,7 @@ export function ConversationTitle({ customer, phone, onPress }: ConversationTitl
       </View>
     </>
   );
-  if (isWithheld(customer)) return <View style={styles.title}>{content}</View>;
+  if (isWithheldCaller(customer)) return <View style={styles.title}>{content}</View>;
   return (
     <Touchable accessibilityHint="Opens the contact" style={styles.title} onPress={onPress}>
       {content}

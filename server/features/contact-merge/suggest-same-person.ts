@@ -1,6 +1,6 @@
+import { isWithheldCaller } from '@inbox/core/rules/contact-names';
 import { isContactBlocked } from '@inbox/core/models/contact';
 import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
-import { WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findContactsByAddresses, getContact } from '../contacts/contact-store';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
@@ -22,7 +22,7 @@ export async function suggestSamePerson(
   if (joinableAddresses.length === 0) return;
 
   const contact = await getContact(tx, workspace.id, conversationId);
-  if (contact.phones.includes(WITHHELD_ADDRESS) || isContactBlocked(contact)) return;
+  if (isWithheldCaller(contact) || isContactBlocked(contact)) return;
 
   const dismissedAddresses = await listDismissedAddresses(tx, contact.id);
   const suggestedAddress = mentionedAddresses.find(

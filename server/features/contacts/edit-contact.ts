@@ -5,8 +5,7 @@ import {
 } from '@inbox/core/fields/contact-addresses';
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
-import { getContactName } from '@inbox/core/rules/contact-names';
-import { WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
+import { getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import * as v from 'valibot';
 import { ApiError, parseInput } from '../../platform/http/api-error';
 import { insertTombstone, type WorkspaceWrite } from '../../platform/workspace-write';
@@ -15,7 +14,7 @@ import { findContactsByAddresses, saveContact } from './contact-store';
 type Addresses = Pick<Contact, 'phones' | 'emails'>;
 
 export function assertContactEditable(contact: Contact): void {
-  if (contact.phones.includes(WITHHELD_ADDRESS)) {
+  if (isWithheldCaller(contact)) {
     throw new ApiError(409, {
       code: 'withheld_contact',
       message: '“No caller ID” holds calls from different people, so it can’t be edited.',

@@ -1,12 +1,8 @@
-import { WITHHELD_ADDRESS } from '@inbox/core/rules/phone-numbers';
+import { isWithheldCaller } from '@inbox/core/rules/contact-names';
 import type { DraftChannel } from '../../../data';
 import type { Customer } from '../addressing';
 
 export type SendRestriction = 'withheld' | 'notDialable' | 'optedOut' | 'noPhone' | 'noEmail';
-
-export function isWithheld(customer: Customer): boolean {
-  return customer.phones.includes(WITHHELD_ADDRESS);
-}
 
 /** Returns why nothing can be sent to `recipient` on `channel`, or null if it can. */
 export function findSendRestriction(
@@ -16,7 +12,7 @@ export function findSendRestriction(
 ): SendRestriction | null {
   if (channel === 'note') return null;
   if (recipient) return customer.optedOutPhones.includes(recipient) ? 'optedOut' : null;
-  if (isWithheld(customer)) return 'withheld';
+  if (isWithheldCaller(customer)) return 'withheld';
   if (channel === 'email') return 'noEmail';
   return customer.phones.length > 0 ? 'notDialable' : 'noPhone';
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openConversation } from '../../../../test/app/open-conversation';
 import { fillField, pressButton, selectOption } from '../../../../test/app/user-actions';
 import { waitForRequest } from '../../../../test/app/wait-for-request';
@@ -53,6 +53,20 @@ test('requests remote images only after a tap', async () => {
       { remoteImages: 'allowed' },
     ]),
   );
+});
+
+test.each([
+  ['tel:%2B12125550177', '(212) 555-0177'],
+  ['mailto:Pat%40example.org?subject=Quote', 'pat@example.org'],
+])('opens the link %s in the address menu', async (url, expectedTitle) => {
+  const { backend } = await openConversation({ items: [buildInboundEmail({ hasHtml: true })] });
+  backend.handle('getEmailHtml', () => ({ html: '<p>Hi</p>', hasRemoteImages: false }));
+  await pressButton('View formatted');
+  const webView = await screen.findByLabelText('Formatted email');
+
+  act(() => void webView.props.onShouldStartLoadWithRequest({ url }));
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('replies to Reply-To from the address that was written to', async () => {

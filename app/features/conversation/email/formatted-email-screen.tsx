@@ -1,3 +1,5 @@
+import { parseContactAddress } from '@inbox/core/fields/contact-addresses';
+import { decodePercentEscapes } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, useItem } from '../../../data';
@@ -7,12 +9,37 @@ import {
   ErrorState,
   HtmlView,
   LoadingState,
+  openExternalUrl,
   Screen,
   Separator,
   spacing,
 } from '../../../ui';
+import { AddressMenu } from '../timeline/address-menu';
 import { EmailHeader } from './email-header';
 import { ForgedSenderWarning } from './forged-sender-warning';
+
+const ADDRESS_LINK = /^(?:mailto|tel):([^?]*)/i;
+
+function EmailDocument({ html }: { html: string }): ReactNode {
+  const [addressMenu, setAddressMenu] = useState({ address: '', isVisible: false });
+
+  function openLink(url: string): void {
+    const address = parseContactAddress(decodePercentEscapes(ADDRESS_LINK.exec(url)?.[1] ?? ''));
+    // The system's apps would call or write from the user's personal number or address.
+    if (address) setAddressMenu({ address, isVisible: true });
+    else openExternalUrl(url);
+  }
+
+  return (
+    <>
+      <HtmlView html={html} title="Formatted email" style={styles.html} onLinkPress={openLink} />
+      <AddressMenu
+        {...addressMenu}
+        onClose={() => setAddressMenu({ ...addressMenu, isVisible: false })}
+      />
+    </>
+  );
+}
 
 function FormattedBody({ itemId }: { itemId: string }): ReactNode {
   const [remoteImages, setRemoteImages] = useState<'blocked' | 'allowed'>('blocked');
@@ -30,7 +57,7 @@ function FormattedBody({ itemId }: { itemId: string }): ReactNode {
           action={{ label: 'Show pictures', onPress: () => setRemoteImages('allowed') }}
         />
       )}
-      <HtmlView html={data.html} title="Formatted email" style={styles.html} />
+      <EmailDocument html={data.html} />
     </>
   );
 }
