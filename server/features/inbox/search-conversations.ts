@@ -9,14 +9,23 @@ import { ITEM_COLUMNS } from './item-store';
 import { toPage } from './paging';
 import { findMatches, type SearchQuery } from './search-matches';
 
+const EMPTY_PAGE: ConversationPage = {
+  conversations: [],
+  contacts: [],
+  excerpts: {},
+  nextCursor: null,
+};
+
 export async function searchConversations(
   db: Database,
   query: SearchQuery,
 ): Promise<ConversationPage> {
   const [firstToken] = tokenizeText(query.text);
-  if (!firstToken) return { conversations: [], contacts: [], excerpts: {}, nextCursor: null };
+  if (!firstToken) return EMPTY_PAGE;
 
   const { rows, nextCursor } = toPage(await findMatches(db, query), (row) => row.matchedAt);
+  if (rows.length === 0) return EMPTY_PAGE;
+
   const conversationIds = rows.map((row) => row.id);
   const itemIds = rows.flatMap((row) => row.itemId ?? []);
   const [conversations, contacts, items] = await Promise.all([

@@ -38,32 +38,55 @@ async function listActiveMonths(db: Database, workspaceId: string): Promise<stri
 
 /**
  * Returns the newest `limit` matches. A conversation appears once for each month in which it
- * matches. PostgreSQL reads `monthQueries` in order, and stops when it has enough rows.
+ * matches. PostgreSQL reads the months in order, and stops when it has enough rows.
  */
-async function findNewestMatches(
+async function findItemMatches(
   db: Database,
   { workspaceId, filter, text }: SearchQuery,
-  monthQueries: string[],
   limit: number,
 ): Promise<Match[]> {
-  const isSearched = sql`conversations.workspace_id = ${workspaceId} and ${SEARCH_PREDICATES[filter]}`;
-  const itemMatches = sql`
-    select conversation_id as id, occurred_at as matched_at, item_id
-    from unnest(${monthQueries}::tsquery[]) with ordinality as months (query, month_index), lateral (
-      select distinct on (conversation_id) conversation_id, occurred_at, id as item_id
-      from items where search_vector @@ query
-      order by conversation_id, occurred_at desc
-    ) as month_matches
-    where (select ${isSearched} from conversations where id = conversation_id)
-    order by month_index, occurred_at desc, conversation_id desc limit ${limit}`;
-  const contactMatches = sql`
-    select id, last_activity_at, null from contacts join conversations using (id)
-    where contacts.workspace_id = ${workspaceId} and ${matchesContactSearch(text)} and ${isSearched}
-    order by last_activity_at desc, id desc limit ${limit}`;
+  const tokens = tokenizeText(text);
+  const months = await listActiveMonths(db, workspaceId);
+  const monthQueries = months.map((month) => buildSearchQuery(workspaceId, month, tokens));
   const { rows } = await sql<Match>`
-    (${itemMatches}) union all (${contactMatches})
-    order by matched_at desc, id desc, item_id limit ${limit}`.execute(db);
+    select id, matched_at, (
+      select id from items
+      where conversation_id = matches.id and occurred_at = matched_at and search_vector @@ query
+      limit 1
+    ) as item_id
+    from unnest(${monthQueries}::tsquery[]) with ordinality as months (query, month_index), lateral (
+      select conversation_id as id, max(occurred_at) as matched_at
+      from items where search_vector @@ query group by conversation_id
+    ) as matches
+    where (
+      select workspace_id = ${workspaceId} and ${SEARCH_PREDICATES[filter]}
+      from conversations where id = matches.id
+    )
+    order by month_index, matched_at desc, id desc limit ${limit}`.execute(db);
   return rows;
+}
+
+async function findContactMatches(
+  db: Database,
+  { workspaceId, filter, text }: SearchQuery,
+  limit: number,
+): Promise<Match[]> {
+  const { rows } = await sql<Match>`
+    select id, last_activity_at as matched_at, null as item_id
+    from contacts join conversations using (id, workspace_id)
+    where workspace_id = ${workspaceId} and ${SEARCH_PREDICATES[filter]}
+      and ${matchesContactSearch(text)}
+    order by last_activity_at desc, id desc limit ${limit}`.execute(db);
+  return rows;
+}
+
+/** Timestamps and IDs have a fixed width, so the joined text sorts as PostgreSQL sorts the pair. */
+function getSortKey({ matchedAt, id }: Match): string {
+  return matchedAt + id;
+}
+
+function sortNewestFirst(matches: Match[]): Match[] {
+  return matches.toSorted((a, b) => getSortKey(b).localeCompare(getSortKey(a), 'en'));
 }
 
 function removeRepeatedConversations(matches: Match[]): Match[] {
@@ -76,21 +99,19 @@ function removeRepeatedConversations(matches: Match[]): Match[] {
 
 function removeEarlierPages(matches: Match[], cursor: string | undefined): Match[] {
   if (!cursor) return matches;
-  const [time, id] = decodePageCursor(cursor);
-  return matches.filter(
-    (match) => match.matchedAt < time || (match.matchedAt === time && match.id < id),
-  );
+  const cursorSortKey = decodePageCursor(cursor).join('');
+  return matches.filter((match) => getSortKey(match) < cursorSortKey);
 }
 
 /** Returns each conversation's newest match after the cursor: all, or more than a page holds. */
 export async function findMatches(db: Database, query: SearchQuery): Promise<Match[]> {
-  const tokens = tokenizeText(query.text);
-  const months = await listActiveMonths(db, query.workspaceId);
-  const monthQueries = months.map((month) => buildSearchQuery(query.workspaceId, month, tokens));
-
   for (let limit = 2 * PAGE_QUERY_LIMIT; ; limit *= LIMIT_GROWTH_FACTOR) {
-    const rows = await findNewestMatches(db, query, monthQueries, limit);
-    const matches = removeEarlierPages(removeRepeatedConversations(rows), query.cursor);
-    if (matches.length >= PAGE_QUERY_LIMIT || rows.length < limit) return matches;
+    const matchLists = await Promise.all([
+      findItemMatches(db, query, limit),
+      findContactMatches(db, query, limit),
+    ]);
+    const newestMatches = sortNewestFirst(matchLists.flat()).slice(0, limit);
+    const matches = removeEarlierPages(removeRepeatedConversations(newestMatches), query.cursor);
+    if (matches.length >= PAGE_QUERY_LIMIT || newestMatches.length < limit) return matches;
   }
 }
