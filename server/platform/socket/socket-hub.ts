@@ -18,6 +18,7 @@ import {
 import { announceSequences, pingConnections } from './heartbeat';
 import type { Device, Lane } from './lane';
 import { createLaneRouter } from './lane-router';
+import { scheduleBatches } from './schedule-batches';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
@@ -55,10 +56,16 @@ export function createSocketHub(
 
   bus.subscribe((event) => deliverBusEvent(registry, event));
 
-  const heartbeatTimer = setInterval(() => {
-    pingConnections(registry.listAll());
-    backgroundTasks.start('socket-heartbeat', () => announceSequences(db, registry.listAll()));
-  }, HEARTBEAT_INTERVAL_MS).unref();
+  function sendHeartbeats(connections: Connection[]): void {
+    if (isClosed) return;
+    pingConnections(connections);
+    backgroundTasks.start('socket-heartbeat', () => announceSequences(db, connections));
+  }
+
+  const heartbeatTimer = setInterval(
+    () => scheduleBatches(registry.listAll(), sendHeartbeats),
+    HEARTBEAT_INTERVAL_MS,
+  ).unref();
 
   async function openConnection(socket: WebSocket, device: Device): Promise<void> {
     const connection: Connection = {
