@@ -1,8 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
-import { dictionary } from '@zxcvbn-ts/language-common';
 import { createFieldError } from '../../platform/http/api-error';
 
-const COMMON_PASSWORDS = new Set(dictionary['passwords-common']);
 const REPEATED_PATTERN = /^(.{1,4})\1+$/;
 
 // Keyboards differ in how they encode accented characters.
@@ -10,9 +8,15 @@ function normalizePassword(password: string): string {
   return password.normalize('NFKC');
 }
 
+async function isCommonPassword(password: string): Promise<boolean> {
+  // Imported on first use, because the dictionary adds about 10 MB to the process.
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  return dictionary['passwords-common'].includes(password.toLowerCase());
+}
+
 /** Returns the argon2id hash. Throws a 400 ApiError for `field` if the password is a common one. */
 export async function hashNewPassword(password: string, field: string): Promise<string> {
-  if (COMMON_PASSWORDS.has(password.toLowerCase()) || REPEATED_PATTERN.test(password)) {
+  if (REPEATED_PATTERN.test(password) || (await isCommonPassword(password))) {
     throw createFieldError(
       field,
       'That password is too common. Choose one that is harder to guess.',

@@ -25,7 +25,8 @@ export async function prepareLogo(
     );
   }
   // The app crops to a square. Any other shape is padded, so that no part of the logo is lost.
-  const content = await openImage(await readFile(db, upload.id))
+  const image = await openImage(await readFile(db, upload.id));
+  const content = await image
     .resize(LOGO_SIZE_PX, LOGO_SIZE_PX, { fit: 'contain', background: 'transparent' })
     .png()
     .toBuffer();

@@ -2,7 +2,7 @@ import { LIMITS } from '@inbox/core/limits';
 import { removeInvisibleCharacters } from '@inbox/core/rules/phone-numbers';
 import { toSingleLine, toStorableText } from '@inbox/core/rules/storable-text';
 import { fileTypeFromBuffer } from 'file-type';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 
 const THUMBNAIL_SIZE_PX = 640;
 const MAX_NAME_LENGTH = 255;
@@ -23,7 +23,9 @@ export function isDecodableImageType(contentType: string): boolean {
 }
 
 /** Opens an image with the pixel limit and its EXIF orientation applied. */
-export function openImage(content: Buffer): Sharp {
+export async function openImage(content: Buffer): Promise<Sharp> {
+  // Imported on first use, because libvips adds about 20 MB to the process.
+  const { default: sharp } = await import('sharp');
   return sharp(content, {
     limitInputPixels: LIMITS.imagePixels,
     autoOrient: true,
@@ -32,8 +34,9 @@ export function openImage(content: Buffer): Sharp {
 }
 
 /** Returns a JPEG whose longer side is at most `sizePx`. */
-export function resizeToJpeg(content: Buffer, sizePx: number): Promise<Buffer> {
-  return openImage(content)
+export async function resizeToJpeg(content: Buffer, sizePx: number): Promise<Buffer> {
+  const image = await openImage(content);
+  return image
     .resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg()
@@ -41,8 +44,9 @@ export function resizeToJpeg(content: Buffer, sizePx: number): Promise<Buffer> {
 }
 
 async function decodeImage(content: Buffer): Promise<PreparedFile['image']> {
+  const image = await openImage(content);
   try {
-    const { autoOrient } = await openImage(content).metadata();
+    const { autoOrient } = await image.metadata();
     return { ...autoOrient, thumbnail: await resizeToJpeg(content, THUMBNAIL_SIZE_PX) };
   } catch {
     // The file is still stored, and can be downloaded by name.
