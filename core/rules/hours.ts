@@ -36,8 +36,15 @@ export function hasValidSecondWindow({ open, start, end, secondWindow }: Busines
   return start < end && end <= secondWindow.start && !isAllDay(secondWindow);
 }
 
+function isAlwaysOpen({ days, holidays }: Schedule): boolean {
+  return holidays.length === 0 && days.every((day) => day.open && isAllDay(day));
+}
+
 /** Start is inclusive and end exclusive. An overnight window stops at a closed day's midnight. */
 export function isOpenAt(schedule: Schedule, instant: Date): boolean {
+  // The default schedule needs no time zone conversion, which is slow.
+  if (isAlwaysOpen(schedule)) return true;
+
   const localTime = toLocalTime(schedule, instant);
   const time = localTime.toFormat('HH:mm');
   const windows = getOpeningWindows(schedule, localTime);

@@ -1,7 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { memoize } from '../memoize';
 import { normalizeUnicode } from './normalize-unicode';
 
 const DEFAULT_REGION = 'US';
+const E164_FORMAT = /^\+\d{1,15}$/;
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const WITHHELD_SENDER = /^(|anonymous|private|restricted|unavailable|unknown|withheld)$/i;
 
@@ -20,11 +22,18 @@ export function decodePercentEscapes(text: string): string {
   );
 }
 
-/** Returns the E.164 form of a typed or pasted number, or null unless it is exactly one number. */
-export function parsePhoneNumber(typed: string): string | null {
-  const text = decodePercentEscapes(removeInvisibleCharacters(typed));
+function parseValidNumber(text: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_REGION);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+// Several rules check the same stored number. Other input is not cached, since it can be any length.
+const parseE164Number = memoize(parseValidNumber);
+
+/** Returns the E.164 form of a typed or pasted number, or null unless it is exactly one number. */
+export function parsePhoneNumber(typed: string): string | null {
+  if (E164_FORMAT.test(typed)) return parseE164Number(typed);
+  return parseValidNumber(decodePercentEscapes(removeInvisibleCharacters(typed)));
 }
 
 /** Returns the stored form of a carrier's sender: E.164, a short code, a name or WITHHELD_ADDRESS. */

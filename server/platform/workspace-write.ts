@@ -1,6 +1,7 @@
 import type { Tombstone } from '@inbox/core/contract/sync';
 import type { ServerContext } from './context';
 import type { Database, Row } from './db/database';
+import { defineQuery } from './db/define-query';
 import { createNotFoundError } from './http/api-error';
 
 /** A transaction that holds its workspace's lock. It must make no network call. */
@@ -16,6 +17,27 @@ export interface WorkspaceWrite {
   afterCommit: (task: () => unknown) => void;
 }
 
+interface WriteSteps<Prepared, State, Result> {
+  /** Runs before the lock, so that a slow insert, such as a large file, does not delay calls. */
+  prepare: (tx: Database) => Promise<Prepared>;
+  /** Runs under the lock. Its first statements share the round trip that takes the lock. */
+  read: (tx: Database) => Promise<State>;
+  apply: (write: WorkspaceWrite, state: State, prepared: Prepared) => Promise<Result>;
+}
+
+const incrementSequence = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
+  db
+    .updateTable('workspaces')
+    .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
+    .where('id', '=', workspaceId)
+    .returningAll(),
+);
+
+/** The `prepare` or `read` step of a write that needs none. */
+export function skipStep(): Promise<void> {
+  return Promise.resolve();
+}
+
 /**
  * The one write path for workspace data. Incrementing the workspace's counter takes its row lock,
  * which makes sequences follow commit order and serializes check-then-write rules.
@@ -25,28 +47,27 @@ export function writeWorkspace<Result>(
   workspaceId: string,
   operation: (write: WorkspaceWrite) => Promise<Result>,
 ): Promise<Result> {
-  return prepareAndWriteWorkspace(context, workspaceId, () => Promise.resolve(), operation);
+  return writeWorkspaceInSteps(context, workspaceId, {
+    prepare: skipStep,
+    read: skipStep,
+    apply: (write) => operation(write),
+  });
 }
 
-/**
- * `writeWorkspace` that first runs `prepare` in the same transaction without the lock, so that a
- * slow insert, such as a large file, does not delay the workspace's calls.
- */
-export async function prepareAndWriteWorkspace<Prepared, Result>(
+/** `writeWorkspace` for arrivals, with a shorter lock. All steps run in one transaction. */
+export async function writeWorkspaceInSteps<Prepared, State, Result>(
   context: ServerContext,
   workspaceId: string,
-  prepare: (tx: Database) => Promise<Prepared>,
-  operation: (write: WorkspaceWrite, prepared: Prepared) => Promise<Result>,
+  { prepare, read, apply }: WriteSteps<Prepared, State, Result>,
 ): Promise<Result> {
   const afterCommitTasks: (() => unknown)[] = [];
   const result = await context.db.runPipelinedTransaction('write', async (tx) => {
     const prepared = await prepare(tx);
-    const workspace = await tx
-      .updateTable('workspaces')
-      .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
-      .where('id', '=', workspaceId)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => createNotFoundError('business'));
+    const [[workspace], state] = await Promise.all([
+      incrementSequence(tx, { workspaceId }),
+      read(tx),
+    ]);
+    if (!workspace) throw createNotFoundError('business');
     const { sequence } = workspace;
     afterCommitTasks.push(() => context.bus.publish({ type: 'sequence', workspaceId, sequence }));
     const write: WorkspaceWrite = {
@@ -56,7 +77,7 @@ export async function prepareAndWriteWorkspace<Prepared, Result>(
       now: context.clock.now(),
       afterCommit: (task) => afterCommitTasks.push(task),
     };
-    return operation(write, prepared);
+    return apply(write, state, prepared);
   });
   for (const task of afterCommitTasks) context.backgroundTasks.start('after-commit', task);
   return result;

@@ -1,6 +1,7 @@
 import type { EmailAddress } from '@inbox/core/contract/addresses';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import { createNotFoundError } from '../../platform/http/api-error';
 
 /** An extra address works only on the Business plan, and on a custom domain only while verified. */
@@ -50,19 +51,22 @@ export async function listSenderAddresses(
   return [freeAddress, ...extraAddresses];
 }
 
+const selectAddressOwner = defineQuery((db, { address }: { address: string }) =>
+  db
+    .selectFrom('emailAddresses')
+    .innerJoin('workspaces', 'workspaces.id', 'emailAddresses.workspaceId')
+    .leftJoin('domains', 'domains.id', 'emailAddresses.domainId')
+    .select('workspaces.id')
+    .where('address', '=', address)
+    .where(isActiveAddress),
+);
+
 /** Returns the workspace that receives mail for `address` now, or null if none does. */
 export async function findWorkspaceIdByAddress(
   db: Database,
   address: string,
 ): Promise<string | null> {
-  const row = await db
-    .selectFrom('emailAddresses')
-    .innerJoin('workspaces', 'workspaces.id', 'emailAddresses.workspaceId')
-    .leftJoin('domains', 'domains.id', 'emailAddresses.domainId')
-    .select('workspaces.id')
-    .where('address', '=', address.toLowerCase())
-    .where(isActiveAddress)
-    .executeTakeFirst();
+  const [row] = await selectAddressOwner(db, { address: address.toLowerCase() });
   return row?.id ?? null;
 }
 

@@ -9,6 +9,7 @@ import { waitUntil } from '../../../test/support/wait-until';
 import { HOUR_MS } from '../../platform/time';
 import { writeWorkspace } from '../../platform/workspace-write';
 import { findOrCreateContact } from '../contacts/contact-store';
+import { getBusinessHours } from '../hours/business-hours';
 import { insertItem } from '../inbox/item-store';
 import { queueAutoReplyText } from '../texts/automatic-texts';
 
@@ -39,7 +40,8 @@ function receiveMissedCall(fromAddr = CUSTOMER_PHONE) {
     const contact = await findOrCreateContact(write, fromAddr);
     const call = { kind: 'call', direction: 'in', status: 'missed' } as const;
     const item = await insertItem(write, contact, { ...call, fromAddr, toAddr: business.number });
-    await queueAutoReplyText(server.context, write, { contact, item });
+    const hours = await getBusinessHours(write.tx, business.workspaceId);
+    await queueAutoReplyText(server.context, write, { contact, item, hours });
   });
 }
 

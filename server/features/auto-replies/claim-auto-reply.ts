@@ -5,10 +5,17 @@ import { formatBusyNotice, getBusyUntil } from '@inbox/core/rules/busy-period';
 import { isOpenAt } from '@inbox/core/rules/hours';
 import { isDialable } from '@inbox/core/rules/phone-numbers';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
-import { getBusinessHours } from '../hours/business-hours';
 import { claimSlot } from './reply-slots';
 
 const URGENT_INVITATION = "If it can't wait, reply URGENT.";
+
+export interface InboundEvent {
+  contact: Contact;
+  /** An inbound text, email, missed call or voicemail. */
+  item: Item;
+  /** Read in the same write. */
+  hours: BusinessHours;
+}
 
 function canReceiveTexts(contact: Contact, phone: string): boolean {
   return isDialable(phone) && !contact.optedOutPhones.includes(phone);
@@ -39,12 +46,11 @@ function chooseReplyText(write: WorkspaceWrite, hours: BusinessHours, item: Item
  */
 export async function claimAutoReply(
   write: WorkspaceWrite,
-  contact: Contact,
-  item: Item,
+  { contact, item, hours }: InboundEvent,
 ): Promise<string | null> {
   const { tx, workspace } = write;
   if (workspace.planStatus === 'canceled' || isContactBlocked(contact)) return null;
-  const replyText = chooseReplyText(write, await getBusinessHours(tx, workspace.id), item);
+  const replyText = chooseReplyText(write, hours, item);
   if (replyText === '') return null;
 
   const slot = item.kind === 'email' ? 'email' : 'sms';

@@ -4,6 +4,7 @@ import { SECOND_MS } from '../../platform/time';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import type { CallEndReason } from '../../providers/call-control';
 import { findOrCreateContact, getContact } from '../contacts/contact-store';
+import { getBusinessHours } from '../hours/business-hours';
 import { scheduleArrivalAlert } from '../inbox/inbound-items';
 import { findItem, insertItem, updateItem } from '../inbox/item-store';
 import { queueAutoReplyText } from '../texts/automatic-texts';
@@ -49,6 +50,8 @@ export async function completeCallItem(
   } else if (call.direction === 'in') {
     const contact = await getContact(write.tx, call.workspaceId, item.conversationId);
     scheduleArrivalAlert(context, write, { contact, item });
-    if (!call.hasDeclineText) await queueAutoReplyText(context, write, { contact, item });
+    if (call.hasDeclineText) return;
+    const hours = await getBusinessHours(write.tx, call.workspaceId);
+    await queueAutoReplyText(context, write, { contact, item, hours });
   }
 }

@@ -1,9 +1,11 @@
 import { contactSchema, type Contact } from '@inbox/core/models/contact';
 import { isEmailAddress } from '@inbox/core/rules/contact-names';
 import { getContactSearchText } from '@inbox/core/rules/search';
-import { sql } from 'kysely';
+import { sql, type Expression, type Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
-import type { Database } from '../../platform/db/database';
+import type { Database, Row, Tables } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
+import { toExcludedColumns } from '../../platform/db/excluded-columns';
 import { createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 
@@ -36,22 +38,33 @@ export async function getContact(
   return contact;
 }
 
+export type ContactAddressKey = Pick<Row<'contactAddresses'>, 'workspaceId' | 'address'>;
+
+/** Returns a subquery for the ID of the contact that holds `address`. */
+export function buildContactIdQuery(
+  db: Database,
+  { workspaceId, address }: ContactAddressKey,
+): Expression<string> {
+  return db
+    .selectFrom('contactAddresses')
+    .select('contactId')
+    .where('workspaceId', '=', workspaceId)
+    .where('address', '=', address)
+    .$asScalar();
+}
+
+const selectContactByAddress = defineQuery((db, key: ContactAddressKey) =>
+  db.selectFrom('contacts').select(CONTACT_COLUMNS).where('id', '=', buildContactIdQuery(db, key)),
+);
+
 /** `address` is in stored form: a normalized sender or a lower-case email address. */
-export function findContactByAddress(
+export async function findContactByAddress(
   db: Database,
   workspaceId: string,
   address: string,
 ): Promise<Contact | undefined> {
-  const contactId = db
-    .selectFrom('contactAddresses')
-    .select('contactId')
-    .where('workspaceId', '=', workspaceId)
-    .where('address', '=', address);
-  return db
-    .selectFrom('contacts')
-    .select(CONTACT_COLUMNS)
-    .where('id', '=', contactId)
-    .executeTakeFirst();
+  const [contact] = await selectContactByAddress(db, { workspaceId, address });
+  return contact;
 }
 
 /** Returns the contacts that hold any of `addresses`, which are in stored form. */
@@ -70,6 +83,17 @@ export async function findContactsByAddresses(
   const contactIds = rows.map((row) => row.contactId);
   return findContacts(db, workspaceId, contactIds);
 }
+
+const upsertContact = defineQuery((db, row: Insertable<Tables['contacts']>) =>
+  db
+    .insertInto('contacts')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(row))),
+);
+
+const insertContactAddress = defineQuery((db, row: Row<'contactAddresses'>) =>
+  db.insertInto('contactAddresses').values(row),
+);
 
 /**
  * Inserts a contact, or replaces the whole contact `fields.id`. The caller must have checked that
@@ -92,21 +116,16 @@ export async function saveContact(
     sequence,
     updatedAt: now.toISOString(),
   };
-  const row = { ...contact, searchText: getContactSearchText(contact) };
-  await tx
-    .insertInto('contacts')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
-
-  if (fields.id)
-    await tx.deleteFrom('contactAddresses').where('contactId', '=', contact.id).execute();
-  const addressRows = [...contact.phones, ...contact.emails].map((address) => ({
-    workspaceId: workspace.id,
-    address,
-    contactId: contact.id,
-  }));
-  if (addressRows.length > 0) await tx.insertInto('contactAddresses').values(addressRows).execute();
+  const addresses = [...contact.phones, ...contact.emails];
+  await Promise.all([
+    upsertContact(tx, { ...contact, searchText: getContactSearchText(contact) }),
+    fields.id
+      ? tx.deleteFrom('contactAddresses').where('contactId', '=', contact.id).execute()
+      : null,
+    ...addresses.map((address) =>
+      insertContactAddress(tx, { workspaceId: workspace.id, address, contactId: contact.id }),
+    ),
+  ]);
   return contact;
 }
 

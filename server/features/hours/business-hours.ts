@@ -1,5 +1,6 @@
 import type { BusinessHours } from '@inbox/core/models/business-hours';
 import type { Database, Row } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import { markBusinessChanged, type WorkspaceWrite } from '../../platform/workspace-write';
 
 export async function insertDefaultHours(
@@ -26,12 +27,14 @@ export async function insertDefaultHours(
     .execute();
 }
 
-export function getBusinessHours(db: Database, workspaceId: string): Promise<BusinessHours> {
-  return db
-    .selectFrom('businessHours')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .executeTakeFirstOrThrow();
+const selectBusinessHours = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
+  db.selectFrom('businessHours').selectAll().where('workspaceId', '=', workspaceId),
+);
+
+export async function getBusinessHours(db: Database, workspaceId: string): Promise<BusinessHours> {
+  const [hours] = await selectBusinessHours(db, { workspaceId });
+  if (!hours) throw new Error(`Workspace ${workspaceId} has no business_hours row`);
+  return hours;
 }
 
 export async function updateBusinessHours(

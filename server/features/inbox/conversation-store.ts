@@ -1,6 +1,8 @@
 import { conversationSchema, type Conversation } from '@inbox/core/models/conversation';
 import * as v from 'valibot';
 import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
+import { toExcludedColumns } from '../../platform/db/excluded-columns';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
 import { createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
@@ -9,17 +11,29 @@ export const CONVERSATION_COLUMNS = Object.keys(
   conversationSchema.entries,
 ) as (keyof Conversation)[];
 
-export function findConversation(
+const selectConversation = defineQuery(
+  (db, { workspaceId, id }: Pick<ConversationRow, 'workspaceId' | 'id'>) =>
+    db
+      .selectFrom('conversations')
+      .selectAll()
+      .where('workspaceId', '=', workspaceId)
+      .where('id', '=', id),
+);
+
+const upsertConversation = defineQuery((db, row: ConversationRow) =>
+  db
+    .insertInto('conversations')
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(row))),
+);
+
+export async function findConversation(
   db: Database,
   workspaceId: string,
   conversationId: string,
 ): Promise<ConversationRow | undefined> {
-  return db
-    .selectFrom('conversations')
-    .selectAll()
-    .where('workspaceId', '=', workspaceId)
-    .where('id', '=', conversationId)
-    .executeTakeFirst();
+  const [conversation] = await selectConversation(db, { workspaceId, id: conversationId });
+  return conversation;
 }
 
 export async function getConversation(
@@ -37,11 +51,7 @@ export async function saveConversation(
   conversation: ConversationRow,
 ): Promise<Conversation> {
   const row = { ...conversation, sequence };
-  await tx
-    .insertInto('conversations')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-    .execute();
+  await upsertConversation(tx, row);
   // Parsing drops the columns that only the server uses.
   return v.parse(conversationSchema, row);
 }

@@ -4,6 +4,8 @@ import type { Item, ItemKind } from '@inbox/core/models/item';
 import { getContactName } from '@inbox/core/rules/contact-names';
 import { getItemSnippet } from '@inbox/core/rules/snippets';
 import type { ServerContext } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { sendAlert } from '../notifications/send-alert';
 
@@ -14,18 +16,23 @@ export const ALERT_TOPICS: Record<Exclude<ItemKind, 'note'>, Alert['topic']> = {
   email: 'email',
 };
 
-/** True if the workspace already holds an item with this `dedupeKey`. */
+const selectDeliveredItem = defineQuery(
+  (db, { workspaceId, dedupeKey }: { workspaceId: string; dedupeKey: Buffer }) =>
+    db
+      .selectFrom('items')
+      .select('id')
+      .where('workspaceId', '=', workspaceId)
+      .where('dedupeKey', '=', dedupeKey),
+);
+
+/** True if the workspace already holds an item with this `dedupeKey`. Call it under the lock. */
 export async function isDuplicateDelivery(
-  { tx, workspace }: WorkspaceWrite,
+  tx: Database,
+  workspaceId: string,
   dedupeKey: Buffer,
 ): Promise<boolean> {
-  const existing = await tx
-    .selectFrom('items')
-    .select('id')
-    .where('workspaceId', '=', workspace.id)
-    .where('dedupeKey', '=', dedupeKey)
-    .executeTakeFirst();
-  return existing !== undefined;
+  const items = await selectDeliveredItem(tx, { workspaceId, dedupeKey });
+  return items.length > 0;
 }
 
 interface Arrival {

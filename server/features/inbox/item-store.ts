@@ -1,13 +1,16 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { ITEM_DEFAULTS, itemSchema, type Item } from '@inbox/core/models/item';
+import type { Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
-import type { Database } from '../../platform/db/database';
+import type { Database, Tables } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
 import { createIdConflictError, createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findConversation, getConversation, saveConversation } from './conversation-store';
 import { applyItemState, applyNewItem, createConversation } from './conversation-summary';
 import { buildSearchVector } from './search-lexemes';
+import type { Timeline } from './timelines';
 
 export const ITEM_COLUMNS = Object.keys(itemSchema.entries) as (keyof Item)[];
 
@@ -57,14 +60,24 @@ export async function getItem(db: Database, workspaceId: string, itemId: string)
   return item;
 }
 
-/** Appends an item to the contact's timeline. Without `occurredAt` it becomes the newest item. */
-export async function insertItem(
+const insertItemRow = defineQuery((db, row: Insertable<Tables['items']>) =>
+  db
+    .insertInto('items')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id'),
+);
+
+/**
+ * Adds an item to a timeline that was read in the same write. Without `occurredAt` it becomes the
+ * newest item. Its statements start at once, so a later one in the pipeline may refer to the item.
+ */
+export async function appendItem(
   write: WorkspaceWrite,
-  contact: Contact,
+  { contact, conversation }: Timeline,
   newItem: NewItem,
 ): Promise<Item> {
   const { tx, workspace, sequence, now } = write;
-  const conversation = await findConversation(tx, workspace.id, contact.id);
   const {
     id = generateId(),
     occurredAt = getNextOccurredAt(conversation, now),
@@ -82,21 +95,27 @@ export async function insertItem(
   };
 
   const summary = applyNewItem(conversation ?? createConversation(contact, item), item);
-  await Promise.all([
+  const [, insertedRows] = await Promise.all([
     saveConversation(write, summary),
-    tx
-      .insertInto('items')
-      .values({
-        ...toItemValues(workspace.id, item),
-        workspaceId: workspace.id,
-        dedupeKey,
-        sendKey,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirstOrThrow(() => createIdConflictError()),
+    insertItemRow(tx, {
+      ...toItemValues(workspace.id, item),
+      workspaceId: workspace.id,
+      dedupeKey,
+      sendKey,
+    }),
   ]);
+  if (insertedRows.length === 0) throw createIdConflictError();
   return item;
+}
+
+/** Reads the contact's conversation, then calls `appendItem`. */
+export async function insertItem(
+  write: WorkspaceWrite,
+  contact: Contact,
+  newItem: NewItem,
+): Promise<Item> {
+  const conversation = await findConversation(write.tx, write.workspace.id, contact.id);
+  return appendItem(write, { contact, conversation }, newItem);
 }
 
 /** Changes an item that was read in the same write, and its conversation's summary. */

@@ -2,6 +2,7 @@ import type { Alert } from '@inbox/core/models/alert';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 
 export interface SubscribedDevice {
   deviceId: string;
@@ -9,20 +10,24 @@ export interface SubscribedDevice {
   pushToken: string | null;
 }
 
+const selectSubscribedDevices = defineQuery(
+  (db, { workspaceId, topic }: { workspaceId: string; topic: Alert['topic'] }) =>
+    db
+      .selectFrom('members')
+      .innerJoin('sessions', 'sessions.userId', 'members.userId')
+      .select(['sessions.id as deviceId', 'members.id as memberId', 'pushToken'])
+      .where('workspaceId', '=', workspaceId)
+      .where('status', '=', 'active')
+      .where(sql<boolean>`${topic} != all(muted_topics)`),
+);
+
 /** Returns every device of the active members who have not turned `topic` off. */
 export function listSubscribedDevices(
   db: Database,
   workspaceId: string,
   topic: Alert['topic'],
 ): Promise<SubscribedDevice[]> {
-  return db
-    .selectFrom('members')
-    .innerJoin('sessions', 'sessions.userId', 'members.userId')
-    .select(['sessions.id as deviceId', 'members.id as memberId', 'pushToken'])
-    .where('workspaceId', '=', workspaceId)
-    .where('status', '=', 'active')
-    .where(sql<boolean>`${topic} != all(muted_topics)`)
-    .execute();
+  return selectSubscribedDevices(db, { workspaceId, topic });
 }
 
 /** Best effort: call it after the commit. One device's failure does not affect the others. */

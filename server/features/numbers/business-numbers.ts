@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { defineJob, enqueueJob } from '../../platform/jobs/jobs';
 import { addMilliseconds, DAY_MS } from '../../platform/time';
@@ -40,12 +41,12 @@ export async function getBusinessNumber(db: Database, workspaceId: string): Prom
   return e164;
 }
 
+const selectNumberOwner = defineQuery((db, { e164 }: { e164: string }) =>
+  db.selectFrom('phoneNumbers').select('workspaceId').where('e164', '=', e164),
+);
+
 export async function findWorkspaceIdByNumber(db: Database, e164: string): Promise<string | null> {
-  const row = await db
-    .selectFrom('phoneNumbers')
-    .select('workspaceId')
-    .where('e164', '=', e164)
-    .executeTakeFirst();
+  const [row] = await selectNumberOwner(db, { e164 });
   return row?.workspaceId ?? null;
 }
 

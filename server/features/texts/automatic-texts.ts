@@ -1,17 +1,10 @@
-import type { Contact } from '@inbox/core/models/contact';
 import type { Item } from '@inbox/core/models/item';
 import type { ServerContext } from '../../platform/context';
 import { consumeQuota } from '../../platform/quotas';
 import { DAY_MS } from '../../platform/time';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
-import { claimAutoReply } from '../auto-replies/claim-auto-reply';
+import { claimAutoReply, type InboundEvent } from '../auto-replies/claim-auto-reply';
 import { queueOutboundItem } from '../inbox/send-queue';
-
-export interface InboundEvent {
-  contact: Contact;
-  /** An inbound text, missed call or voicemail. */
-  item: Item;
-}
 
 export function queueAutomaticText(
   write: WorkspaceWrite,
@@ -33,7 +26,7 @@ export async function queueAutoReplyText(
   write: WorkspaceWrite,
   event: InboundEvent,
 ): Promise<void> {
-  const body = await claimAutoReply(write, event.contact, event.item);
+  const body = await claimAutoReply(write, event);
   // A separate counter, so that a flood of inbound texts cannot use up the members' own sends.
   const quota = {
     key: `auto-reply:sms:${write.workspace.id}`,

@@ -1,11 +1,11 @@
 import type { Item } from '@inbox/core/models/item';
 import { parseSmsKeyword } from '@inbox/core/rules/sms-keywords';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
+import type { InboundEvent } from '../auto-replies/claim-auto-reply';
 import { claimSlot } from '../auto-replies/reply-slots';
 import { saveContact } from '../contacts/contact-store';
-import { getBusinessHours } from '../hours/business-hours';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
-import { queueAutomaticText, type InboundEvent } from './automatic-texts';
+import { queueAutomaticText } from './automatic-texts';
 
 const OPT_OUT_CONFIRMATION =
   "You've been unsubscribed and will get no more texts from this number. Reply START to get them again.";
@@ -60,12 +60,11 @@ export async function applyConsentKeyword(
 /** Flags the conversation for an URGENT text, at most once in 12 hours. Returns true if it did. */
 export async function applyUrgentKeyword(
   write: WorkspaceWrite,
-  { contact, item }: InboundEvent,
+  { contact, item, hours }: InboundEvent,
 ): Promise<boolean> {
   if (parseSmsKeyword(item.body ?? '') !== 'urgent') return false;
-  const { urgentEnabled } = await getBusinessHours(write.tx, write.workspace.id);
   const conversation = await getConversation(write, item.conversationId);
-  if (!urgentEnabled || conversation.isBlocked) return false;
+  if (!hours.urgentEnabled || conversation.isBlocked) return false;
   if (
     !(await claimSlot(write.tx, {
       contactId: contact.id,

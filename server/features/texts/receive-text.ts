@@ -7,12 +7,18 @@ import { prepareFile, type PreparedFile } from '../../platform/files/prepare-fil
 import { assertPlanNotCanceled } from '../../platform/http/access';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { computeSha256 } from '../../platform/secrets';
-import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
-import { createUnnamedContact, findContactByAddress } from '../contacts/contact-store';
+import {
+  skipStep,
+  writeWorkspaceInSteps,
+  type WorkspaceWrite,
+} from '../../platform/workspace-write';
+import type { InboundEvent } from '../auto-replies/claim-auto-reply';
+import { getBusinessHours } from '../hours/business-hours';
 import { isDuplicateDelivery, scheduleArrivalAlert } from '../inbox/inbound-items';
-import { insertItem } from '../inbox/item-store';
+import { appendItem } from '../inbox/item-store';
+import { createTimeline, findTimeline } from '../inbox/timelines';
 import { findWorkspaceIdByNumber } from '../numbers/business-numbers';
-import { queueAutoReplyText, type InboundEvent } from './automatic-texts';
+import { queueAutoReplyText } from './automatic-texts';
 import { applyConsentKeyword, applyUrgentKeyword } from './keywords';
 import { assertMediaSize } from './media';
 
@@ -58,27 +64,34 @@ export async function receiveText(
   const dedupeKey = computeDedupeKey(sms, webhookId);
   const files = await prepareMedia(sms);
 
-  await writeWorkspace(context, workspaceId, async (write) => {
-    const [isDuplicate, knownContact] = await Promise.all([
-      isDuplicateDelivery(write, dedupeKey),
-      findContactByAddress(write.tx, workspaceId, fromAddr),
-    ]);
-    if (isDuplicate) return;
-    assertPlanNotCanceled(write.workspace);
-    const attachments: Attachment[] = [];
-    for (const file of files) attachments.push(await storeFile(write.tx, workspaceId, file));
-    const contact = knownContact ?? (await createUnnamedContact(write, fromAddr));
-    const item = await insertItem(write, contact, {
-      kind: 'sms',
-      direction: 'in',
-      status: 'received',
-      occurredAt: sms.received_at,
-      fromAddr,
-      toAddr,
-      body: sms.body,
-      attachments,
-      dedupeKey,
-    });
-    await respondToText(context, write, { contact, item });
+  await writeWorkspaceInSteps(context, workspaceId, {
+    prepare: skipStep,
+    read: (tx) =>
+      Promise.all([
+        isDuplicateDelivery(tx, workspaceId, dedupeKey),
+        findTimeline(tx, workspaceId, fromAddr),
+      ]),
+    async apply(write, [isDuplicate, knownTimeline]) {
+      if (isDuplicate) return;
+      assertPlanNotCanceled(write.workspace);
+      const attachments: Attachment[] = [];
+      for (const file of files) attachments.push(await storeFile(write.tx, workspaceId, file));
+      const timeline = knownTimeline ?? (await createTimeline(write, fromAddr));
+      const [item, hours] = await Promise.all([
+        appendItem(write, timeline, {
+          kind: 'sms',
+          direction: 'in',
+          status: 'received',
+          occurredAt: sms.received_at,
+          fromAddr,
+          toAddr,
+          body: sms.body,
+          attachments,
+          dedupeKey,
+        }),
+        getBusinessHours(write.tx, workspaceId),
+      ]);
+      await respondToText(context, write, { contact: timeline.contact, item, hours });
+    },
   });
 }

@@ -1,8 +1,8 @@
+import { memoize } from '@inbox/core/memoize';
 import type pg from 'pg';
 import { computeSha256 } from '../secrets';
 import { getErrorCode } from '../startup-error';
 import { toCamelCase } from './identifier-case';
-import { memoize } from '../memoize';
 
 // The best plan for LIKE depends on the pattern, and each length of an IN list is another statement.
 const UNPREPARED_STATEMENT = / like | in \(\$/;

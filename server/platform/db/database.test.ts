@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { createTestDatabase } from '../../../test/support/test-database';
 import { createLogger } from '../logger';
 import { connectDatabase, type Database, type DatabasePool } from './database';
+import { defineQuery } from './define-query';
 
 let db: DatabasePool;
 let dropDatabase: () => Promise<void>;
@@ -44,6 +45,41 @@ test.each(['2027-01-08T19:46:44.000Z', '2027-01-08T19:46:44.100Z', '1970-01-01T0
     expect(rows).toEqual([{ instant }]);
   },
 );
+
+describe('defineQuery', () => {
+  function defineEchoQuery() {
+    const buildQuery = jest.fn((tx: Database, params: { first?: string; second?: string }) =>
+      tx.selectNoFrom(sql`array[${sql.join([...Object.values(params), 'constant'])}]`.as('texts')),
+    );
+    return { buildQuery, runQuery: defineQuery(buildQuery) };
+  }
+
+  test('binds the values of each call', async () => {
+    const { runQuery } = defineEchoQuery();
+    await runQuery(db, { first: 'a', second: 'b' });
+
+    expect(await runQuery(db, { first: 'c', second: 'd' })).toEqual([
+      { texts: ['c', 'd', 'constant'] },
+    ]);
+  });
+
+  test('builds the query once for calls with the same properties', async () => {
+    const { buildQuery, runQuery } = defineEchoQuery();
+    await runQuery(db, { first: 'a' });
+    await runQuery(db, { first: 'b' });
+
+    expect(buildQuery).toHaveBeenCalledTimes(1);
+  });
+
+  test('omits an undefined property that an earlier call defined', async () => {
+    const { runQuery } = defineEchoQuery();
+    await runQuery(db, { first: 'a', second: 'b' });
+
+    expect(await runQuery(db, { first: undefined, second: 'b' })).toEqual([
+      { texts: ['b', 'constant'] },
+    ]);
+  });
+});
 
 describe('a pipelined transaction', () => {
   test('runs concurrent statements in the order of their calls', async () => {

@@ -1,3 +1,4 @@
+import { memoize } from '@inbox/core/memoize';
 import {
   Kysely,
   PostgresDialect,
@@ -8,7 +9,6 @@ import {
 import type { Connection } from './connection';
 import type { Database } from './database';
 import { toSnakeCase } from './identifier-case';
-import { memoize } from '../memoize';
 
 const getStoredName = memoize(toSnakeCase);
 
@@ -19,9 +19,12 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
   }
 }
 
+// Each transaction has its own Kysely instance, and a new compiler binds about 100 methods.
+const sharedCompiler = new SnakeCaseCompiler();
+
 class SnakeCaseDialect extends PostgresDialect {
   override createQueryCompiler(): QueryCompiler {
-    return new SnakeCaseCompiler();
+    return sharedCompiler;
   }
 }
 

@@ -2,9 +2,10 @@ import { buffer } from 'node:stream/consumers';
 import { MEGABYTE } from '@inbox/core/limits';
 import { getFileUrl } from '@inbox/core/models/file-urls';
 import type { Attachment } from '@inbox/core/models/item';
-import { sql } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
-import type { Database } from '../db/database';
+import type { Database, Tables } from '../db/database';
+import { defineQuery } from '../db/define-query';
 import type { PreparedFile } from './prepare-file';
 
 const READ_CHUNK_BYTES = MEGABYTE;
@@ -14,6 +15,10 @@ interface StoreOptions {
   /** The file is deleted after this time unless `retainFiles` is called first. */
   expiresAt?: Date;
 }
+
+const insertFileRow = defineQuery((db, row: Insertable<Tables['files']>) =>
+  db.insertInto('files').values(row),
+);
 
 export async function storeFile(
   db: Database,
@@ -25,24 +30,24 @@ export async function storeFile(
   const thumbnailId = generateId();
   const image = file.image && { width: file.image.width, height: file.image.height, thumbnailId };
   const metadata = { id, name, contentType, size: content.length };
-  await db
-    .insertInto('files')
-    .values({ ...metadata, workspaceId, content, expiresAt, image: image && JSON.stringify(image) })
-    .execute();
+  await insertFileRow(db, {
+    ...metadata,
+    workspaceId,
+    content,
+    expiresAt,
+    image: image && JSON.stringify(image),
+  });
   if (file.image) {
     const { thumbnail } = file.image;
-    await db
-      .insertInto('files')
-      .values({
-        id: thumbnailId,
-        parentId: id,
-        workspaceId,
-        name,
-        contentType: 'image/jpeg',
-        size: thumbnail.length,
-        content: thumbnail,
-      })
-      .execute();
+    await insertFileRow(db, {
+      id: thumbnailId,
+      parentId: id,
+      workspaceId,
+      name,
+      contentType: 'image/jpeg',
+      size: thumbnail.length,
+      content: thumbnail,
+    });
   }
   return { ...metadata, url: getFileUrl(id), image };
 }

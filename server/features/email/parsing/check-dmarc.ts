@@ -1,7 +1,7 @@
+import { memoize } from '@inbox/core/memoize';
 import type { DNSResolver } from 'mailauth';
 import { cacheAnswers } from '../../../platform/dns/cache-answers';
 import { createResolver } from '../../../platform/dns/resolver';
-import { memoize } from '../../../platform/memoize';
 import { awaitWithTimeout, SECOND_MS, systemClock } from '../../../platform/time';
 
 const CHECK_TIMEOUT_MS = 10 * SECOND_MS;

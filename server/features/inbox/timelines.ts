@@ -1,0 +1,40 @@
+import type { Contact } from '@inbox/core/models/contact';
+import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
+import type { ConversationRow } from '../../platform/db/tables/inbox';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
+import {
+  buildContactIdQuery,
+  createUnnamedContact,
+  findContactByAddress,
+  type ContactAddressKey,
+} from '../contacts/contact-store';
+
+/** The rows on which a new item depends. */
+export interface Timeline {
+  contact: Contact;
+  /** Undefined until the contact has an item. */
+  conversation: ConversationRow | undefined;
+}
+
+const selectConversationByAddress = defineQuery((db, key: ContactAddressKey) =>
+  db.selectFrom('conversations').selectAll().where('id', '=', buildContactIdQuery(db, key)),
+);
+
+/** Takes one round trip. Returns undefined if no contact holds `address`. */
+export async function findTimeline(
+  tx: Database,
+  workspaceId: string,
+  address: string,
+): Promise<Timeline | undefined> {
+  const [contact, [conversation]] = await Promise.all([
+    findContactByAddress(tx, workspaceId, address),
+    selectConversationByAddress(tx, { workspaceId, address }),
+  ]);
+  return contact && { contact, conversation };
+}
+
+/** The caller must have checked that no contact holds `address`. */
+export async function createTimeline(write: WorkspaceWrite, address: string): Promise<Timeline> {
+  return { contact: await createUnnamedContact(write, address), conversation: undefined };
+}
