@@ -63,6 +63,12 @@ describe('in a small inbox', () => {
     ).toEqual([]);
   });
 
+  test('returns only the matching conversations of a filter', async () => {
+    const { contacts } = await business.api.listConversations({ q: 'water hea', filter: 'unread' });
+
+    expect(contacts).toMatchObject([{ name: 'José O’Neil' }]);
+  });
+
   test.each(['heater', 'jose'])('%j finds nothing for another business', async (q) => {
     const otherBusiness = await server.createBusiness();
 
@@ -70,66 +76,70 @@ describe('in a small inbox', () => {
   });
 });
 
-test('pages through more matches than one page holds', async () => {
-  const business = await server.createBusiness();
-  const count = PAGE_SIZE + 5;
-  await insertInboundItems(
-    server,
-    business,
-    Array.from({ length: count }, (_, index) => ({
-      fromAddr: `+1415555${1000 + index}`,
-      body: 'leak',
-    })),
-  );
+// In a small inbox, "all" searches by month and any other filter searches by conversation.
+describe.each(['all', 'texts'] as const)('under the filter %j', (filter) => {
+  test('pages through more matches than one page holds', async () => {
+    const business = await server.createBusiness();
+    const count = PAGE_SIZE + 5;
+    await insertInboundItems(
+      server,
+      business,
+      Array.from({ length: count }, (_, index) => ({
+        fromAddr: `+1415555${1000 + index}`,
+        body: 'leak',
+      })),
+    );
 
-  const firstPage = await business.api.listConversations({ q: 'leak' });
-  const secondPage = await business.api.listConversations({
-    q: 'leak',
-    cursor: firstPage.nextCursor!,
+    const firstPage = await business.api.listConversations({ q: 'leak', filter });
+    const secondPage = await business.api.listConversations({
+      q: 'leak',
+      filter,
+      cursor: firstPage.nextCursor!,
+    });
+
+    expect(
+      new Set([...firstPage.conversations, ...secondPage.conversations].map(({ id }) => id)).size,
+    ).toBe(count);
   });
 
-  expect(
-    new Set([...firstPage.conversations, ...secondPage.conversations].map(({ id }) => id)).size,
-  ).toBe(count);
-});
+  test('finds a word that only an item of a much earlier month holds', async () => {
+    const business = await server.createBusiness();
+    await business.receiveText('The sump pump stopped', { received_at: '2020-01-01T00:00:00Z' });
+    await business.receiveText('Thanks');
 
-test('finds a word that only an item of a much earlier month holds', async () => {
-  const business = await server.createBusiness();
-  await business.receiveText('The sump pump stopped', { received_at: '2020-01-01T00:00:00Z' });
-  await business.receiveText('Thanks');
+    const { excerpts } = await business.api.listConversations({ q: 'sump', filter });
 
-  const { excerpts } = await business.api.listConversations({ q: 'sump' });
+    expect(Object.values(excerpts)).toEqual(['The sump pump stopped']);
+  });
 
-  expect(Object.values(excerpts)).toEqual(['The sump pump stopped']);
-});
+  test('orders conversations by their newest match across a month boundary', async () => {
+    const business = await server.createBusiness();
+    await insertInboundItems(server, business, [
+      { fromAddr: '+14155551001', body: 'leak', occurredAt: '2020-01-31T23:59:59.999Z' },
+      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-01-15T00:00:00.000Z' },
+      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-02-01T00:00:00.000Z' },
+      { fromAddr: '+14155551001', body: 'thanks', occurredAt: '2020-03-01T00:00:00.000Z' },
+    ]);
 
-test('orders conversations by their newest match across a month boundary', async () => {
-  const business = await server.createBusiness();
-  await insertInboundItems(server, business, [
-    { fromAddr: '+14155551001', body: 'leak', occurredAt: '2020-01-31T23:59:59.999Z' },
-    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-01-15T00:00:00.000Z' },
-    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-02-01T00:00:00.000Z' },
-    { fromAddr: '+14155551001', body: 'thanks', occurredAt: '2020-03-01T00:00:00.000Z' },
-  ]);
+    const { conversations } = await business.api.listConversations({ q: 'leak', filter });
 
-  const { conversations } = await business.api.listConversations({ q: 'leak' });
+    expect(conversations.map(({ snippet }) => snippet)).toEqual(['leak', 'thanks']);
+  });
 
-  expect(conversations.map(({ snippet }) => snippet)).toEqual(['leak', 'thanks']);
-});
+  test('looks past a conversation that matches in more months than two pages hold', async () => {
+    const business = await server.createBusiness();
+    const monthlyItems = Array.from({ length: 3 * PAGE_SIZE }, (_, monthIndex) => ({
+      fromAddr: '+14155551001',
+      body: 'leak',
+      occurredAt: new Date(Date.UTC(2010, monthIndex)).toISOString(),
+    }));
+    await insertInboundItems(server, business, [
+      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2009-01-01T00:00:00.000Z' },
+      ...monthlyItems,
+    ]);
 
-test('looks past a conversation that matches in more months than two pages hold', async () => {
-  const business = await server.createBusiness();
-  const monthlyItems = Array.from({ length: 3 * PAGE_SIZE }, (_, monthIndex) => ({
-    fromAddr: '+14155551001',
-    body: 'leak',
-    occurredAt: new Date(Date.UTC(2010, monthIndex)).toISOString(),
-  }));
-  await insertInboundItems(server, business, [
-    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2009-01-01T00:00:00.000Z' },
-    ...monthlyItems,
-  ]);
+    const { conversations } = await business.api.listConversations({ q: 'leak', filter });
 
-  const { conversations } = await business.api.listConversations({ q: 'leak' });
-
-  expect(conversations).toHaveLength(2);
+    expect(conversations).toHaveLength(2);
+  });
 });

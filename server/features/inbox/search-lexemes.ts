@@ -12,10 +12,13 @@ const PARTITION_KEY_LENGTH = 8;
 // Keeps the vector below PostgreSQL's 1 MB limit even if every token has its maximum length.
 const MAX_SEARCH_TOKEN_COUNT = 5000;
 
+export function getMonth(timestamp: string): string {
+  return timestamp.slice(0, 'yyyy-MM'.length);
+}
+
 /** `timestamp` is any instant of the month, as an ISO 8601 string in UTC. */
 function getPartitionKey(workspaceId: string, timestamp: string): string {
-  const month = timestamp.slice(0, 'yyyy-MM'.length);
-  return computeSha256(workspaceId + month)
+  return computeSha256(workspaceId + getMonth(timestamp))
     .toString('base64url')
     .slice(0, PARTITION_KEY_LENGTH);
 }

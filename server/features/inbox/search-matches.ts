@@ -5,9 +5,10 @@ import { matchesContactSearch } from '../contacts/contact-search';
 import { FILTER_PREDICATES } from './filter-predicates';
 import type { ConversationQuery } from './list-conversations';
 import { decodePageCursor, PAGE_QUERY_LIMIT } from './paging';
-import { buildSearchQuery } from './search-lexemes';
+import { buildSearchQuery, getMonth } from './search-lexemes';
 
 const LIMIT_GROWTH_FACTOR = 4;
+const NARROW_FILTER_ITEM_LIMIT = 5000;
 
 // Snoozing hides a conversation from the list, not from a search.
 const SEARCH_PREDICATES = { ...FILTER_PREDICATES, all: sql`not is_blocked` };
@@ -40,7 +41,7 @@ async function listActiveMonths(db: Database, workspaceId: string): Promise<stri
  * Returns the newest `limit` matches. A conversation appears once for each month in which it
  * matches. PostgreSQL reads the months in order, and stops when it has enough rows.
  */
-async function findItemMatches(
+async function findMatchesByMonth(
   db: Database,
   { workspaceId, filter, text }: SearchQuery,
   limit: number,
@@ -64,6 +65,49 @@ async function findItemMatches(
     )
     order by month_index, matched_at desc, id desc limit ${limit}`.execute(db);
   return rows;
+}
+
+/** Returns the newest `limit` matches. It reads each timeline backwards, up to its first match. */
+async function findMatchesByConversation(
+  db: Database,
+  { workspaceId, filter, text }: SearchQuery,
+  limit: number,
+): Promise<Match[]> {
+  const tokens = tokenizeText(text);
+  const months = await listActiveMonths(db, workspaceId);
+  const monthQueries = months.map((month) => buildSearchQuery(workspaceId, month, tokens));
+  const monthIndex = sql`array_position(${months.map(getMonth)}, to_char(occurred_at, 'YYYY-MM'))`;
+  const { rows } = await sql<Match>`
+    select id, matched_at, item_id
+    from conversations, lateral (
+      select id as item_id, occurred_at as matched_at from items
+      where conversation_id = conversations.id
+        and search_vector @@ (${monthQueries}::tsquery[])[${monthIndex}]
+      order by occurred_at desc limit 1
+    ) as matches
+    where workspace_id = ${workspaceId} and ${SEARCH_PREDICATES[filter]}
+    order by matched_at desc, id desc limit ${limit}`.execute(db);
+  return rows;
+}
+
+/**
+ * Tells whether the filter's conversations have few enough items to read them all. They may never
+ * fill a page, so `findMatchesByMonth` would read every match in the workspace.
+ */
+async function isNarrowFilter(
+  db: Database,
+  { workspaceId, filter }: SearchQuery,
+): Promise<boolean> {
+  if (filter === 'all') return false;
+  // The inner limit keeps PostgreSQL from replacing the index lookups with a hash join.
+  const { rows } = await sql`
+    select from conversations, lateral (
+      select from items where conversation_id = conversations.id
+      limit ${sql.lit(NARROW_FILTER_ITEM_LIMIT + 1)}
+    ) as timeline
+    where workspace_id = ${workspaceId} and ${SEARCH_PREDICATES[filter]}
+    order by last_activity_at desc offset ${sql.lit(NARROW_FILTER_ITEM_LIMIT)} limit 1`.execute(db);
+  return rows.length === 0;
 }
 
 async function findContactMatches(
@@ -105,6 +149,8 @@ function removeEarlierPages(matches: Match[], cursor: string | undefined): Match
 
 /** Returns each conversation's newest match after the cursor: all, or more than a page holds. */
 export async function findMatches(db: Database, query: SearchQuery): Promise<Match[]> {
+  const isNarrow = await isNarrowFilter(db, query);
+  const findItemMatches = isNarrow ? findMatchesByConversation : findMatchesByMonth;
   for (let limit = 2 * PAGE_QUERY_LIMIT; ; limit *= LIMIT_GROWTH_FACTOR) {
     const matchLists = await Promise.all([
       findItemMatches(db, query, limit),
