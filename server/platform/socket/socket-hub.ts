@@ -18,7 +18,7 @@ import {
 import { announceSequences, pingConnections } from './heartbeat';
 import type { Device, Lane } from './lane';
 import { createLaneRouter } from './lane-router';
-import { scheduleBatches } from './schedule-batches';
+import { startTimerWheel } from './timer-wheel';
 
 const AUTHENTICATION_TIMEOUT_MS = 10_000;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
@@ -57,15 +57,12 @@ export function createSocketHub(
   bus.subscribe((event) => deliverBusEvent(registry, event));
 
   function sendHeartbeats(connections: Connection[]): void {
-    if (isClosed) return;
     pingConnections(connections);
     backgroundTasks.start('socket-heartbeat', () => announceSequences(db, connections));
   }
 
-  const heartbeatTimer = setInterval(
-    () => scheduleBatches(registry.listAll(), sendHeartbeats),
-    HEARTBEAT_INTERVAL_MS,
-  ).unref();
+  // Sent together, the heartbeats of thousands of sockets would make requests queue.
+  const heartbeats = startTimerWheel(HEARTBEAT_INTERVAL_MS, sendHeartbeats);
 
   async function openConnection(socket: WebSocket, device: Device): Promise<void> {
     const connection: Connection = {
@@ -75,6 +72,7 @@ export function createSocketHub(
       laneConnections: new Map(),
     };
     registry.add(connection);
+    heartbeats.add(connection);
     socket.on('pong', () => {
       connection.isResponsive = true;
     });
@@ -88,6 +86,7 @@ export function createSocketHub(
     });
     socket.on('close', () => {
       registry.remove(connection);
+      heartbeats.remove(connection);
       if (!isClosed) laneRouter.dispatchDisconnect(connection);
     });
     // Read after registration, so that no write can fall between the two.
@@ -124,7 +123,7 @@ export function createSocketHub(
     getLane: laneRouter.getLane,
     close() {
       isClosed = true;
-      clearInterval(heartbeatTimer);
+      heartbeats.stop();
       for (const { socket } of registry.listAll()) socket.terminate();
     },
   };
