@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
+import { defineQuery } from '../../platform/db/define-query';
 import type { FindSession } from '../../platform/http/access';
 import { computeSha256, generateToken } from '../../platform/secrets';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../platform/time';
@@ -25,13 +26,9 @@ export async function createSession(
   return { token };
 }
 
-export function createSessionFinder({
-  db,
-  clock,
-}: Pick<ServerContext, 'db' | 'clock'>): FindSession {
-  return async (token) => {
-    const now = clock.now();
-    const row = await db
+const selectSession = defineQuery(
+  (db, { tokenHash, expiryCutoff }: { tokenHash: Buffer; expiryCutoff: string }) =>
+    db
       .selectFrom('sessions')
       .leftJoin('members', (join) =>
         join.onRef('members.userId', '=', 'sessions.userId').on('members.status', '=', 'active'),
@@ -46,9 +43,20 @@ export function createSessionFinder({
         'role',
         'planStatus',
       ])
-      .where('tokenHash', '=', computeSha256(token))
-      .where('lastUsedAt', '>', getExpiryCutoff(now))
-      .executeTakeFirst();
+      .where('tokenHash', '=', tokenHash)
+      .where('lastUsedAt', '>', expiryCutoff),
+);
+
+export function createSessionFinder({
+  db,
+  clock,
+}: Pick<ServerContext, 'db' | 'clock'>): FindSession {
+  return async (token) => {
+    const now = clock.now();
+    const [row] = await selectSession(db, {
+      tokenHash: computeSha256(token),
+      expiryCutoff: getExpiryCutoff(now),
+    });
     if (!row) return null;
 
     const { deviceId, userId, memberId, workspaceId, role, planStatus } = row;

@@ -4,23 +4,18 @@ import {
   type Changes,
 } from '@inbox/core/contract/sync';
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
-import { sql } from 'kysely';
 import type { Database, DatabasePool, Row } from '../../platform/db/database';
-import { CONTACT_COLUMNS, findContacts } from '../contacts/contact-store';
+import { findContacts } from '../contacts/contact-store';
 import { CONVERSATION_COLUMNS } from '../inbox/conversation-store';
 import { FILTER_PREDICATES } from '../inbox/filter-predicates';
 import { ITEM_COLUMNS } from '../inbox/item-store';
 import { getWorkspace } from '../workspaces/workspaces';
+import { findChangedRows } from './find-changed-rows';
 import { getHistoryId } from './get-history-id';
 import { loadBusiness } from './load-business';
 
-const MAX_DELTA_ROW_COUNT = 500;
-const TOMBSTONE_COLUMNS = ['entity', 'id', 'sequence', 'replacedById'] as const;
-
 // "unread" and "needs_reply" are included so that the app's badges count old conversations too.
 const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snoozed'];
-
-type ChangedRows = Pick<Changes, 'conversations' | 'contacts' | 'items' | 'tombstones'>;
 
 async function loadSnapshot(
   tx: Database,
@@ -57,37 +52,6 @@ async function loadSnapshot(
     items: items.filter((item) => conversationsById.has(item.conversationId)),
     tombstones: [],
   };
-}
-
-/** Returns null if a table has more changed rows than a delta may hold. */
-async function findChangedRows(
-  tx: Database,
-  workspaceId: string,
-  since: number,
-): Promise<ChangedRows | null> {
-  const limit = MAX_DELTA_ROW_COUNT + 1;
-  const changesOnly = sql`
-    where workspace_id = ${workspaceId} and sequence > ${since} order by sequence limit ${limit}`;
-  const contactQuery = tx.selectFrom('contacts').select(CONTACT_COLUMNS);
-  const [conversations, changedContacts, items, tombstones, unchangedContacts] = await Promise.all([
-    tx.selectFrom('conversations').select(CONVERSATION_COLUMNS).modifyEnd(changesOnly).execute(),
-    contactQuery.modifyEnd(changesOnly).execute(),
-    tx.selectFrom('items').select(ITEM_COLUMNS).modifyEnd(changesOnly).execute(),
-    tx.selectFrom('tombstones').select(TOMBSTONE_COLUMNS).modifyEnd(changesOnly).execute(),
-    contactQuery
-      .where(
-        'id',
-        '=',
-        sql<string>`any(array(select contact_id from conversations ${changesOnly}))`,
-      )
-      .where('sequence', '<=', since)
-      .execute(),
-  ]);
-  const isOverLimit = [conversations, changedContacts, items, tombstones].some(
-    (rows) => rows.length === limit,
-  );
-  if (isOverLimit) return null;
-  return { conversations, contacts: [...changedContacts, ...unchangedContacts], items, tombstones };
 }
 
 export function loadChanges(
