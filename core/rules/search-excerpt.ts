@@ -4,8 +4,11 @@ import { getItemText, SNIPPET_LENGTH } from './snippets';
 import { toSingleLine } from './storable-text';
 
 const LEADING_WORD_COUNT = 3;
+const ASCII_WORD = /^[A-Za-z0-9]+$/;
 
 export function matchesQueryToken(word: string, queryToken: string): boolean {
+  // A page of excerpts checks thousands of words, and most need no tokenizing.
+  if (ASCII_WORD.test(word)) return word.toLowerCase().startsWith(queryToken);
   return tokenizeText(word).some((token) => token.startsWith(queryToken));
 }
 
