@@ -4,9 +4,13 @@ import type { Environment } from '@inbox/server/settings';
 
 /** Runs the built server at `mainPath` as a child process, and records its output. */
 export function spawnServer(mainPath: string, environment: Environment) {
-  const child = spawn(process.execPath, ['--enable-source-maps', mainPath], {
-    env: { ...process.env, ...environment },
-  });
+  const child = spawn(
+    process.execPath,
+    ['--enable-source-maps', '--heap-growing-percent=50', mainPath],
+    {
+      env: { ...process.env, ...environment },
+    },
+  );
   const stdoutLines: string[] = [];
   const stderrLines: string[] = [];
   const exitCode = new Promise<number | null>((resolve) => child.once('close', resolve));

@@ -5,28 +5,30 @@ import { readZip } from '../../../test/support/read-zip';
 import { waitUntil } from '../../../test/support/wait-until';
 import { createZipStream } from './create-zip-stream';
 
+const BATCH_SIZE = 20;
+
 /** Generates `entryCount` entries on demand, and records how far it has been read. */
 function createEntrySource(entryCount: number, getContent: (index: number) => Buffer | string) {
   const progress = { startedCount: 0, isClosed: false };
   async function* generateContent(index: number) {
+    progress.startedCount += 1;
     yield getContent(index);
   }
-  async function* generateEntries() {
+  async function* generateEntryBatches() {
     try {
-      for (let index = 0; index < entryCount; index += 1) {
-        progress.startedCount += 1;
-        yield {
-          path: `${index}.bin`,
+      for (let start = 0; start < entryCount; start += BATCH_SIZE) {
+        yield Array.from({ length: Math.min(BATCH_SIZE, entryCount - start) }, (_, offset) => ({
+          path: `${start + offset}.bin`,
           modifiedAt: new Date(),
           shouldCompress: false,
-          content: generateContent(index),
-        };
+          content: generateContent(start + offset),
+        }));
       }
     } finally {
       progress.isClosed = true;
     }
   }
-  return { progress, entries: generateEntries() };
+  return { progress, entries: generateEntryBatches() };
 }
 
 test('writes every entry, empty ones included', async () => {

@@ -32,20 +32,22 @@ function listItemEntries(db: Database, workspaceId: string, item: ExportedItem):
   }));
 }
 
-async function* generateEntries(
+async function* generateEntryBatches(
   db: Database,
   workspace: Workspace,
   now: Date,
-): AsyncGenerator<ZipEntry> {
+): AsyncGenerator<ZipEntry[]> {
   const textEntry = { modifiedAt: now, shouldCompress: true };
-  yield { ...textEntry, path: 'contacts.vcf', content: generateVcards(db, workspace.id) };
-  yield {
-    ...textEntry,
-    path: 'history.csv',
-    content: generateHistoryCsv(readItemBatches(db, workspace)),
-  };
+  yield [
+    { ...textEntry, path: 'contacts.vcf', content: generateVcards(db, workspace.id) },
+    {
+      ...textEntry,
+      path: 'history.csv',
+      content: generateHistoryCsv(readItemBatches(db, workspace)),
+    },
+  ];
   for await (const items of readItemBatches(db, workspace, hasFiles)) {
-    yield* items.flatMap((item) => listItemEntries(db, workspace.id, item));
+    yield items.flatMap((item) => listItemEntries(db, workspace.id, item));
   }
 }
 
@@ -58,6 +60,6 @@ export async function exportBusiness(
   const localDate = DateTime.fromJSDate(now, { zone: workspace.timeZone }).toFormat('yyyy-MM-dd');
   return {
     fileName: `${toSafeFileName(workspace.name)}_${localDate}.zip`,
-    content: createZipStream(generateEntries(db, workspace, now)),
+    content: createZipStream(generateEntryBatches(db, workspace, now)),
   };
 }
