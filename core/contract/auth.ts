@@ -13,6 +13,8 @@ const accountSchema = v.object({
   deviceId: v.string(),
   /** Null until the user completes onboarding or accepts an invite. */
   membership: v.nullable(v.object({ memberId: v.string(), workspaceId: v.string() })),
+  /** The ISO codes of the countries that the server lets a business call and text. */
+  allowedCountries: v.array(v.string()),
 });
 
 export type Account = v.InferOutput<typeof accountSchema>;

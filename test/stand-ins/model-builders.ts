@@ -24,6 +24,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     email: 'rosa@example.com',
     deviceId: DEVICE_ID,
     membership: { memberId: MEMBER_ID, workspaceId: WORKSPACE_ID },
+    allowedCountries: ['US', 'CA'],
     ...overrides,
   };
 }

@@ -75,6 +75,7 @@ export function createAuthFeature(context: ServerContext): Feature {
             memberId: membership.memberId,
             workspaceId: membership.workspaceId,
           },
+          allowedCountries: context.settings.allowedCountries,
         };
       },
     }),
