@@ -1,5 +1,4 @@
 import type { Contact } from '@inbox/core/models/contact';
-import type { Conversation } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback } from 'react';
@@ -10,7 +9,7 @@ import { useAppSelector } from '../data-provider';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
 import { useIsOnline } from '../session/session-hooks';
 import { pageApi } from './page-api';
-import { useContact, useConversation } from './replica-hooks';
+import { useContact } from './replica-hooks';
 import { selectContactsByAddress, selectStoredTimeline } from './replica-selectors';
 import { resolveContactId } from './replica-state';
 import { usePageRequest } from './use-page-request';
@@ -22,7 +21,6 @@ export interface Timeline {
   /** Follows merges. Undefined for an address that belongs to no known contact. */
   conversationId: string | undefined;
   contact: Contact | undefined;
-  conversation: Conversation | undefined;
   /** Oldest first, followed by the messages in the outbox. */
   items: Item[];
   hasOlder: boolean;
@@ -91,7 +89,6 @@ export function useTimeline(target: TimelineTarget): Timeline {
     status: items.length > 0 ? 'ready' : getEmptyStatus(paging, isLoading),
     conversationId: id,
     contact: useContact(id),
-    conversation: useConversation(id),
     items,
     ...paging,
   };

@@ -40,7 +40,7 @@ export function ConversationBody({
 
   return (
     <>
-      <ConversationNotices timeline={timeline} />
+      <ConversationNotices contact={timeline.contact} />
       <TimelineActionsContext value={timelineActions}>
         {items.length > 0 ? (
           <TimelineList ref={listRef} timeline={timeline} />

@@ -1,7 +1,7 @@
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
-import type { Conversation } from '@inbox/core/models/conversation';
 import { getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import { useState, type ReactNode } from 'react';
+import { useConversation } from '../../data';
 import { ActionMenu, type MenuAction } from '../../ui';
 import { useSetBlocked } from '../contacts/use-set-blocked';
 import { SnoozeSheet } from '../inbox/snooze-sheet';
@@ -12,7 +12,6 @@ import { useHasTeam } from './team-hooks';
 
 interface ConversationMenuProps {
   contact: Contact;
-  conversation: Conversation | undefined;
   isVisible: boolean;
   onClose: () => void;
   onEditContact: () => void;
@@ -20,10 +19,10 @@ interface ConversationMenuProps {
 
 export function ConversationMenu({
   contact,
-  conversation,
   onEditContact,
   ...menuProps
 }: ConversationMenuProps): ReactNode {
+  const conversation = useConversation(contact.id);
   const triage = useTriageActions();
   const setBlocked = useSetBlocked();
   const hasTeam = useHasTeam();

@@ -1,8 +1,8 @@
-import { isContactBlocked } from '@inbox/core/models/contact';
+import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import type { Conversation } from '@inbox/core/models/conversation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsReadOnly, type Timeline } from '../../data';
+import { useConversation, useIsReadOnly } from '../../data';
 import { Badge, Banner, Separator, spacing } from '../../ui';
 import { SamePersonBanner } from '../contacts/same-person-banner';
 import { useSetBlocked } from '../contacts/use-set-blocked';
@@ -11,16 +11,11 @@ import { OfflineBanner } from '../inbox/offline-banner';
 import { useCurrentTime } from '../inbox/use-current-time';
 import { useActiveMembers } from './team-hooks';
 
-interface StatusBadgesProps {
-  conversation: Conversation;
-  scheduledCount: number;
-}
-
-function StatusBadges({ conversation, scheduledCount }: StatusBadgesProps): ReactNode {
+function StatusBadges({ conversation }: { conversation: Conversation }): ReactNode {
   const { isUrgent, assigneeId, snoozedUntil } = conversation;
   const now = useCurrentTime();
   const assignee = useActiveMembers().find((member) => member.id === assigneeId);
-  if (!isUrgent && !assignee && snoozedUntil === null && scheduledCount === 0) return null;
+  if (!isUrgent && !assignee && snoozedUntil === null) return null;
   return (
     <>
       <View style={styles.badges}>
@@ -29,16 +24,14 @@ function StatusBadges({ conversation, scheduledCount }: StatusBadgesProps): Reac
         {snoozedUntil !== null && (
           <Badge tone="neutral" label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
         )}
-        {scheduledCount > 0 && <Badge tone="neutral" label={`${scheduledCount} to send later`} />}
       </View>
       <Separator />
     </>
   );
 }
 
-export function ConversationNotices({ timeline }: { timeline: Timeline }): ReactNode {
-  const { contact, conversation, items } = timeline;
-  const scheduledCount = items.filter((item) => item.sendAt !== null).length;
+export function ConversationNotices({ contact }: { contact: Contact | undefined }): ReactNode {
+  const conversation = useConversation(contact?.id);
   const setBlocked = useSetBlocked();
   const isReadOnly = useIsReadOnly();
   return (
@@ -57,7 +50,7 @@ export function ConversationNotices({ timeline }: { timeline: Timeline }): React
         />
       )}
       {conversation && <SamePersonBanner conversation={conversation} />}
-      {conversation && <StatusBadges conversation={conversation} scheduledCount={scheduledCount} />}
+      {conversation && <StatusBadges conversation={conversation} />}
     </>
   );
 }

@@ -35,7 +35,7 @@ export function ConversationView({
   const isReadOnly = useIsReadOnly();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const timeline = useTimeline(target);
-  const { conversationId, contact, conversation, items } = timeline;
+  const { conversationId, contact, items } = timeline;
   useVisibleConversation(useIsFocused() ? conversationId : null);
 
   const preferredAddress = 'address' in target ? target.address : undefined;
@@ -96,7 +96,6 @@ export function ConversationView({
       {contact && (
         <ConversationMenu
           contact={contact}
-          conversation={conversation}
           isVisible={isMenuVisible}
           onClose={() => setIsMenuVisible(false)}
           onEditContact={editContact}
