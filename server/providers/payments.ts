@@ -23,7 +23,10 @@ export type CheckoutResult = FinalCheckoutResult | { status: 'open' };
 
 export interface SubscriptionCharge {
   subscriptionRef: string;
-  /** Repeating a key must return the first result and must not charge again. */
+  /**
+   * Repeating a key must return the first result and must not charge again. After a restore from
+   * backup, a key can recur weeks later and with another `subscriptionRef` or `amountCents`.
+   */
   idempotencyKey: string;
   /** In US cents. */
   amountCents: number;

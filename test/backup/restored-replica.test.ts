@@ -1,24 +1,10 @@
-import { execFileSync } from 'node:child_process';
 import { startRuntime } from '../app-data/test-runtime';
 import { createFakePlatform, type FakePlatform } from '../stand-ins/fake-platform';
 import { CUSTOMER_PHONE, TEST_PASSWORD } from '../support/test-business';
-import { createTestDatabase } from '../support/test-database';
-import { startTestServer, type TestServer } from '../support/test-server';
+import type { TestServer } from '../support/test-server';
+import { setUpRestorableServers } from './set-up-restorable-servers';
 
-const cleanups: (() => unknown)[] = [];
-
-afterAll(async () => {
-  for (const cleanup of cleanups.reverse()) await cleanup();
-});
-
-async function startServer(dump?: Buffer) {
-  const database = await createTestDatabase();
-  cleanups.push(database.drop);
-  if (dump) execFileSync('pg_restore', ['--no-owner', `--dbname=${database.url}`], { input: dump });
-  const server = await startTestServer(database.url);
-  cleanups.push(server.stop);
-  return { server, createDump: () => execFileSync('pg_dump', ['--format=custom', database.url]) };
-}
+const startServer = setUpRestorableServers();
 
 async function listBodiesAfterSync(server: TestServer, platform: FakePlatform) {
   const runtime = startRuntime(server.origin, platform);

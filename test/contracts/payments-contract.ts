@@ -37,11 +37,15 @@ export function describePaymentsContract(
         returnUrl: RETURN_URL,
       });
 
-    const chargeSubscription = (subscriptionRef: string, idempotencyKey = randomUUID()) =>
+    const chargeSubscription = (
+      subscriptionRef: string,
+      idempotencyKey = randomUUID(),
+      amountCents = 2900,
+    ) =>
       payments.chargeSubscription({
         subscriptionRef,
         idempotencyKey,
-        amountCents: 2900,
+        amountCents,
         description: 'Business, one month',
       });
 
@@ -111,6 +115,24 @@ export function describePaymentsContract(
 
       expect(results).toEqual([{ status: 'paid' }, { status: 'paid' }]);
       expect(await harness.listChargedCents(subscriptionRef)).toEqual([1200, 2900]);
+    });
+
+    test('a key repeated with another amount returns the first result', async () => {
+      const subscriptionRef = await createSubscription();
+      const key = randomUUID();
+      await chargeSubscription(subscriptionRef, key);
+
+      expect(await chargeSubscription(subscriptionRef, key, 500)).toEqual({ status: 'paid' });
+      expect(await harness.listChargedCents(subscriptionRef)).toEqual([1200, 2900]);
+    });
+
+    test('a key repeated with a canceled subscription returns the first result', async () => {
+      const canceledRef = await createSubscription();
+      await payments.cancelSubscription(canceledRef);
+      const key = randomUUID();
+      await chargeSubscription(await createSubscription(), key);
+
+      expect(await chargeSubscription(canceledRef, key)).toEqual({ status: 'paid' });
     });
 
     test('a refused card is a "declined" result, not an error', async () => {

@@ -1,5 +1,5 @@
 import { PLAN_NAMES } from '@inbox/core/rules/plans';
-import { v7 as generateId } from 'uuid';
+import { NIL as NIL_UUID, v5 as deriveUuid } from 'uuid';
 import type { Database } from '../../platform/db/database';
 import type { ChargeRow, SubscriptionRow } from '../../platform/db/tables/billing';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
@@ -14,7 +14,26 @@ export function describeCharge({ kind, plan }: Quote): string {
   return kind === 'upgrade' ? `Upgrade to ${PLAN_NAMES[plan]}` : `${PLAN_NAMES[plan]}, one month`;
 }
 
-export function insertPendingCharge(
+/**
+ * The ID is the provider's idempotency key. It depends only on the period and the attempt, so a
+ * database restored from an older backup repeats the key of a charge that it has no record of.
+ */
+async function deriveChargeId(
+  tx: Database,
+  workspaceId: string,
+  { kind, periodEndsAt }: Quote,
+): Promise<string> {
+  const earlierAttempts = await tx
+    .selectFrom('charges')
+    .select('id')
+    .where('workspaceId', '=', workspaceId)
+    .where('kind', '=', kind)
+    .where('periodEndsAt', '=', periodEndsAt)
+    .execute();
+  return deriveUuid(`${workspaceId}:${kind}:${periodEndsAt}:${earlierAttempts.length}`, NIL_UUID);
+}
+
+export async function insertPendingCharge(
   { tx, now }: WorkspaceWrite,
   subscription: SubscriptionRow,
   quote: Quote,
@@ -23,7 +42,7 @@ export function insertPendingCharge(
     .insertInto('charges')
     .values({
       ...quote,
-      id: generateId(),
+      id: await deriveChargeId(tx, subscription.workspaceId, quote),
       workspaceId: subscription.workspaceId,
       status: 'pending',
       providerRef: isCheckout(quote) ? null : subscription.providerRef,
