@@ -1,10 +1,14 @@
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type Server } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { toListenError } from '@inbox/server/platform/startup-error';
+import { getErrorCode, toListenError } from '@inbox/server/platform/startup-error';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+
+// Below the ephemeral range, so that the kernel assigns none of these to another socket.
+const MIN_FREE_PORT = 10_000;
+const FREE_PORT_COUNT = 11_000;
 
 /** Where the local stack listens. A port of 0 selects a free one. */
 export interface StackAddresses {
@@ -22,18 +26,36 @@ export interface StackAddresses {
   };
 }
 
-export async function assertPortIsFree(host: string, port: number): Promise<void> {
+async function bindPort(host: string, port: number): Promise<Server> {
   const server = createServer().listen(port, host);
-  await once(server, 'listening').catch((error: unknown) => {
+  await once(server, 'listening');
+  return server;
+}
+
+export async function assertPortIsFree(host: string, port: number): Promise<void> {
+  const server = await bindPort(host, port).catch((error: unknown) => {
     throw toListenError(error, { host, port, settingName: 'PORT' });
   });
   await once(server.close(), 'close');
 }
 
-/** Chooses below the ephemeral range, where an outgoing connection cannot take the port first. */
+/**
+ * Returns a loopback port that no other call, in any process, returns while this process lives.
+ * The port is unbound until the caller listens and between its restarts, so a second port stays
+ * bound as its lock.
+ */
 export async function findFreePort(): Promise<number> {
-  const port = randomInt(10_000, 32_000);
-  return assertPortIsFree(LOOPBACK_HOST, port).then(() => port, findFreePort);
+  const port = MIN_FREE_PORT + randomInt(FREE_PORT_COUNT);
+  try {
+    const lock = await bindPort(LOOPBACK_HOST, port + FREE_PORT_COUNT);
+    lock.unref();
+    const probe = await bindPort(LOOPBACK_HOST, port);
+    await once(probe.close(), 'close');
+    return port;
+  } catch (error) {
+    if (getErrorCode(error) !== 'EADDRINUSE') throw error;
+    return findFreePort();
+  }
 }
 
 export async function allocateFreeAddresses(): Promise<StackAddresses> {
