@@ -25,6 +25,8 @@ export interface ServerOptions {
   /** The entry point supplies it, because only it knows whether the server runs bundled. */
   mailParserWorkerUrl: URL;
   clock?: Clock;
+  /** If false, the server enqueues jobs and leaves them to another server on the database. */
+  shouldRunJobs?: boolean;
 }
 
 export interface RunningServer {
@@ -37,7 +39,7 @@ export interface RunningServer {
 
 /** Migrates the database and starts every listener. Throws a StartupError for operator mistakes. */
 export function createServer(options: ServerOptions): Promise<RunningServer> {
-  const { settings, mailParserWorkerUrl, clock = systemClock } = options;
+  const { settings, mailParserWorkerUrl, clock = systemClock, shouldRunJobs = true } = options;
   const { databaseUrl, host, port } = settings;
 
   return startWithCleanup(async (cleanups) => {
@@ -71,12 +73,11 @@ export function createServer(options: ServerOptions): Promise<RunningServer> {
       mailParserWorkerUrl,
     };
     const features = createFeatures(context);
-    const jobRunner = await startJobRunner(
-      features.flatMap((feature) => feature.jobs ?? []),
-      databaseUrl,
-      logger,
-    );
-    cleanups.add(jobRunner.stop);
+    if (shouldRunJobs) {
+      const jobs = features.flatMap((feature) => feature.jobs ?? []);
+      const jobRunner = await startJobRunner(jobs, databaseUrl, logger);
+      cleanups.add(jobRunner.stop);
+    }
 
     const featurePorts: Record<string, number> = {};
     for (const feature of features) {

@@ -1,27 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@inbox/server/platform/time';
 import { synthesizeSpeech } from '../carrier/audio/synthesize-speech';
-import type { ApiClient } from '../client/api-client';
-import type { OnboardedBusiness } from '../client/onboard-business';
+import { createApiClient } from '../client/api-client';
 import { sendMail } from '../client/send-mail';
 import type { FullStack } from '../server/start-full-stack';
+import type { DemoAccount } from './create-demo-account';
 import type { DemoCustomer, DemoEvent } from './demo-history';
 
 const JOB_DURATION_MS = 45 * MINUTE_MS;
 
-export interface DemoContext {
-  stack: FullStack;
-  business: OnboardedBusiness;
-  teammate: { api: ApiClient; memberId: string };
-}
-
 /** Performs one event through the route, SMTP listener or carrier that a real one would use. */
 export async function replayEvent(
-  { stack, business, teammate }: DemoContext,
+  stack: FullStack,
+  { number, address, ownerToken, teammateToken, teammateId }: DemoAccount,
   { id, phone = '', email = '' }: DemoCustomer & { id: string },
   event: DemoEvent,
 ): Promise<unknown> {
-  const { api, number, address } = business;
+  const api = createApiClient(stack.origin, ownerToken);
+  const teammateApi = createApiClient(stack.origin, teammateToken);
   const now = stack.server.context.clock.now();
   const inThreeDays = addMilliseconds(new Date(), 3 * DAY_MS).toISOString();
 
@@ -50,8 +46,8 @@ export async function replayEvent(
       await api.markConversationRead({ id });
       return api.sendText({ id: randomUUID(), to: phone, body: event.body });
     case 'teammate_text':
-      await teammate.api.markConversationRead({ id });
-      return teammate.api.sendText({ id: randomUUID(), to: phone, body: event.body });
+      await teammateApi.markConversationRead({ id });
+      return teammateApi.sendText({ id: randomUUID(), to: phone, body: event.body });
     case 'scheduled_text':
       return api.sendText({ id: randomUUID(), to: phone, body: event.body, sendAt: inThreeDays });
     case 'owner_email':
@@ -62,9 +58,9 @@ export async function replayEvent(
         body: event.body,
       });
     case 'teammate_note':
-      return teammate.api.addNote({ id: randomUUID(), conversationId: id, body: event.body });
+      return teammateApi.addNote({ id: randomUUID(), conversationId: id, body: event.body });
     case 'assign':
-      return api.updateConversation({ id, assigneeId: teammate.memberId });
+      return api.updateConversation({ id, assigneeId: teammateId });
     case 'done':
       return api.updateConversation({ id, unreadCount: 0, waitingSince: null });
     case 'snooze':

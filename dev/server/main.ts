@@ -4,8 +4,9 @@ import { parseArgs } from 'node:util';
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { startWithCleanup, type CleanupStack } from '@inbox/server/platform/cleanup-stack';
 import { StartupError } from '@inbox/server/platform/startup-error';
+import { createDemoAccount, isDatabaseNew } from '../demo/create-demo-account';
 import { DEMO_BUSINESS } from '../demo/demo-business';
-import { seedDemoIfNeeded } from '../demo/seed-demo';
+import { replayDemoHistory } from '../demo/replay-demo-history';
 import { createDatabaseIfMissing, getLocalDatabaseUrl } from './local-database';
 import { assertPortIsFree, getDevAddresses, LOOPBACK_HOST, type StackAddresses } from './ports';
 import { startAppBundler } from './start-app-bundler';
@@ -32,7 +33,7 @@ function printSummary(
     App: appUrl,
     'Customer’s phone': stack.customerPhoneUrl,
     'Web account': `${stack.origin}/account`,
-    'DNS records': stack.dnsServer.pageUrl,
+    'DNS records': `http://${publicHost}:${ports.dnsPage}`,
     API: `${stack.origin}/openapi.json`,
     'Inbound SMTP': `${publicHost}:${ports.smtp}`,
     SIP: `sip:${number}@${publicHost}:${ports.sip}`,
@@ -47,6 +48,17 @@ function printSummary(
   );
 }
 
+/** Resolves once the demo sign-in works. The history follows in the background. */
+async function startDemo(stack: FullStack, cleanups: CleanupStack): Promise<void> {
+  const { settings, backgroundTasks } = stack.server.context;
+  console.log('Creating the demo business. Its inbox fills over the next few seconds.');
+  const account = await createDemoAccount(stack);
+  backgroundTasks.start('replay-demo-history', () =>
+    replayDemoHistory({ databaseUrl: settings.databaseUrl, environment: process.env }, account),
+  );
+  cleanups.add(backgroundTasks.waitUntilIdle);
+}
+
 async function runUntilSignal(cleanups: CleanupStack): Promise<void> {
   const { values } = parseArgs({ options: { 'with-app': { type: 'boolean' } } });
   const addresses = readAddresses(process.env);
@@ -59,10 +71,14 @@ async function runUntilSignal(cleanups: CleanupStack): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stopSignal.abort());
   const stopRequested = once(stopSignal.signal, 'abort');
 
-  const options = { databaseUrl, environment: process.env, dnsZoneFile: DNS_ZONE_FILE };
-  await seedDemoIfNeeded(options);
-  const stack = await startFullStack({ ...options, addresses });
+  const stack = await startFullStack({
+    databaseUrl,
+    addresses,
+    environment: process.env,
+    dnsZoneFile: DNS_ZONE_FILE,
+  });
   cleanups.add(stack.stop);
+  if (await isDatabaseNew(stack.server.context.db)) await startDemo(stack, cleanups);
   const bundler = values['with-app'] ? await startAppBundler(addresses, stack.origin) : undefined;
   if (bundler) cleanups.add(bundler.stop);
 

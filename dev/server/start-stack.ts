@@ -1,6 +1,5 @@
-import { createServer, type RunningServer } from '@inbox/server/create-server';
+import { createServer, type RunningServer, type ServerOptions } from '@inbox/server/create-server';
 import { startWithCleanup } from '@inbox/server/platform/cleanup-stack';
-import type { Clock } from '@inbox/server/platform/time';
 import type { CallControl } from '@inbox/server/providers/call-control';
 import type { Closable, ProviderFactory } from '@inbox/server/providers/provider-context';
 import type { ProviderFactories } from '@inbox/server/providers/providers';
@@ -29,12 +28,11 @@ export const LOCAL_ENVIRONMENT = {
 
 export const MAIL_PARSER_WORKER_URL = new URL('./mail-parser-worker.mjs', import.meta.url);
 
-export interface StackOptions {
+export interface StackOptions extends Pick<ServerOptions, 'clock' | 'shouldRunJobs'> {
   databaseUrl: string;
   addresses: StackAddresses;
   /** Settings that override the local defaults. */
   environment?: Environment;
-  clock?: Clock;
   /** The JSON file in which published DNS records persist. Without it they stay in memory. */
   dnsZoneFile?: string;
 }
@@ -56,7 +54,7 @@ export interface Stack {
 
 /** Starts the real server with the stand-ins for texts, outbound mail, DNS and payments. */
 export function startStack(
-  { databaseUrl, addresses, environment, clock, dnsZoneFile }: StackOptions,
+  { databaseUrl, addresses, environment, dnsZoneFile, ...serverOptions }: StackOptions,
   providers: StackProviders,
 ): Promise<Stack> {
   const { host, publicHost, ports } = addresses;
@@ -87,8 +85,8 @@ export function startStack(
     });
     const smsNetwork = createSmsNetwork({ origin, callbackSecret: settings.callbackSecret });
     const server = await createServer({
+      ...serverOptions,
       settings,
-      clock,
       mailParserWorkerUrl: MAIL_PARSER_WORKER_URL,
       providers: {
         push: providers.push,

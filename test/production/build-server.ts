@@ -31,5 +31,3 @@ export async function buildServer(providersEntryPoint = 'test/production/provide
     remove: () => rm(outputDirectory, { recursive: true }),
   };
 }
-
-export type ServerBuild = Awaited<ReturnType<typeof buildServer>>;
