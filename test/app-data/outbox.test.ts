@@ -74,7 +74,7 @@ it('retries a failed message under the same ID', async () => {
   rejectText(backend, 'First');
   const id = runtime.outbox.sendMessage(buildText('First'));
   await waitUntil(() => expect(runtime.getState().outbox[0]!.failureReason).not.toBeNull());
-  backend.handle('sendText', backend.defaultHandlers.sendText!);
+  backend.restoreHandler('sendText');
 
   await runtime.outbox.retryMessage(id);
 
@@ -84,7 +84,7 @@ it('retries a failed message under the same ID', async () => {
 it('retries by itself after a 500', async () => {
   const { backend, runtime } = await startSignedInRuntime();
   backend.handle('sendText', () => {
-    backend.handle('sendText', backend.defaultHandlers.sendText!);
+    backend.restoreHandler('sendText');
     throw new Error('Database is restarting');
   });
 
@@ -185,10 +185,7 @@ it('stores every message once and in order, across outages, lost responses and r
     lostResponseCount = 0;
     setOnline(true);
 
-    await waitUntil(async () => {
-      await runtime.catchUp();
-      expect(runtime.getState().outbox).toEqual([]);
-    });
+    await waitUntil(() => expect(runtime.getState().outbox).toEqual([]));
     expect(listStoredBodies(backend)).toEqual(expectedBodies);
   }
 

@@ -51,6 +51,19 @@ it('reconnects on resume after a suspension in which no timer ran', () => {
   expect(connections).toHaveLength(2);
 });
 
+it.each(['reconnect', 'resume'] as const)('resets its backoff on %s', (methodName) => {
+  const { socket, connections } = connectSocket();
+  // Every attempt times out, which raises the backoff to its maximum.
+  jest.advanceTimersByTime(10 * HEARTBEAT_TIMEOUT_MS);
+
+  socket[methodName]();
+  const failedConnection = connections.at(-1)!;
+  failedConnection.onclose();
+  jest.advanceTimersByTime(500);
+
+  expect(connections.at(-1)).not.toBe(failedConnection);
+});
+
 it('does not reconnect after the token is cleared', () => {
   const { socket, connections } = connectSocket();
 

@@ -71,6 +71,9 @@ export async function startFakeBackend(options: FakeBackendOptions = {}) {
     handle<Name extends RouteName>(name: Name, handler: RouteHandler<Name>) {
       Object.assign(router.handlers, { [name]: handler });
     },
+    restoreHandler(name: RouteName) {
+      Object.assign(router.handlers, { [name]: defaultHandlers[name] });
+    },
     /** Returns the parsed input of each request to the route, oldest first. */
     listRequests: <Name extends RouteName>(name: Name) =>
       router.requests

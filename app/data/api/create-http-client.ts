@@ -30,15 +30,18 @@ interface RequestOptions {
   content?: { type: string; body: string | ArrayBuffer };
 }
 
-/** Every method checks the response against its schema, and rejects with a RequestError. */
+/** Every request checks the response against its schema, and rejects with a RequestError. */
 export interface HttpClient {
   callRoute: <R extends Route>(route: R, input: RouteRequest<R>) => Promise<RouteOutput<R>>;
   uploadFile: (attachment: Attachment, content: ArrayBuffer) => Promise<Attachment>;
   checkHealth: () => Promise<unknown>;
+  /** Makes the requests in flight reject with OFFLINE_ERROR. */
+  abortRequests: () => void;
 }
 
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   const { apiUrl, getToken, onReachabilityChange, onUnauthorized } = options;
+  const activeControllers = new Set<AbortController>();
 
   /** Returns null after a network error or a timeout. */
   async function fetchText(
@@ -49,6 +52,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
     const timeoutMs = REQUEST_TIMEOUT_MS + uploadSize / MIN_UPLOAD_BYTES_PER_MS;
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);
+    activeControllers.add(controller);
     try {
       const response = await fetch(apiUrl + url, {
         method,
@@ -64,6 +68,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       return null;
     } finally {
       clearTimeout(timer);
+      activeControllers.delete(controller);
     }
   }
 
@@ -106,5 +111,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       return sendRequest({ method: 'PUT', url, content }, attachmentSchema);
     },
     checkHealth: () => sendRequest({ method: 'GET', url: '/healthz' }, v.unknown()),
+    abortRequests() {
+      for (const controller of activeControllers) controller.abort();
+    },
   };
 }

@@ -29,8 +29,9 @@ export interface Socket {
   setToken: (token: string | null) => void;
   /** Drops the message unless the socket is authenticated. */
   sendMessage: (message: ClientMessage) => void;
+  /** Replaces the connection at once, and resets the backoff. */
   reconnect: () => void;
-  /** Reconnects at once, unless the connection is opening or has had a recent heartbeat. */
+  /** Like `reconnect`, but keeps a connection that is opening or has had a recent heartbeat. */
   resume: () => void;
 }
 
@@ -58,7 +59,7 @@ export function createSocket(options: SocketOptions): Socket {
 
   function handleFailure(): void {
     closeConnection();
-    startTimer(reconnect, getBackoffDelay(failureCount));
+    startTimer(openConnection, getBackoffDelay(failureCount));
     failureCount += 1;
     options.onDisconnect();
   }
@@ -76,7 +77,7 @@ export function createSocket(options: SocketOptions): Socket {
     if (result.success) options.onMessage(result.output);
   }
 
-  function reconnect(): void {
+  function openConnection(): void {
     closeConnection();
     if (token === null) return;
     const authentication: ClientMessage = { type: 'authenticate', token };
@@ -99,16 +100,20 @@ export function createSocket(options: SocketOptions): Socket {
     setToken(newToken) {
       if (newToken === token) return;
       token = newToken;
-      reconnect();
+      openConnection();
     },
     sendMessage(message) {
       if (isAuthenticated) webSocket?.send(JSON.stringify(message));
     },
-    reconnect,
+    reconnect() {
+      failureCount = 0;
+      openConnection();
+    },
     resume() {
+      failureCount = 0;
       // Timers do not run while the app is suspended, so the watchdog may not have fired.
       const isStale = Date.now() - lastActivityTime > HEARTBEAT_INTERVAL_MS + HEARTBEAT_GRACE_MS;
-      if (!webSocket || isStale) reconnect();
+      if (!webSocket || isStale) openConnection();
     },
   };
 }

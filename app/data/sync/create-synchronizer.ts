@@ -26,7 +26,7 @@ function selectSocketToken({ session, replica }: AppState): string | null {
 }
 
 export function createSynchronizer(context: RuntimeContext): Synchronizer {
-  const { apiUrl, store, platform } = context;
+  const { apiUrl, store, platform, httpClient } = context;
   const puller = createChangePuller(context);
   const connectEvents = createEmitter<[]>();
   const laneMessages = createEmitter<[lane: string, payload: unknown]>();
@@ -58,6 +58,8 @@ export function createSynchronizer(context: RuntimeContext): Synchronizer {
 
   function handleNetworkChange(isConnected: boolean): void {
     if (!isConnected) store.dispatch(connectivityChanged(false));
+    // A request that stalled on the previous network would block its queue until its timeout.
+    if (!store.getState().device.isOnline) httpClient.abortRequests();
     socket.reconnect();
     // The first request on a new network often fails, because it has no route or DNS yet.
     puller.resetBackoff();
