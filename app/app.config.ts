@@ -54,6 +54,7 @@ export function createAppConfig({ applicationId, assetsDirectory }: AppVariant):
     web: { favicon: `${assetsDirectory}/icon.png` },
     plugins: [
       ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
+      'expo-background-task',
       [
         'expo-image-picker',
         {

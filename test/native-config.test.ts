@@ -48,8 +48,14 @@ describe('the app', () => {
     expect(config.infoPlist).not.toHaveProperty(key);
   });
 
-  test('has the iOS background modes for calls and alerts', () => {
-    expect(config.infoPlist.UIBackgroundModes).toEqual(['audio', 'voip', 'remote-notification']);
+  test('has the iOS background modes for calls, alerts and the background task', () => {
+    expect(config.infoPlist.UIBackgroundModes).toEqual([
+      'audio',
+      'voip',
+      'remote-notification',
+      'fetch',
+      'processing',
+    ]);
   });
 
   test('has the iOS push entitlement', () => {

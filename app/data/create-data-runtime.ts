@@ -5,6 +5,8 @@ import type { ProviderFactories } from '../providers/providers';
 import type { Push } from '../providers/push';
 import { api } from './api/api';
 import { createHttpClient } from './api/create-http-client';
+import { shareLifetime } from './background/share-lifetime';
+import { startBackgroundScheduling } from './background/start-background-scheduling';
 import { createStore, type AppStore } from './create-store';
 import { startDraftRekeying } from './drafts/start-draft-rekeying';
 import { deleteUnusedFiles } from './files/local-files';
@@ -39,7 +41,7 @@ export interface DataRuntime extends RuntimeContext {
   outbox: OutboxActions;
   getLane: (name: string) => Lane;
   catchUp: () => Promise<void>;
-  /** Starts saving, syncing and sending. The returned function stops them. */
+  /** Starts saving, syncing and sending. They stop once no caller needs them any more. */
   start: () => Unsubscribe;
 }
 
@@ -68,6 +70,31 @@ export function createDataRuntime({
   const synchronizer = createSynchronizer(context);
   const sender = createOutboxSender(context, pullChanges);
   const revoker = createSessionRevoker(context);
+  const queues = [sender, revoker];
+
+  // The screens and the background task share one sender, so no entry is in flight twice.
+  const start = shareLifetime(() => {
+    void deleteUnusedFiles(context);
+    return combineUnsubscribes([
+      startPersistence(context, pullChanges),
+      startDraftRekeying(context),
+      startSendToasts(context),
+      synchronizer.start(),
+      sender.start(),
+      revoker.start(),
+      startBackgroundScheduling(context, queues),
+      // Cancels RTK Query's cache eviction and polling timers.
+      () => store.dispatch(api.util.resetApiState()),
+    ]);
+  });
+
+  platform.backgroundScheduler.defineTask(async () => {
+    if (!queues.some((queue) => queue.hasPendingRequests())) return;
+    const stop = start();
+    await synchronizer.catchUp();
+    await Promise.all(queues.map((queue) => queue.flushRequests()));
+    stop();
+  });
 
   return {
     ...context,
@@ -79,18 +106,6 @@ export function createDataRuntime({
     outbox: createOutboxActions(context, sender),
     getLane: synchronizer.getLane,
     catchUp: synchronizer.catchUp,
-    start() {
-      void deleteUnusedFiles(context);
-      return combineUnsubscribes([
-        startPersistence(context, pullChanges),
-        startDraftRekeying(context),
-        startSendToasts(context),
-        synchronizer.start(),
-        sender.start(),
-        revoker.start(),
-        // Cancels RTK Query's cache eviction and polling timers.
-        () => store.dispatch(api.util.resetApiState()),
-      ]);
-    },
+    start,
   };
 }

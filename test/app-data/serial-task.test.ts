@@ -6,7 +6,7 @@ afterEach(() => jest.useRealTimers());
 it('retries within 500 ms of a failure that follows resetBackoff', async () => {
   const operation = jest.fn().mockRejectedValue(new Error('Unreachable'));
   const task = createSerialTask(operation);
-  task.setEnabled(true);
+  task.start();
   for (let attempt = 0; attempt < 6; attempt++) await task.run();
 
   task.resetBackoff();

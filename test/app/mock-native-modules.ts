@@ -32,6 +32,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('expo-background-task', () => ({}));
+jest.mock('expo-task-manager', () => ({}));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'America/Chicago' }]),
 }));

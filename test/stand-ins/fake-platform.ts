@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { WebSocket as NodeWebSocket } from 'ws';
-import type { DataPlatform, Toast, TokenStore } from '../../app/data/platform/platform';
+import type {
+  BackgroundScheduler,
+  DataPlatform,
+  Toast,
+  TokenStore,
+} from '../../app/data/platform/platform';
 import { createEmitter } from '../../app/providers/create-emitter';
 
 interface FakePlatformOptions {
@@ -18,6 +23,17 @@ function createFakeTokenStore(initialToken: string | null): TokenStore {
   };
 }
 
+function createFakeBackgroundScheduler() {
+  let runTask: () => Promise<void>;
+  let isRegistered = false;
+  const scheduler: BackgroundScheduler = {
+    defineTask: (task) => void (runTask = task),
+    registerTask: async () => void (isRegistered = true),
+    unregisterTask: async () => void (isRegistered = false),
+  };
+  return { ...scheduler, isRegistered: () => isRegistered, runTask: () => runTask() };
+}
+
 /** An in-memory device. Passing the same one to a second runtime simulates a restart. */
 export function createFakePlatform({ token = null, records = {} }: FakePlatformOptions = {}) {
   const storedRecords = new Map(Object.entries(records));
@@ -26,6 +42,8 @@ export function createFakePlatform({ token = null, records = {} }: FakePlatformO
   const toasts: Toast[] = [];
   const networkChanges = createEmitter<[boolean]>();
   const foregroundChanges = createEmitter<[boolean]>();
+  const backgroundScheduler = createFakeBackgroundScheduler();
+  let isForeground = true;
 
   const platform: DataPlatform = {
     storage: {
@@ -46,23 +64,29 @@ export function createFakePlatform({ token = null, records = {} }: FakePlatformO
       listFileIds: async () => [...files.keys()],
       deleteFile: async (fileId) => void files.delete(fileId),
     },
+    backgroundScheduler,
     createId: randomUUID,
     createWebSocket: (url) => new NodeWebSocket(url) as unknown as WebSocket,
     clearFileCaches: async () => cachedFileNames.clear(),
     showToast: (toast) => void toasts.push(toast),
     onNetworkChange: networkChanges.subscribe,
+    isForeground: () => isForeground,
     onForegroundChange: foregroundChanges.subscribe,
     onExternalStorageChange: () => () => undefined,
   };
   return {
     ...platform,
+    backgroundScheduler,
     records: storedRecords,
     files,
     cachedFileNames,
     toasts,
     /** Only reports the change. `backend.setReachable(false)` makes requests fail. */
     setConnected: networkChanges.emit,
-    setForeground: foregroundChanges.emit,
+    setForeground(value: boolean) {
+      isForeground = value;
+      foregroundChanges.emit(value);
+    },
   };
 }
 

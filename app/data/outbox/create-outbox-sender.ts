@@ -3,6 +3,7 @@ import type { Item } from '@inbox/core/models/item';
 import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import { OFFLINE_ERROR, toApiError, type ApiError } from '../api/api-error';
+import type { RequestQueue } from '../background/request-queue';
 import type { AppState } from '../create-store';
 import { deleteFilesIfUnused, uploadAttachment } from '../files/local-files';
 import { observeState } from '../observe-state';
@@ -17,16 +18,21 @@ import { entryFailed, entryRemoved, type OutboxEntry } from './outbox-slice';
 /** After this many 5xx responses an entry fails, so that it cannot block the queue for good. */
 const MAX_SERVER_ERROR_COUNT = 5;
 
-export interface OutboxSender {
+export interface OutboxSender extends RequestQueue {
   /** Whether the request that creates the entry's item is in flight or has succeeded. */
   isSubmitting: (entryId: string) => boolean;
   removeEntry: (entry: OutboxEntry) => Promise<void>;
   start: () => Unsubscribe;
 }
 
+/** Without a session, entries wait for the next sign-in. */
+function selectOldestQueuedEntry({ session, outbox }: AppState): OutboxEntry | undefined {
+  return session.token ? outbox.find((entry) => entry.failureReason === null) : undefined;
+}
+
 function selectNextEntry(state: AppState): OutboxEntry | undefined {
   const canSend = state.device.isOnline && selectSessionStatus(state) === 'signedIn';
-  return canSend ? state.outbox.find((entry) => entry.failureReason === null) : undefined;
+  return canSend ? selectOldestQueuedEntry(state) : undefined;
 }
 
 function submitEntry({ store, httpClient }: RuntimeContext, entry: OutboxEntry): Promise<Item> {
@@ -49,6 +55,7 @@ export function createOutboxSender(
   const { store, platform } = context;
   const serverErrorCounts = new WeakMap<OutboxEntry, number>();
   let submittingEntryId: string | null = null;
+  const getNextEntry = (): OutboxEntry | undefined => selectNextEntry(store.getState());
   const hasItem = ({ id }: OutboxEntry): boolean => id in store.getState().replica.items;
   const isCancelled = ({ id }: OutboxEntry): boolean => !selectOutboxEntry(store.getState(), id);
 
@@ -103,20 +110,25 @@ export function createOutboxSender(
   }
 
   const task = createSerialTask(async () => {
-    const entry = selectNextEntry(store.getState());
+    const entry = getNextEntry();
     if (entry) await processEntry(entry);
   });
 
   return {
     isSubmitting: (entryId) => entryId === submittingEntryId,
     removeEntry,
-    start() {
-      task.setEnabled(true);
-      void task.run();
-      return combineUnsubscribes([
-        observeState(store, selectNextEntry, () => void task.run()),
-        () => task.setEnabled(false),
-      ]);
+    hasPendingRequests: () => selectOldestQueuedEntry(store.getState()) !== undefined,
+    async flushRequests() {
+      let attemptedEntry: OutboxEntry | undefined;
+      do {
+        attemptedEntry = getNextEntry();
+        await task.run();
+      } while (getNextEntry() !== attemptedEntry);
     },
+    start: () =>
+      combineUnsubscribes([
+        task.start(),
+        observeState(store, selectNextEntry, () => void task.run()),
+      ]),
   };
 }

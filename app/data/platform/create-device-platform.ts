@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import type { Unsubscribe } from '../../providers/lane';
 import { presentToast } from '../../ui/toasts';
+import { backgroundScheduler } from './background-scheduler';
 import { clearFileCaches } from './clear-file-caches';
 import { createLocalFileStore } from './create-local-file-store';
 import { createTokenStore } from './create-token-store';
@@ -11,8 +12,6 @@ import { onNetworkChange } from './on-network-change';
 import type { DataPlatform } from './platform';
 
 function onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
-  // A call can launch the app in the background.
-  if (AppState.currentState === 'background') listener(false);
   const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
   return () => subscription.remove();
 }
@@ -24,11 +23,13 @@ export function createDevicePlatform(): DataPlatform {
     tokenStore: createTokenStore('session-token', storage),
     revocationStore: createTokenStore('signed-out-tokens', storage),
     fileStore: createLocalFileStore(),
+    backgroundScheduler,
     createId: randomUUID,
     createWebSocket: (url) => new WebSocket(url),
     clearFileCaches,
     showToast: presentToast,
     onNetworkChange,
+    isForeground: () => AppState.currentState !== 'background',
     onForegroundChange,
     onExternalStorageChange,
   };

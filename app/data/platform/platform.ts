@@ -25,6 +25,15 @@ export interface LocalFileStore {
   deleteFile: (fileId: string) => Promise<void>;
 }
 
+/** The system's scheduler for the app's one background task. */
+export interface BackgroundScheduler {
+  /** Must be called while the entry module loads: the system can run the task without rendering. */
+  defineTask: (runTask: () => Promise<void>) => void;
+  /** Asks the system to run the task periodically while there is a network. Idempotent. */
+  registerTask: () => Promise<void>;
+  unregisterTask: () => Promise<void>;
+}
+
 export interface Toast {
   title: string;
   message?: string;
@@ -38,6 +47,7 @@ export interface DataPlatform {
   /** Holds the tokens of signed-out sessions that the server has yet to end. */
   revocationStore: TokenStore;
   fileStore: LocalFileStore;
+  backgroundScheduler: BackgroundScheduler;
   createId: () => string;
   createWebSocket: (url: string) => WebSocket;
   /** Deletes cached images and downloaded attachments. */
@@ -45,6 +55,8 @@ export interface DataPlatform {
   showToast: (toast: Toast) => void;
   /** Called when the device loses, gains or switches its network. */
   onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;
+  /** False if a call or the background task launched the app. */
+  isForeground: () => boolean;
   onForegroundChange: (listener: (isForeground: boolean) => void) => Unsubscribe;
   /** Called when another browser tab may have changed `storage` or the token. */
   onExternalStorageChange: (listener: () => void) => Unsubscribe;

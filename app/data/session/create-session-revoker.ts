@@ -3,13 +3,14 @@ import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import { toApiError } from '../api/api-error';
 import { createHttpClient } from '../api/create-http-client';
+import type { RequestQueue } from '../background/request-queue';
 import { observeState } from '../observe-state';
 import type { RuntimeContext } from '../runtime-context';
 import { createSerialTask } from '../sync/create-serial-task';
 
 const TOKEN_SEPARATOR = ' ';
 
-export interface SessionRevoker {
+export interface SessionRevoker extends RequestQueue {
   /** Resolves once `token` is saved. It does not wait for the server. */
   queueRevocation: (token: string) => Promise<void>;
   start: () => Unsubscribe;
@@ -50,13 +51,12 @@ export function createSessionRevoker({ apiUrl, store, platform }: RuntimeContext
       await writeTokens([...readTokens(), token]);
       void task.run();
     },
-    start() {
-      task.setEnabled(true);
-      void task.run();
-      return combineUnsubscribes([
+    hasPendingRequests: () => readTokens().length > 0,
+    flushRequests: task.run,
+    start: () =>
+      combineUnsubscribes([
+        task.start(),
         observeState(store, (state) => state.device.isOnline, handleConnectivityChange),
-        () => task.setEnabled(false),
-      ]);
-    },
+      ]),
   };
 }

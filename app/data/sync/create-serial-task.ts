@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '../../providers/lane';
 import { getBackoffDelay } from './get-backoff-delay';
 
 export interface SerialTask {
@@ -7,8 +8,8 @@ export interface SerialTask {
   runAfter: (delayMs: number) => void;
   /** Makes the delay after the next failure the shortest one again. */
   resetBackoff: () => void;
-  /** A disabled task, which is the initial state, makes no attempts. */
-  setEnabled: (isEnabled: boolean) => void;
+  /** Enables the task and runs it. The returned function disables it again. */
+  start: () => Unsubscribe;
 }
 
 /** Runs one `operation` at a time, coalesces the calls that wait, and retries with backoff. */
@@ -50,9 +51,13 @@ export function createSerialTask(operation: () => Promise<void>): SerialTask {
     resetBackoff() {
       failureCount = 0;
     },
-    setEnabled(value) {
-      isEnabled = value;
-      clearTimeout(retryTimer);
+    start() {
+      isEnabled = true;
+      void run();
+      return () => {
+        isEnabled = false;
+        clearTimeout(retryTimer);
+      };
     },
   };
 }

@@ -96,15 +96,14 @@ export function createSynchronizer(context: RuntimeContext): Synchronizer {
         }),
     }),
     start() {
-      puller.setEnabled(true);
-      void puller.run();
+      store.dispatch(foregroundChanged(platform.isForeground()));
       socket.setToken(selectSocketToken(store.getState()));
       return combineUnsubscribes([
+        puller.start(),
         observeState(store, selectSocketToken, socket.setToken),
         observeState(store, (state) => state.device.isOnline, handleConnectivityChange),
         platform.onNetworkChange(handleNetworkChange),
         platform.onForegroundChange(handleForegroundChange),
-        () => puller.setEnabled(false),
         () => socket.setToken(null),
       ]);
     },
