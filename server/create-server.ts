@@ -4,6 +4,7 @@ import { createProviders } from './create-providers';
 import { createSessionFinder } from './features/auth/sessions';
 import { migrations } from './migrations/migrations';
 import { createBackgroundTasks } from './platform/background-tasks';
+import { createWriteBatcher } from './platform/batched-write';
 import { startWithCleanup } from './platform/cleanup-stack';
 import type { ServerContext } from './platform/context';
 import { connectDatabase } from './platform/db/database';
@@ -65,6 +66,7 @@ export function createServer(options: ServerOptions): Promise<RunningServer> {
       logger,
       clock,
       db,
+      writeInBatch: createWriteBatcher({ db, bus, clock, backgroundTasks, logger }),
       bus,
       backgroundTasks,
       mailer,

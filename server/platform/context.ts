@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Providers } from '../providers/providers';
 import type { Settings } from '../settings';
 import type { BackgroundTasks } from './background-tasks';
+import type { WriteInBatch } from './batched-write';
 import type { DatabasePool } from './db/database';
 import type { EventBus } from './event-bus';
 import type { Mailer } from './mail/mailer';
@@ -14,6 +15,7 @@ export interface ServerContext {
   logger: Logger;
   clock: Clock;
   db: DatabasePool;
+  writeInBatch: WriteInBatch;
   bus: EventBus;
   backgroundTasks: BackgroundTasks;
   mailer: Mailer;

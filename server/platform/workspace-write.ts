@@ -1,4 +1,5 @@
 import type { Tombstone } from '@inbox/core/contract/sync';
+import { sql } from 'kysely';
 import type { ServerContext } from './context';
 import type { Database, Row } from './db/database';
 import { defineQuery } from './db/define-query';
@@ -6,7 +7,7 @@ import { createNotFoundError } from './http/api-error';
 
 /** A transaction that holds its workspace's lock. It must make no network call. */
 export interface WorkspaceWrite {
-  /** Pipelined: statements that are started together run in call order, in one round trip. */
+  /** Pipelined: statements that are started together share one round trip. */
   tx: Database;
   /** The locked row. */
   workspace: Row<'workspaces'>;
@@ -17,13 +18,12 @@ export interface WorkspaceWrite {
   afterCommit: (task: () => unknown) => void;
 }
 
-interface WriteSteps<Prepared, State, Result> {
-  /** Runs before the lock, so that a slow insert, such as a large file, does not delay calls. */
-  prepare: (tx: Database) => Promise<Prepared>;
-  /** Runs under the lock. Its first statements share the round trip that takes the lock. */
-  read: (tx: Database) => Promise<State>;
-  apply: (write: WorkspaceWrite, state: State, prepared: Prepared) => Promise<Result>;
-}
+export type WriteOperation<Result> = (write: WorkspaceWrite) => Promise<Result>;
+
+export type WriteContext = Pick<
+  ServerContext,
+  'db' | 'bus' | 'clock' | 'backgroundTasks' | 'logger'
+>;
 
 const incrementSequence = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
   db
@@ -33,9 +33,41 @@ const incrementSequence = defineQuery((db, { workspaceId }: { workspaceId: strin
     .returningAll(),
 );
 
-/** The `prepare` or `read` step of a write that needs none. */
-export function skipStep(): Promise<void> {
-  return Promise.resolve();
+const incrementUnlockedSequences = defineQuery(
+  (db, { workspaceIds }: { workspaceIds: string[] }) => {
+    const unlockedIds = db
+      .selectFrom('workspaces')
+      .select('id')
+      .where('id', '=', sql<string>`any((select ${workspaceIds}::uuid[])::uuid[])`)
+      .forNoKeyUpdate()
+      .skipLocked();
+    return db
+      .updateTable('workspaces')
+      .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
+      .where('id', '=', sql<string>`any(array${unlockedIds})`)
+      .returningAll();
+  },
+);
+
+/** `operation` calls `startWrite` with each workspace row whose sequence it has incremented. */
+async function runWriteTransaction<Result>(
+  { db, bus, clock, backgroundTasks }: WriteContext,
+  operation: (
+    tx: Database,
+    startWrite: (workspace: Row<'workspaces'>) => WorkspaceWrite,
+  ) => Promise<Result>,
+): Promise<Result> {
+  const afterCommitTasks: (() => unknown)[] = [];
+  const afterCommit: WorkspaceWrite['afterCommit'] = (task) => afterCommitTasks.push(task);
+  const result = await db.runPipelinedTransaction('write', (tx) =>
+    operation(tx, (workspace) => {
+      const { id: workspaceId, sequence } = workspace;
+      afterCommit(() => bus.publish({ type: 'sequence', workspaceId, sequence }));
+      return { tx, workspace, sequence, now: clock.now(), afterCommit };
+    }),
+  );
+  for (const task of afterCommitTasks) backgroundTasks.start('after-commit', task);
+  return result;
 }
 
 /**
@@ -43,44 +75,37 @@ export function skipStep(): Promise<void> {
  * which makes sequences follow commit order and serializes check-then-write rules.
  */
 export function writeWorkspace<Result>(
-  context: ServerContext,
+  context: WriteContext,
   workspaceId: string,
-  operation: (write: WorkspaceWrite) => Promise<Result>,
+  operation: WriteOperation<Result>,
 ): Promise<Result> {
-  return writeWorkspaceInSteps(context, workspaceId, {
-    prepare: skipStep,
-    read: skipStep,
-    apply: (write) => operation(write),
+  return runWriteTransaction(context, async (tx, startWrite) => {
+    const [workspace] = await incrementSequence(tx, { workspaceId });
+    if (!workspace) throw createNotFoundError('business');
+    return operation(startWrite(workspace));
   });
 }
 
-/** `writeWorkspace` for arrivals, with a shorter lock. All steps run in one transaction. */
-export async function writeWorkspaceInSteps<Prepared, State, Result>(
-  context: ServerContext,
-  workspaceId: string,
-  { prepare, read, apply }: WriteSteps<Prepared, State, Result>,
-): Promise<Result> {
-  const afterCommitTasks: (() => unknown)[] = [];
-  const result = await context.db.runPipelinedTransaction('write', async (tx) => {
-    const prepared = await prepare(tx);
-    const [[workspace], state] = await Promise.all([
-      incrementSequence(tx, { workspaceId }),
-      read(tx),
-    ]);
-    if (!workspace) throw createNotFoundError('business');
-    const { sequence } = workspace;
-    afterCommitTasks.push(() => context.bus.publish({ type: 'sequence', workspaceId, sequence }));
-    const write: WorkspaceWrite = {
-      tx,
-      workspace,
-      sequence,
-      now: context.clock.now(),
-      afterCommit: (task) => afterCommitTasks.push(task),
-    };
-    return apply(write, state, prepared);
+/**
+ * Runs each workspace's operation concurrently in one transaction, and returns the results by
+ * workspace ID. A locked or deleted workspace is skipped, so that it cannot delay the others.
+ */
+export function writeUnlockedWorkspaces<Result>(
+  context: WriteContext,
+  operations: Map<string, WriteOperation<Result>>,
+): Promise<Map<string, Result>> {
+  return runWriteTransaction(context, async (tx, startWrite) => {
+    const workspaceIds = [...operations.keys()];
+    const workspaces = await incrementUnlockedSequences(tx, { workspaceIds });
+    const results = new Map<string, Result>();
+    await Promise.all(
+      workspaces.map(async (workspace) => {
+        const operation = operations.get(workspace.id);
+        if (operation) results.set(workspace.id, await operation(startWrite(workspace)));
+      }),
+    );
+    return results;
   });
-  for (const task of afterCommitTasks) context.backgroundTasks.start('after-commit', task);
-  return result;
 }
 
 /** Makes the change feed resend the Business document. */

@@ -1,10 +1,11 @@
 import { contactSchema, type Contact } from '@inbox/core/models/contact';
 import { isEmailAddress } from '@inbox/core/rules/contact-names';
 import { getContactSearchText } from '@inbox/core/rules/search';
-import { sql, type Expression, type Insertable } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { v7 as generateId } from 'uuid';
-import type { Database, Row, Tables } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import type { Database, Row } from '../../platform/db/database';
+import { defineBatchedInsert } from '../../platform/db/define-batched-insert';
+import { defineBatchedSelect, type KeyExpressions } from '../../platform/db/define-batched-select';
 import { toExcludedColumns } from '../../platform/db/excluded-columns';
 import { createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
@@ -38,12 +39,12 @@ export async function getContact(
   return contact;
 }
 
-export type ContactAddressKey = Pick<Row<'contactAddresses'>, 'workspaceId' | 'address'>;
+export const CONTACT_ADDRESS_KEY = { workspaceId: 'uuid', address: 'text' } as const;
 
 /** Returns a subquery for the ID of the contact that holds `address`. */
 export function buildContactIdQuery(
   db: Database,
-  { workspaceId, address }: ContactAddressKey,
+  { workspaceId, address }: KeyExpressions<typeof CONTACT_ADDRESS_KEY>,
 ): Expression<string> {
   return db
     .selectFrom('contactAddresses')
@@ -53,7 +54,7 @@ export function buildContactIdQuery(
     .$asScalar();
 }
 
-const selectContactByAddress = defineQuery((db, key: ContactAddressKey) =>
+const selectContactByAddress = defineBatchedSelect(CONTACT_ADDRESS_KEY, (db, key) =>
   db.selectFrom('contacts').select(CONTACT_COLUMNS).where('id', '=', buildContactIdQuery(db, key)),
 );
 
@@ -84,15 +85,15 @@ export async function findContactsByAddresses(
   return findContacts(db, workspaceId, contactIds);
 }
 
-const upsertContact = defineQuery((db, row: Insertable<Tables['contacts']>) =>
+const upsertContact = defineBatchedInsert((db, rows: (Contact & { searchText: string })[]) =>
   db
     .insertInto('contacts')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(row))),
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(rows))),
 );
 
-const insertContactAddress = defineQuery((db, row: Row<'contactAddresses'>) =>
-  db.insertInto('contactAddresses').values(row),
+const insertContactAddress = defineBatchedInsert((db, rows: Row<'contactAddresses'>[]) =>
+  db.insertInto('contactAddresses').values(rows),
 );
 
 /**

@@ -1,6 +1,6 @@
 import type { BusinessHours } from '@inbox/core/models/business-hours';
 import type { Database, Row } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import { markBusinessChanged, type WorkspaceWrite } from '../../platform/workspace-write';
 
 export async function insertDefaultHours(
@@ -27,7 +27,7 @@ export async function insertDefaultHours(
     .execute();
 }
 
-const selectBusinessHours = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
+const selectBusinessHours = defineBatchedSelect({ workspaceId: 'uuid' }, (db, { workspaceId }) =>
   db.selectFrom('businessHours').selectAll().where('workspaceId', '=', workspaceId),
 );
 

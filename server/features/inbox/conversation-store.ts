@@ -1,6 +1,7 @@
 import { conversationSchema, type Conversation } from '@inbox/core/models/conversation';
 import * as v from 'valibot';
 import type { Database } from '../../platform/db/database';
+import { defineBatchedInsert } from '../../platform/db/define-batched-insert';
 import { defineQuery } from '../../platform/db/define-query';
 import { toExcludedColumns } from '../../platform/db/excluded-columns';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
@@ -20,11 +21,11 @@ const selectConversation = defineQuery(
       .where('id', '=', id),
 );
 
-const upsertConversation = defineQuery((db, row: ConversationRow) =>
+const upsertConversation = defineBatchedInsert((db, rows: ConversationRow[]) =>
   db
     .insertInto('conversations')
-    .values(row)
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(row))),
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(toExcludedColumns(rows))),
 );
 
 export async function findConversation(

@@ -5,7 +5,7 @@ import { getContactName } from '@inbox/core/rules/contact-names';
 import { getItemSnippet } from '@inbox/core/rules/snippets';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { sendAlert } from '../notifications/send-alert';
 
@@ -16,8 +16,9 @@ export const ALERT_TOPICS: Record<Exclude<ItemKind, 'note'>, Alert['topic']> = {
   email: 'email',
 };
 
-const selectDeliveredItem = defineQuery(
-  (db, { workspaceId, dedupeKey }: { workspaceId: string; dedupeKey: Buffer }) =>
+const selectDeliveredItem = defineBatchedSelect(
+  { workspaceId: 'uuid', dedupeKey: 'bytea' },
+  (db, { workspaceId, dedupeKey }) =>
     db
       .selectFrom('items')
       .select('id')

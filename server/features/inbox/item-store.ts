@@ -1,10 +1,10 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { ITEM_DEFAULTS, itemSchema, type Item } from '@inbox/core/models/item';
-import type { Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
-import type { Database, Tables } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import type { Database, Row } from '../../platform/db/database';
+import { defineBatchedInsert } from '../../platform/db/define-batched-insert';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
+import { isUniqueViolation } from '../../platform/db/unique-violation';
 import { createIdConflictError, createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findConversation, getConversation, saveConversation } from './conversation-store';
@@ -60,12 +60,10 @@ export async function getItem(db: Database, workspaceId: string, itemId: string)
   return item;
 }
 
-const insertItemRow = defineQuery((db, row: Insertable<Tables['items']>) =>
-  db
-    .insertInto('items')
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id'),
+type ItemRow = ItemValues & Pick<Row<'items'>, 'workspaceId' | 'dedupeKey' | 'sendKey'>;
+
+const insertItemRow = defineBatchedInsert((db, rows: ItemRow[]) =>
+  db.insertInto('items').values(rows),
 );
 
 /**
@@ -81,8 +79,8 @@ export async function appendItem(
   const {
     id = generateId(),
     occurredAt = getNextOccurredAt(conversation, now),
-    dedupeKey,
-    sendKey,
+    dedupeKey = null,
+    sendKey = null,
     ...fields
   } = newItem;
   const item: Item = {
@@ -95,16 +93,17 @@ export async function appendItem(
   };
 
   const summary = applyNewItem(conversation ?? createConversation(contact, item), item);
-  const [, insertedRows] = await Promise.all([
-    saveConversation(write, summary),
-    insertItemRow(tx, {
-      ...toItemValues(workspace.id, item),
-      workspaceId: workspace.id,
-      dedupeKey,
-      sendKey,
-    }),
-  ]);
-  if (insertedRows.length === 0) throw createIdConflictError();
+  const row = {
+    ...toItemValues(workspace.id, item),
+    workspaceId: workspace.id,
+    dedupeKey,
+    sendKey,
+  };
+  try {
+    await Promise.all([saveConversation(write, summary), insertItemRow(tx, row)]);
+  } catch (error) {
+    throw isUniqueViolation(error) ? createIdConflictError() : error;
+  }
   return item;
 }
 

@@ -1,13 +1,13 @@
 import type { Contact } from '@inbox/core/models/contact';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import type { ConversationRow } from '../../platform/db/tables/inbox';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import {
   buildContactIdQuery,
+  CONTACT_ADDRESS_KEY,
   createUnnamedContact,
   findContactByAddress,
-  type ContactAddressKey,
 } from '../contacts/contact-store';
 
 /** The rows on which a new item depends. */
@@ -17,7 +17,7 @@ export interface Timeline {
   conversation: ConversationRow | undefined;
 }
 
-const selectConversationByAddress = defineQuery((db, key: ContactAddressKey) =>
+const selectConversationByAddress = defineBatchedSelect(CONTACT_ADDRESS_KEY, (db, key) =>
   db.selectFrom('conversations').selectAll().where('id', '=', buildContactIdQuery(db, key)),
 );
 

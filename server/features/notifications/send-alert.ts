@@ -2,7 +2,7 @@ import type { Alert } from '@inbox/core/models/alert';
 import { sql } from 'kysely';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 
 export interface SubscribedDevice {
   deviceId: string;
@@ -10,8 +10,9 @@ export interface SubscribedDevice {
   pushToken: string | null;
 }
 
-const selectSubscribedDevices = defineQuery(
-  (db, { workspaceId, topic }: { workspaceId: string; topic: Alert['topic'] }) =>
+const selectSubscribedDevices = defineBatchedSelect(
+  { workspaceId: 'uuid', topic: 'text' },
+  (db, { workspaceId, topic }) =>
     db
       .selectFrom('members')
       .innerJoin('sessions', 'sessions.userId', 'members.userId')

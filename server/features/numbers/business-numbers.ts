@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { defineJob, enqueueJob } from '../../platform/jobs/jobs';
 import { addMilliseconds, DAY_MS } from '../../platform/time';
@@ -41,7 +41,7 @@ export async function getBusinessNumber(db: Database, workspaceId: string): Prom
   return e164;
 }
 
-const selectNumberOwner = defineQuery((db, { e164 }: { e164: string }) =>
+const selectNumberOwner = defineBatchedSelect({ e164: 'text' }, (db, { e164 }) =>
   db.selectFrom('phoneNumbers').select('workspaceId').where('e164', '=', e164),
 );
 

@@ -1,22 +1,18 @@
 import type { InboundSms } from '@inbox/core/contract/sms-callbacks';
-import type { Attachment } from '@inbox/core/models/item';
 import { isDialable, normalizeSender } from '@inbox/core/rules/phone-numbers';
 import type { ServerContext } from '../../platform/context';
-import { storeFile } from '../../platform/files/file-store';
+import { createFile } from '../../platform/files/file-store';
 import { prepareFile, type PreparedFile } from '../../platform/files/prepare-file';
-import { assertPlanNotCanceled } from '../../platform/http/access';
+import { createPlanCanceledError } from '../../platform/http/access';
 import { createNotFoundError } from '../../platform/http/api-error';
 import { computeSha256 } from '../../platform/secrets';
-import {
-  skipStep,
-  writeWorkspaceInSteps,
-  type WorkspaceWrite,
-} from '../../platform/workspace-write';
+import type { WorkspaceWrite } from '../../platform/workspace-write';
 import type { InboundEvent } from '../auto-replies/claim-auto-reply';
 import { getBusinessHours } from '../hours/business-hours';
 import { isDuplicateDelivery, scheduleArrivalAlert } from '../inbox/inbound-items';
 import { appendItem } from '../inbox/item-store';
 import { createTimeline, findTimeline } from '../inbox/timelines';
+import { writeArrival } from '../inbox/write-arrival';
 import { findWorkspaceIdByNumber } from '../numbers/business-numbers';
 import { queueAutoReplyText } from './automatic-texts';
 import { applyConsentKeyword, applyUrgentKeyword } from './keywords';
@@ -62,36 +58,34 @@ export async function receiveText(
   const workspaceId = await findWorkspaceIdByNumber(context.db, toAddr);
   if (!workspaceId) throw createNotFoundError('business number');
   const dedupeKey = computeDedupeKey(sms, webhookId);
-  const files = await prepareMedia(sms);
+  const files = (await prepareMedia(sms)).map((file) => createFile(workspaceId, file));
 
-  await writeWorkspaceInSteps(context, workspaceId, {
-    prepare: skipStep,
-    read: (tx) =>
-      Promise.all([
-        isDuplicateDelivery(tx, workspaceId, dedupeKey),
-        findTimeline(tx, workspaceId, fromAddr),
-      ]),
-    async apply(write, [isDuplicate, knownTimeline]) {
-      if (isDuplicate) return;
-      assertPlanNotCanceled(write.workspace);
-      const attachments: Attachment[] = [];
-      for (const file of files) attachments.push(await storeFile(write.tx, workspaceId, file));
-      const timeline = knownTimeline ?? (await createTimeline(write, fromAddr));
-      const [item, hours] = await Promise.all([
-        appendItem(write, timeline, {
-          kind: 'sms',
-          direction: 'in',
-          status: 'received',
-          occurredAt: sms.received_at,
-          fromAddr,
-          toAddr,
-          body: sms.body,
-          attachments,
-          dedupeKey,
-        }),
-        getBusinessHours(write.tx, workspaceId),
-      ]);
-      await respondToText(context, write, { contact: timeline.contact, item, hours });
-    },
+  const outcome = await writeArrival(context, { workspaceId, files }, async (write, saveFiles) => {
+    const [isDuplicate, knownTimeline, hours] = await Promise.all([
+      isDuplicateDelivery(write.tx, workspaceId, dedupeKey),
+      findTimeline(write.tx, workspaceId, fromAddr),
+      getBusinessHours(write.tx, workspaceId),
+    ]);
+    if (isDuplicate) return 'duplicate';
+    if (write.workspace.planStatus === 'canceled') return 'refused';
+
+    const timeline = knownTimeline ?? (await createTimeline(write, fromAddr));
+    const [item] = await Promise.all([
+      appendItem(write, timeline, {
+        kind: 'sms',
+        direction: 'in',
+        status: 'received',
+        occurredAt: sms.received_at,
+        fromAddr,
+        toAddr,
+        body: sms.body,
+        attachments: files.map((file) => file.attachment),
+        dedupeKey,
+      }),
+      saveFiles(),
+    ]);
+    await respondToText(context, write, { contact: timeline.contact, item, hours });
+    return 'stored';
   });
+  if (outcome === 'refused') throw createPlanCanceledError();
 }

@@ -39,6 +39,10 @@ export const CONNECT_TIMEOUT_MS = 10_000;
 const SESSION_SETTINGS = `
   set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`;
 
+export function isPool(db: Database): db is DatabasePool {
+  return 'runPipelinedTransaction' in db;
+}
+
 export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,

@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
-/** Returns the `doUpdateSet` argument that replaces a row with `row` without resending its values. */
-export function toExcludedColumns(row: object): Record<string, RawBuilder<never>> {
+/** Returns the `doUpdateSet` argument that replaces each conflicting row with the new one. */
+export function toExcludedColumns([firstRow = {}]: object[]): Record<string, RawBuilder<never>> {
   return Object.fromEntries(
-    Object.keys(row).map((column) => [column, sql.ref<never>(`excluded.${column}`)]),
+    Object.keys(firstRow).map((column) => [column, sql.ref<never>(`excluded.${column}`)]),
   );
 }

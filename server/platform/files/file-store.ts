@@ -5,51 +5,72 @@ import type { Attachment } from '@inbox/core/models/item';
 import { sql, type Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
 import type { Database, Tables } from '../db/database';
-import { defineQuery } from '../db/define-query';
+import { defineBatchedInsert } from '../db/define-batched-insert';
 import type { PreparedFile } from './prepare-file';
 
 const READ_CHUNK_BYTES = MEGABYTE;
 
-interface StoreOptions {
-  id?: string;
-  /** The file is deleted after this time unless `retainFiles` is called first. */
-  expiresAt?: Date;
+/** A file that has its IDs but is not stored yet. */
+export interface NewFile {
+  workspaceId: string;
+  attachment: Attachment;
+  content: Buffer;
+  thumbnail: Buffer | undefined;
 }
 
-const insertFileRow = defineQuery((db, row: Insertable<Tables['files']>) =>
-  db.insertInto('files').values(row),
+const insertFileRow = defineBatchedInsert((db, rows: Insertable<Tables['files']>[]) =>
+  db.insertInto('files').values(rows),
 );
 
-export async function storeFile(
-  db: Database,
-  workspaceId: string,
-  file: PreparedFile,
-  { id = generateId(), expiresAt }: StoreOptions = {},
-): Promise<Attachment> {
+export function createFile(workspaceId: string, file: PreparedFile, id = generateId()): NewFile {
   const { name, contentType, content } = file;
-  const thumbnailId = generateId();
-  const image = file.image && { width: file.image.width, height: file.image.height, thumbnailId };
-  const metadata = { id, name, contentType, size: content.length };
-  await insertFileRow(db, {
+  const image = file.image && {
+    width: file.image.width,
+    height: file.image.height,
+    thumbnailId: generateId(),
+  };
+  const attachment = { id, name, contentType, size: content.length, url: getFileUrl(id), image };
+  return { workspaceId, attachment, content, thumbnail: file.image?.thumbnail };
+}
+
+/** The file is deleted after `expiresAt`, unless `retainFiles` is called first. */
+export async function insertFile(
+  tx: Database,
+  { workspaceId, attachment, content, thumbnail }: NewFile,
+  expiresAt: Date | null = null,
+): Promise<void> {
+  const { url, image, ...metadata } = attachment;
+  await insertFileRow(tx, {
     ...metadata,
     workspaceId,
+    parentId: null,
+    image: image && JSON.stringify(image),
     content,
     expiresAt,
-    image: image && JSON.stringify(image),
   });
-  if (file.image) {
-    const { thumbnail } = file.image;
-    await insertFileRow(db, {
-      id: thumbnailId,
-      parentId: id,
-      workspaceId,
-      name,
-      contentType: 'image/jpeg',
-      size: thumbnail.length,
-      content: thumbnail,
-    });
-  }
-  return { ...metadata, url: getFileUrl(id), image };
+  if (!image || !thumbnail) return;
+  await insertFileRow(tx, {
+    id: image.thumbnailId,
+    name: metadata.name,
+    contentType: 'image/jpeg',
+    size: thumbnail.length,
+    workspaceId,
+    parentId: metadata.id,
+    image: null,
+    content: thumbnail,
+    expiresAt: null,
+  });
+}
+
+export async function storeFile(
+  tx: Database,
+  workspaceId: string,
+  preparedFile: PreparedFile,
+  { id, expiresAt }: { id?: string; expiresAt?: Date } = {},
+): Promise<Attachment> {
+  const file = createFile(workspaceId, preparedFile, id);
+  await insertFile(tx, file, expiresAt);
+  return file.attachment;
 }
 
 /** Returns the workspace's files among `fileIds`, in that order. */

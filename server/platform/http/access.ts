@@ -51,13 +51,15 @@ export function requireMembership({ membership, ...session }: Session): MemberAc
   return { ...session, ...membership };
 }
 
+export function createPlanCanceledError(): ApiError {
+  return new ApiError(402, {
+    code: 'plan_canceled',
+    message: 'Your plan has ended, so the inbox is read-only. Restart it in your web account.',
+  });
+}
+
 export function assertPlanNotCanceled({ planStatus }: { planStatus: PlanStatus }): void {
-  if (planStatus === 'canceled') {
-    throw new ApiError(402, {
-      code: 'plan_canceled',
-      message: 'Your plan has ended, so the inbox is read-only. Restart it in your web account.',
-    });
-  }
+  if (planStatus === 'canceled') throw createPlanCanceledError();
 }
 
 export async function authorizeRequest(

@@ -1,21 +1,22 @@
 import { isContactBlocked } from '@inbox/core/models/contact';
-import type { Attachment, Item } from '@inbox/core/models/item';
+import type { Item } from '@inbox/core/models/item';
 import { hasForwardPrefix } from '@inbox/core/rules/email-subjects';
 import type { Insertable } from 'kysely';
 import { v7 as generateId } from 'uuid';
 import type { ServerContext } from '../../../platform/context';
 import type { Database, Tables } from '../../../platform/db/database';
-import { defineQuery } from '../../../platform/db/define-query';
+import { defineBatchedInsert } from '../../../platform/db/define-batched-insert';
 import type { InlineImage } from '../../../platform/db/tables/email';
-import { deleteFile, storeFile } from '../../../platform/files/file-store';
+import { createFile, type NewFile } from '../../../platform/files/file-store';
 import type { PreparedFile } from '../../../platform/files/prepare-file';
-import { writeWorkspaceInSteps, type WorkspaceWrite } from '../../../platform/workspace-write';
+import type { WorkspaceWrite } from '../../../platform/workspace-write';
 import type { InboundEvent } from '../../auto-replies/claim-auto-reply';
 import { suggestSamePerson } from '../../contact-merge/suggest-same-person';
 import { getBusinessHours } from '../../hours/business-hours';
 import { isDuplicateDelivery, scheduleArrivalAlert } from '../../inbox/inbound-items';
 import { appendItem } from '../../inbox/item-store';
 import { createTimeline, findTimeline, type Timeline } from '../../inbox/timelines';
+import { writeArrival } from '../../inbox/write-arrival';
 import { queueAutoReplyEmail } from '../outbound/auto-reply-email';
 import type { ParsedMail } from '../parsing/parse-mail';
 import type { Recipient } from './recipients';
@@ -29,9 +30,9 @@ export interface InboundEmail extends Omit<ParsedMail, 'attachments'> {
   files: (PreparedFile & { contentId: string | null })[];
 }
 
-interface StoredFiles {
-  rawFileId: string;
-  attachments: Attachment[];
+interface EmailFiles {
+  rawFile: NewFile;
+  attachedFiles: NewFile[];
   inlineImages: InlineImage[];
 }
 
@@ -47,8 +48,8 @@ interface Correspondent {
   timeline: Timeline | undefined;
 }
 
-const insertEmailMessage = defineQuery((db, row: Insertable<Tables['emailMessages']>) =>
-  db.insertInto('emailMessages').values(row),
+const insertEmailMessage = defineBatchedInsert((db, rows: Insertable<Tables['emailMessages']>[]) =>
+  db.insertInto('emailMessages').values(rows),
 );
 
 /**
@@ -68,46 +69,35 @@ async function chooseCorrespondent(
   return { address: replyTo, timeline: await findTimeline(tx, workspaceId, replyTo) };
 }
 
-async function storeFiles(
-  tx: Database,
-  workspaceId: string,
-  email: InboundEmail,
-): Promise<StoredFiles> {
-  const rawFile = await storeFile(tx, workspaceId, {
+function createEmailFiles(workspaceId: string, email: InboundEmail): EmailFiles {
+  const rawFile = createFile(workspaceId, {
     name: 'original.eml',
     contentType: 'message/rfc822',
     content: email.raw,
     image: null,
   });
-  const stored: StoredFiles = { rawFileId: rawFile.id, attachments: [], inlineImages: [] };
-  for (const { contentId, ...file } of email.files) {
-    const attachment = await storeFile(tx, workspaceId, file);
-    stored.attachments.push(attachment);
-    if (contentId && file.contentType.startsWith('image/')) {
-      stored.inlineImages.push({ contentId, fileId: attachment.id });
+  const emailFiles: EmailFiles = { rawFile, attachedFiles: [], inlineImages: [] };
+  for (const { contentId, ...preparedFile } of email.files) {
+    const file = createFile(workspaceId, preparedFile);
+    emailFiles.attachedFiles.push(file);
+    if (contentId && preparedFile.contentType.startsWith('image/')) {
+      emailFiles.inlineImages.push({ contentId, fileId: file.attachment.id });
     }
   }
-  return stored;
-}
-
-async function deleteStoredFiles(
-  tx: Database,
-  { rawFileId, attachments }: StoredFiles,
-): Promise<void> {
-  const fileIds = [rawFileId, ...attachments.map(({ id }) => id)];
-  for (const fileId of fileIds) await deleteFile(tx, fileId);
+  return emailFiles;
 }
 
 async function appendEmailItem(
   write: WorkspaceWrite,
   timeline: Timeline,
   { email, toAddr, dedupeKey }: Delivery,
-  { rawFileId, attachments, inlineImages }: StoredFiles,
+  { rawFile, attachedFiles, inlineImages }: EmailFiles,
 ): Promise<Item> {
   const { fromAddr, replyTo, to, cc, subject, body, quotedText, html } = email;
   const { messageId, referenceIds, isAutomatic, mayBeForged } = email;
   const fromName = email.from?.name || null;
   const hasHtml = html !== null;
+  const rawFileId = rawFile.attachment.id;
   const itemId = generateId();
   const [item] = await Promise.all([
     appendItem(write, timeline, {
@@ -120,7 +110,7 @@ async function appendEmailItem(
       subject,
       body,
       quotedText,
-      attachments,
+      attachments: attachedFiles.map((file) => file.attachment),
       email: { fromName, replyTo, to, cc, hasHtml, isAutomatic, mayBeForged, rawFileId },
       dedupeKey,
     }),
@@ -157,22 +147,22 @@ export function storeInboundEmail(
   { workspaceId, address: toAddr }: Recipient,
 ): Promise<void> {
   const dedupeKey = email.dedupeKey ? Buffer.from(email.dedupeKey) : undefined;
-  return writeWorkspaceInSteps(context, workspaceId, {
-    prepare: (tx) => storeFiles(tx, workspaceId, email),
-    read: (tx) =>
-      Promise.all([
-        dedupeKey ? isDuplicateDelivery(tx, workspaceId, dedupeKey) : false,
-        chooseCorrespondent(tx, workspaceId, email),
-      ]),
-    async apply(write, [isDuplicate, correspondent], storedFiles) {
-      if (isDuplicate) return deleteStoredFiles(write.tx, storedFiles);
-      const timeline =
-        correspondent.timeline ?? (await createTimeline(write, correspondent.address));
-      const [item, hours] = await Promise.all([
-        appendEmailItem(write, timeline, { email, toAddr, dedupeKey }, storedFiles),
-        getBusinessHours(write.tx, workspaceId),
-      ]);
-      return respondToEmail(context, write, { contact: timeline.contact, item, hours }, email);
-    },
+  const emailFiles = createEmailFiles(workspaceId, email);
+  const files = [emailFiles.rawFile, ...emailFiles.attachedFiles];
+
+  return writeArrival(context, { workspaceId, files }, async (write, saveFiles) => {
+    const [isDuplicate, correspondent, hours] = await Promise.all([
+      dedupeKey ? isDuplicateDelivery(write.tx, workspaceId, dedupeKey) : false,
+      chooseCorrespondent(write.tx, workspaceId, email),
+      getBusinessHours(write.tx, workspaceId),
+    ]);
+    if (isDuplicate) return;
+
+    const timeline = correspondent.timeline ?? (await createTimeline(write, correspondent.address));
+    const [item] = await Promise.all([
+      appendEmailItem(write, timeline, { email, toAddr, dedupeKey }, emailFiles),
+      saveFiles(),
+    ]);
+    await respondToEmail(context, write, { contact: timeline.contact, item, hours }, email);
   });
 }
