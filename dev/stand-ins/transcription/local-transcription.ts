@@ -16,7 +16,7 @@ interface PendingRequest {
   reject: (error: Error) => void;
 }
 
-/** Transcribes WAV audio in a child process, which starts on first use and again after a crash. */
+/** Transcribes WAV audio in a child process, which starts when needed and again after a crash. */
 export function createLocalTranscription({
   modelDirectory,
 }: LocalTranscriptionOptions = {}): Required<Transcription> {
@@ -59,6 +59,9 @@ export function createLocalTranscription({
         worker ??= startWorker();
         worker.send(request);
       }),
+    warmUp() {
+      worker ??= startWorker();
+    },
     async close() {
       if (worker?.kill()) await once(worker, 'exit');
     },

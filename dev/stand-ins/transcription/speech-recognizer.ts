@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import tokenizer from 'llama-tokenizer-js';
 import { InferenceSession, Tensor } from 'onnxruntime-web';
-import { SAMPLE_RATE } from './decode-wav';
+import { SAMPLE_RATE } from './model-input';
 import { getOutput } from './model-output';
 
 const START_TOKEN = 1;

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { env as onnxEnvironment } from 'onnxruntime-web';
-import { decodeWav } from './decode-wav';
+import { decodeModelInput, SAMPLE_RATE } from './model-input';
 import { loadSpeechRecognizer, type SpeechRecognizer } from './speech-recognizer';
 import { findSpeechSegments } from './speech-segments';
 import { FRAME_LENGTH, loadVoiceDetector, type VoiceDetector } from './voice-detector';
@@ -18,16 +18,25 @@ process.on('disconnect', () => process.exit());
 // A response fails with EPIPE if the parent died before "disconnect" was delivered.
 process.on('error', () => process.exit());
 
-const modelDirectory = process.argv[2] ?? DEFAULT_MODEL_DIRECTORY;
-let detectVoice: VoiceDetector | undefined;
-let recognizeSpeech: SpeechRecognizer | undefined;
+interface Models {
+  detectVoice: VoiceDetector;
+  recognizeSpeech: SpeechRecognizer;
+}
+
+async function loadModels(modelDirectory: string): Promise<Models> {
+  const recognizeSpeech = await loadSpeechRecognizer(modelDirectory);
+  // The first inference is slow, because V8 optimizes WebAssembly only once it has run.
+  await recognizeSpeech(new Float32Array(SAMPLE_RATE));
+  return { recognizeSpeech, detectVoice: await loadVoiceDetector() };
+}
+
+const models = loadModels(process.argv[2] ?? DEFAULT_MODEL_DIRECTORY);
+// A failed load is reported in the response to each request.
+models.catch(() => undefined);
 
 async function transcribeWav(wav: Uint8Array): Promise<string> {
-  // Loaded within a request, so that the parent receives the error if a model file is missing.
-  recognizeSpeech ??= await loadSpeechRecognizer(modelDirectory);
-  detectVoice ??= await loadVoiceDetector();
-
-  const samples = decodeWav(wav);
+  const { detectVoice, recognizeSpeech } = await models;
+  const samples = decodeModelInput(wav);
   const texts: string[] = [];
   for (const { start, end } of findSpeechSegments(await detectVoice(samples))) {
     texts.push(await recognizeSpeech(samples.slice(start * FRAME_LENGTH, end * FRAME_LENGTH)));

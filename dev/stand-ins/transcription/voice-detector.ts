@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-web';
-import { SAMPLE_RATE } from './decode-wav';
+import { SAMPLE_RATE } from './model-input';
 import { getOutput } from './model-output';
 
 /** The number of samples in a frame: 32 ms. */

@@ -23,14 +23,16 @@ export const hangUpJob = defineJob({
   payloadSchema: v.object({ callId: v.string() }),
 });
 
-export function bindCommandJobs({ providers: { telephony } }: ServerContext): BoundJob[] {
+export function bindCommandJobs({ providers }: ServerContext): BoundJob[] {
+  const { telephony, transcription } = providers;
   return [
-    bindJob(sendToVoicemailJob, (command) =>
-      awaitWithTimeout(
+    bindJob(sendToVoicemailJob, async (command) => {
+      await awaitWithTimeout(
         telephony.sendToVoicemail({ ...command, maxDurationSec: MAX_RECORDING_DURATION_SEC }),
         PROVIDER_TIMEOUT_MS,
-      ),
-    ),
+      );
+      transcription.warmUp?.();
+    }),
     bindJob(hangUpJob, (command) =>
       awaitWithTimeout(telephony.hangUp(command), PROVIDER_TIMEOUT_MS),
     ),

@@ -39,6 +39,15 @@ test('a voicemail is pending until its transcript returns', async () => {
   expect(await waitForTranscriptStatus('done')).toMatchObject({ transcript: 'My sink is leaking' });
 });
 
+test('the transcription provider is warmed up while the caller is in voicemail', async () => {
+  server.transcription.warmUp = jest.fn();
+  const { id } = await receiveCall(server, business);
+
+  await business.api.declineCall({ id });
+
+  await waitUntil(() => expect(server.transcription.warmUp).toHaveBeenCalled());
+});
+
 test('a recording of 2 seconds is a voicemail', async () => {
   expect(await leaveVoicemail('Call me', 2)).toMatchObject({ id: call.id, durationSec: 2 });
 });

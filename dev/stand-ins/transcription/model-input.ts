@@ -17,7 +17,7 @@ function resampleLinearly(samples: Float32Array, sourceRate: number): Float32Arr
 }
 
 /** Returns the first channel of a PCM, mu-law or A-law WAV file at SAMPLE_RATE, from -1 to 1. */
-export function decodeWav(content: Uint8Array): Float32Array {
+export function decodeModelInput(content: Uint8Array): Float32Array {
   const wav = new wavefile.WaveFile(content);
   // toBitDepth alone scales companded samples as if they were 8-bit PCM.
   if (wav.bitDepth === '8m') wav.fromMuLaw();
