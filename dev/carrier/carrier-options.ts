@@ -16,7 +16,7 @@ export const carrierOptionsSchema = v.strictObject({
   /** How long a connected phone or device may be unresponsive. */
   peerTimeoutMs: v.optional(v.number(), 15_000),
   /** How long a server has to acknowledge an event before it is redelivered. */
-  acknowledgmentTimeoutMs: v.optional(v.number(), 15_000),
+  acknowledgementTimeoutMs: v.optional(v.number(), 15_000),
 });
 
 export type CarrierOptions = v.InferOutput<typeof carrierOptionsSchema>;

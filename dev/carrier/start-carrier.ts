@@ -65,7 +65,7 @@ export function startCarrier(options: CarrierOptions): Promise<RunningCarrier> {
 
     const controlServer = await startControlServer({
       port: options.controlPort,
-      acknowledgmentTimeoutMs: options.acknowledgmentTimeoutMs,
+      acknowledgementTimeoutMs: options.acknowledgementTimeoutMs,
       eventQueue,
       executeCommand: (command) => executeCommand({ calls, network, eventQueue }, command),
     });

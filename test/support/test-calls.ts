@@ -4,6 +4,7 @@ import {
   acknowledgeTimeoutJob,
   stateTimeoutJob,
 } from '@inbox/server/features/calls/call-deadlines';
+import { findRingingDevice } from '@inbox/server/features/calls/call-machine';
 import { findCall } from '@inbox/server/features/calls/call-store';
 import type { CallEndReason } from '@inbox/server/providers/call-control';
 import { sql } from 'kysely';
@@ -78,4 +79,19 @@ export async function connectCallDevice(member: Pick<TestBusiness, 'connectSocke
     sendAcknowledgement: (call: { id: string }) =>
       socket.sendOnLane(CALLS_LANE, { type: 'acknowledge', callId: call.id }),
   };
+}
+
+/** Connects the member's device, and waits until the server has stored its acknowledgement. */
+export async function acknowledgeRing(
+  server: TestServer,
+  member: Pick<TestBusiness, 'connectSocket' | 'deviceId'>,
+  call: { id: string },
+) {
+  const device = await connectCallDevice(member);
+  device.sendAcknowledgement(call);
+  await waitUntil(async () => {
+    const row = await findCall(server.context.db, call.id);
+    expect(findRingingDevice(row!, member.deviceId)?.hasAcknowledged).toBe(true);
+  });
+  return device;
 }

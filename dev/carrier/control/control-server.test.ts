@@ -7,7 +7,7 @@ import { encodeWav } from '../audio/codecs';
 import { createSilence } from '../audio/pcm';
 
 const PARTIES = { from: '+14155550123', to: '+14155550900' };
-const fixture = setUpTestCarrier({ acknowledgmentTimeoutMs: 3000 });
+const fixture = setUpTestCarrier({ acknowledgementTimeoutMs: 3000 });
 const steps = createCallSteps(fixture);
 let secondServer: ReturnType<typeof connectToCarrier> | undefined;
 
@@ -23,7 +23,7 @@ async function startSecondServer() {
   return secondServer;
 }
 
-function ringWithoutAcknowledgment() {
+function ringWithoutAcknowledgement() {
   fixture.handleEvent.mockReturnValueOnce(new Promise(() => undefined));
   return steps.ringInboundCall();
 }
@@ -38,7 +38,7 @@ test('delivers each event to one of two servers', async () => {
 });
 
 test('redelivers an event whose server disconnected before acknowledging it', async () => {
-  const { callId } = await ringWithoutAcknowledgment();
+  const { callId } = await ringWithoutAcknowledgement();
   fixture.disconnect();
   const { handleEvent } = await startSecondServer();
 
@@ -48,7 +48,7 @@ test('redelivers an event whose server disconnected before acknowledging it', as
 });
 
 test('redelivers an event that is not acknowledged in time', async () => {
-  await ringWithoutAcknowledgment();
+  await ringWithoutAcknowledgement();
 
   await waitUntil(() => expect(fixture.handleEvent).toHaveBeenCalledTimes(2));
 });

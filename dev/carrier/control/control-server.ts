@@ -14,7 +14,7 @@ import type { EventQueue, Subscriber } from './event-queue';
 
 interface ControlServerOptions {
   port: number;
-  acknowledgmentTimeoutMs: number;
+  acknowledgementTimeoutMs: number;
   eventQueue: EventQueue;
   executeCommand: (command: Command) => Promise<CommandResult>;
 }
@@ -25,7 +25,7 @@ export interface ControlServer {
 }
 
 function serveConnection(socket: WebSocket, options: ControlServerOptions): void {
-  const { acknowledgmentTimeoutMs, eventQueue, executeCommand } = options;
+  const { acknowledgementTimeoutMs, eventQueue, executeCommand } = options;
   const channel = createControlChannel<MessageFromCarrier, MessageToCarrier>(socket);
   const resolversByDeliveryId = new Map<number, (isHandled: boolean) => void>();
   let deliveryCount = 0;
@@ -33,7 +33,7 @@ function serveConnection(socket: WebSocket, options: ControlServerOptions): void
   const deliverEvent: Subscriber = async (event) => {
     const deliveryId = (deliveryCount += 1);
     const { promise, resolve } = createDeferred<boolean>();
-    const timeout = setTimeout(() => resolve(false), acknowledgmentTimeoutMs);
+    const timeout = setTimeout(() => resolve(false), acknowledgementTimeoutMs);
     resolversByDeliveryId.set(deliveryId, resolve);
     channel.send({ type: 'event', deliveryId, event });
     const isHandled = await promise;

@@ -4,7 +4,7 @@ import { ApiError } from '../../platform/http/api-error';
 import { writeAsMember } from '../../platform/member-write';
 import type { CallTicket } from '../../providers/call-control';
 import { listMembers } from '../team/members';
-import { isHeld } from './call-machine';
+import { isClaimed } from './call-machine';
 import { getCall } from './call-store';
 import { applyCallEvent } from './call-transitions';
 import { requestTicket } from './request-ticket';
@@ -24,7 +24,7 @@ export async function answerCall(
   const call = await writeAsMember(context, actor, async (write) => {
     const previous = await getCall(write, callId);
     const next = await applyCallEvent(context, write, previous, { type: 'answer', deviceId });
-    if (!isHeld(next)) throw createCallEndedError();
+    if (!isClaimed(next)) throw createCallEndedError();
     if (next.deviceId !== deviceId) {
       const members = await listMembers(write.tx, workspaceId);
       const name = members.find((member) => member.id === next.memberId)?.displayName;

@@ -52,7 +52,7 @@ test('no state is entered twice', () => {
   });
 });
 
-test('at most one device ever holds the call', () => {
+test('at most one device ever claims the call', () => {
   checkHistories((history) => {
     expect(new Set(history.flatMap((call) => call.deviceId ?? [])).size).toBeLessThanOrEqual(1);
   });

@@ -79,7 +79,7 @@ export function getNextCall(call: Call, event: CallMachineEvent): Call {
         ? { ...call, state: 'active', connectedAt: event.connectedAt }
         : call;
     case 'hang_up':
-      return isHeldByDevice(call, event.deviceId) ? abandonCall(call, 'hung_up') : call;
+      return isClaimedByDevice(call, event.deviceId) ? abandonCall(call, 'hung_up') : call;
     case 'state_timeout':
       return event.state === call.state ? abandonCall(call, 'failed') : call;
     default:
@@ -87,13 +87,13 @@ export function getNextCall(call: Call, event: CallMachineEvent): Call {
   }
 }
 
-type HeldCall = Call & { state: 'connecting' | 'dialing' | 'active' };
+type ClaimedCall = Call & { state: 'connecting' | 'dialing' | 'active' };
 
 /** True from the moment that a member answers or places the call until they are off it. */
-export function isHeld(call: Call): call is HeldCall {
+export function isClaimed(call: Call): call is ClaimedCall {
   return call.state === 'connecting' || call.state === 'dialing' || call.state === 'active';
 }
 
-export function isHeldByDevice(call: Call, deviceId: string): call is HeldCall {
-  return isHeld(call) && call.deviceId === deviceId;
+export function isClaimedByDevice(call: Call, deviceId: string): call is ClaimedCall {
+  return isClaimed(call) && call.deviceId === deviceId;
 }

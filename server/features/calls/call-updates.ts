@@ -1,14 +1,14 @@
 import { CALLS_LANE, type CallUpdate } from '@inbox/core/contract/calls';
 import type { ServerContext } from '../../platform/context';
-import { findRingingDevice, isHeld, isHeldByDevice, type Call } from './call-machine';
+import { findRingingDevice, isClaimed, isClaimedByDevice, type Call } from './call-machine';
 
 function getStatus(call: Call, deviceId: string): CallUpdate['status'] {
-  if (isHeldByDevice(call, deviceId)) return call.state;
+  if (isClaimedByDevice(call, deviceId)) return call.state;
   return call.state === 'ringing' && findRingingDevice(call, deviceId) ? 'ringing' : 'ended';
 }
 
 function getOutcome(call: Call, deviceId: string): CallUpdate['outcome'] {
-  if (call.deviceId !== deviceId) return isHeld(call) ? 'answered_elsewhere' : null;
+  if (call.deviceId !== deviceId) return isClaimed(call) ? 'answered_elsewhere' : null;
   if (call.state === 'voicemail') return 'failed';
   const { endReason } = call;
   return endReason === 'busy' || endReason === 'no_answer' || endReason === 'failed'

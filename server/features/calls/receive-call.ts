@@ -12,7 +12,7 @@ import {
   type SubscribedDevice,
 } from '../notifications/send-alert';
 import { findWorkspaceIdByNumber } from '../numbers/business-numbers';
-import { isHeld } from './call-machine';
+import { isClaimed } from './call-machine';
 import { shouldRing } from './call-routing';
 import { isCallIdUsed, listLiveCalls } from './call-store';
 import { startCall } from './call-transitions';
@@ -36,9 +36,9 @@ async function listDevicesToRing(
 ): Promise<SubscribedDevice[]> {
   const hours = await getBusinessHours(tx, workspace.id);
   if (isContactBlocked(caller) || !shouldRing(hours, workspace.timeZone, now)) return [];
-  const heldCalls = (await listLiveCalls(tx, workspace.id)).filter(isHeld);
+  const claimedCalls = (await listLiveCalls(tx, workspace.id)).filter(isClaimed);
   const devices = await listSubscribedDevices(tx, workspace.id, 'calls');
-  return devices.filter(({ memberId }) => !heldCalls.some((call) => call.memberId === memberId));
+  return devices.filter(({ memberId }) => !claimedCalls.some((call) => call.memberId === memberId));
 }
 
 async function routeCall(
@@ -83,8 +83,8 @@ export async function receiveCall(context: ServerContext, incoming: IncomingCall
 
   await writeWorkspace(context, workspaceId, async (write) => {
     if (await isCallIdUsed(write.tx, callId)) return;
-    if (write.workspace.planStatus === 'canceled')
-      await enqueueJob(write.tx, hangUpJob, { callId });
+    const isCanceled = write.workspace.planStatus === 'canceled';
+    if (isCanceled) await enqueueJob(write.tx, hangUpJob, { callId });
     else await routeCall(context, write, { callId, from, to });
   });
 }

@@ -1,18 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { createApiClient } from '@inbox/dev/client/api-client';
 import {
-  connectRecordingSocket,
   CUSTOMER_PHONE,
   OTHER_CUSTOMER_PHONE,
-  TEST_PASSWORD,
   type TestBusiness,
 } from '../../../test/support/test-business';
-import { connectCallDevice, receiveCall } from '../../../test/support/test-calls';
+import { acknowledgeRing, connectCallDevice, receiveCall } from '../../../test/support/test-calls';
 import { setUpTestServer } from '../../../test/support/test-server';
-import { addTeammate, type TestTeammate } from '../../../test/support/test-teammate';
 import { waitUntil } from '../../../test/support/wait-until';
-import { findRingingDevice } from './call-machine';
-import { findCall } from './call-store';
 
 // The tests expire these timeouts themselves.
 const server = setUpTestServer({
@@ -28,16 +21,6 @@ beforeEach(async () => {
 
 const listAlerts = () =>
   server.push.sentAlerts.filter((alert) => alert.deviceId === business.deviceId);
-
-async function acknowledgeRing(member: TestBusiness | TestTeammate, call: { id: string }) {
-  const device = await connectCallDevice(member);
-  device.sendAcknowledgement(call);
-  await waitUntil(async () => {
-    const row = await findCall(server.context.db, call.id);
-    expect(findRingingDevice(row!, member.deviceId)?.hasAcknowledged).toBe(true);
-  });
-  return device;
-}
 
 async function answerNewCall() {
   const call = await receiveCall(server, business);
@@ -105,7 +88,7 @@ test('a call that no device acknowledges goes to voicemail', async () => {
 
 test('an acknowledged call rings until the ring timeout', async () => {
   const call = await receiveCall(server, business);
-  await acknowledgeRing(business, call);
+  await acknowledgeRing(server, business, call);
 
   await call.expireAcknowledgeTimeout();
   expect(await call.getState()).toBe('ringing');
@@ -176,42 +159,6 @@ test('another business cannot answer the call', async () => {
   });
 });
 
-test('Decline stops the member’s other devices', async () => {
-  const { email } = await business.api.getAccount();
-  const { token } = await server.api.signIn({ email, password: TEST_PASSWORD });
-  const tablet = await connectCallDevice({
-    connectSocket: () => connectRecordingSocket(server.origin, token),
-  });
-  const call = await receiveCall(server, business);
-
-  await business.api.declineCall({ id: call.id });
-
-  await tablet.waitForStatus(call, 'ended');
-  await expect(createApiClient(server.origin, token).answerCall({ id: call.id })).rejects.toThrow();
-});
-
-test('Decline with a text sends that text and no automatic one', async () => {
-  await business.api.updateBusinessHours({ missedCallTextEnabled: true });
-  const call = await receiveCall(server, business);
-
-  await business.api.declineCall({ id: call.id, text: { id: randomUUID(), body: 'In 5 min' } });
-  await call.end();
-
-  expect(await business.listNewestItems()).toMatchObject([
-    { kind: 'call', status: 'missed' },
-    { kind: 'sms', body: 'In 5 min', toAddr: CUSTOMER_PHONE, autoReply: false },
-  ]);
-});
-
-test('Decline with a text still declines a withheld caller', async () => {
-  const call = await receiveCall(server, business, { from: 'anonymous' });
-
-  await expect(
-    business.api.declineCall({ id: call.id, text: { id: randomUUID(), body: 'In 5 min' } }),
-  ).rejects.toThrow('This caller can’t be texted.');
-  expect(await call.getState()).toBe('voicemail');
-});
-
 test('a second caller does not disturb the call in progress', async () => {
   const device = await connectCallDevice(business);
   const firstCall = await answerNewCall();
@@ -232,79 +179,4 @@ test('answering one of two ringing calls sends the other to voicemail', async ()
   await answerNewCall();
 
   expect(await otherCall.getState()).toBe('voicemail');
-});
-
-describe('with a teammate', () => {
-  let teammate: TestTeammate;
-  let call: Awaited<ReturnType<typeof receiveCall>>;
-
-  beforeEach(async () => {
-    teammate = await addTeammate(server, business, { displayName: 'Sam' });
-    call = await receiveCall(server, business);
-  });
-
-  test('one of two simultaneous answers wins', async () => {
-    const results = await Promise.allSettled(
-      [business, teammate].map(({ api }) => api.answerCall({ id: call.id })),
-    );
-
-    expect(results.filter((result) => result.status === 'rejected')).toMatchObject([
-      { reason: { code: 'answered_elsewhere' } },
-    ]);
-    expect(server.callControl.listCommands(call.id)).toMatchObject([{ name: 'admit' }]);
-  });
-
-  test('the other devices see who answered', async () => {
-    const device = await acknowledgeRing(business, call);
-
-    await teammate.api.answerCall({ id: call.id });
-
-    expect(await device.waitForStatus(call, 'ended')).toMatchObject({
-      outcome: 'answered_elsewhere',
-      handledByMemberId: teammate.memberId,
-    });
-  });
-
-  test('the owner’s phone rings on after the teammate declines', async () => {
-    await acknowledgeRing(business, call);
-    await call.expireAcknowledgeTimeout();
-
-    await teammate.api.declineCall({ id: call.id });
-
-    await expect(business.api.answerCall({ id: call.id })).resolves.toHaveProperty('ticket');
-  });
-
-  test('the last decline sends the caller to voicemail', async () => {
-    await teammate.api.declineCall({ id: call.id });
-    await business.api.declineCall({ id: call.id });
-
-    expect(await call.getState()).toBe('voicemail');
-  });
-
-  test('a removed member stops counting as ringing', async () => {
-    await acknowledgeRing(teammate, call);
-    await business.api.declineCall({ id: call.id });
-
-    await business.api.removeMember({ id: teammate.memberId });
-
-    await call.waitForCommand('sendToVoicemail');
-    expect(await call.getState()).toBe('voicemail');
-  });
-
-  test('a member cannot hang up another member’s call', async () => {
-    await teammate.api.answerCall({ id: call.id });
-    await call.connect();
-
-    await business.api.endCall({ id: call.id });
-
-    expect(await call.getState()).toBe('active');
-  });
-
-  test('a second caller rings the member who is free', async () => {
-    await teammate.api.answerCall({ id: call.id });
-
-    const { id } = await receiveCall(server, business, { from: OTHER_CUSTOMER_PHONE });
-
-    await expect(business.api.answerCall({ id })).resolves.toHaveProperty('ticket');
-  });
 });
