@@ -12,6 +12,7 @@ export { createDevicePlatform } from './platform/create-device-platform';
 export { DOWNLOAD_DIRECTORY_NAME, type DataPlatform } from './platform/platform';
 export type { ConversationUpdate } from './replica/pending-updates-slice';
 export {
+  useCachedCalls,
   useCachedContacts,
   useContact,
   useContactByAddress,

@@ -8,6 +8,7 @@ import { useAppSelector, useRuntime } from '../data-provider';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
 import type { ConversationUpdate } from './pending-updates-slice';
 import {
+  selectCachedCalls,
   selectContact,
   selectContactsByAddress,
   selectConversation,
@@ -34,6 +35,10 @@ export function useContactByAddress(address: OptionalKey): Contact | undefined {
 
 export function useCachedContacts(): Contact[] {
   return useAppSelector((state) => Object.values(state.replica.contacts), shallowEqual);
+}
+
+export function useCachedCalls(): Item[] {
+  return useAppSelector(selectCachedCalls);
 }
 
 export function useHasMissedCall(): boolean {

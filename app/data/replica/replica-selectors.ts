@@ -71,6 +71,18 @@ export const selectStoredTimeline = createSelector(
     ).reverse(),
 );
 
+/** Calls and voicemails, newest first, without those of blocked contacts. */
+export const selectCachedCalls = createSelector(
+  [(state: AppState) => state.replica.items, (state: AppState) => state.replica.conversations],
+  (items, conversations): Item[] =>
+    sortNewestFirst(
+      Object.values(items).filter(
+        ({ kind, conversationId }) =>
+          (kind === 'call' || kind === 'voicemail') && !conversations[conversationId]?.isBlocked,
+      ),
+    ),
+);
+
 export const selectHasMissedCall = createSelector(
   [(state: AppState) => state.replica.items],
   (items): boolean =>

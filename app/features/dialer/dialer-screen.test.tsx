@@ -115,3 +115,13 @@ test.each(['Recents', 'Contacts'])('calls a customer from %s', async (section) =
     expect(backend.listRequests('placeCall')).toMatchObject([{ to: CUSTOMER_PHONE }]),
   );
 });
+
+test('offline, Recents lists the cached calls', async () => {
+  const { backend } = await renderCalls({ items: [{ kind: 'call', status: 'missed' }] });
+  backend.setReachable(false);
+  await screen.findByText('You’re offline');
+
+  await selectOption('Recents');
+
+  expect(await screen.findByText(/^Missed call ·/)).toBeOnTheScreen();
+});

@@ -1,22 +1,15 @@
-import type { Item } from '@inbox/core/models/item';
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { describeCall } from '@inbox/core/rules/snippets';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScreenList } from '../../navigation/screen-list';
 import { Avatar, EmptyState, ErrorState, LoadingState } from '../../ui';
 import { getCallIcon } from '../calls/call-icon';
 import { formatActivityTime } from '../inbox/format-times';
 import { useCurrentTime } from '../inbox/use-current-time';
-import { dialerApi } from './dialer-api';
 import { DialerRow } from './dialer-row';
+import { useRecentCalls, type RecentCall } from './use-recent-calls';
 
-interface RecentCallRowProps {
-  call: Item;
-  contactName: string | null;
-  now: number;
-}
-
-function RecentCallRow({ call, contactName, now }: RecentCallRowProps): ReactNode {
+function RecentCallRow({ call, contactName, now }: RecentCall & { now: number }): ReactNode {
   const phone = call.direction === 'in' ? call.fromAddr : call.toAddr;
   const isMissed = call.direction === 'in' && call.status === 'missed';
   const description = call.kind === 'voicemail' ? 'Voicemail' : describeCall(call);
@@ -35,36 +28,26 @@ function RecentCallRow({ call, contactName, now }: RecentCallRowProps): ReactNod
 
 export function RecentCalls(): ReactNode {
   const now = useCurrentTime();
-  const { data, error, refetch, hasNextPage, fetchNextPage } =
-    dialerApi.useListRecentCallPagesInfiniteQuery(undefined);
-  const rows = useMemo(
-    () =>
-      data?.pages.flatMap(({ items, contacts }) =>
-        items.map((call) => ({
-          call,
-          contactName: contacts.find(({ id }) => id === call.conversationId)?.name ?? null,
-        })),
-      ),
-    [data],
-  );
+  const { recentCalls, isLoading, error, loadMore, retry } = useRecentCalls();
 
-  if (!rows) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
-  if (rows.length === 0) {
+  if (recentCalls.length === 0) {
+    if (isLoading) return <LoadingState />;
+    if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
       <EmptyState
         icon="call-outline"
-        title="No calls yet"
+        title="No recent calls"
         message="Calls to and from your business number show up here."
       />
     );
   }
   return (
     <ScreenList
-      data={rows}
+      data={recentCalls}
       keyExtractor={({ call }) => call.id}
       renderItem={({ item }) => <RecentCallRow {...item} now={now} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={hasNextPage ? () => void fetchNextPage() : undefined}
+      onEndReached={loadMore}
     />
   );
 }
