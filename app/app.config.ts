@@ -49,6 +49,8 @@ export function createAppConfig({ applicationId, assetsDirectory }: AppVariant):
         monochromeImage: glyphPath,
         backgroundColor: lightPalette.accent,
       },
+      // react-native-incall-manager turns the screen off with a wake lock, and declares no permission.
+      permissions: ['android.permission.WAKE_LOCK'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { favicon: `${assetsDirectory}/icon.png` },

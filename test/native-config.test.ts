@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -28,6 +29,11 @@ async function introspectConfig(projectDirectory: string) {
     requestedPermissions: listPermissions(undefined),
     blockedPermissions: listPermissions('remove'),
   };
+}
+
+async function findWebRtcPod(podspecPath: string) {
+  const podspec = await readFile(path.resolve(__dirname, '../node_modules', podspecPath), 'utf8');
+  return /dependency\s+'([^']*WebRTC[^']*)'/.exec(podspec)![1];
 }
 
 let config: Awaited<ReturnType<typeof introspectConfig>>;
@@ -72,6 +78,7 @@ describe('the app', () => {
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
       'VIBRATE',
+      'WAKE_LOCK',
     ]);
   });
 
@@ -109,5 +116,12 @@ describe('the development app', () => {
       key: 'android.minSdkVersion',
       value: '26',
     });
+  });
+
+  // With two pods, CallKit would configure the audio session of a copy that carries no audio.
+  test('links one WebRTC pod on iOS', async () => {
+    expect(await findWebRtcPod('expo-callkit-telecom/ios/ExpoCallKitTelecom.podspec')).toBe(
+      await findWebRtcPod('@livekit/react-native-webrtc/livekit-react-native-webrtc.podspec'),
+    );
   });
 });

@@ -24,12 +24,17 @@ export interface SystemCall {
 export type SystemCallEndReason =
   'local_ended' | 'remote_ended' | 'unanswered' | 'answered_elsewhere' | 'failed';
 
-/** Input from the system's call screen, a headset or a car. "end" on a ringing call declines it. */
+/** Input from the system's call screen, a headset or a car. */
 export type SystemCallAction =
   | { type: 'answer'; callId: string }
+  /** Declines a call that is ringing. */
   | { type: 'end'; callId: string }
   | { type: 'mute'; callId: string; isMuted: boolean }
-  | { type: 'digits'; callId: string; digits: string };
+  | { type: 'digits'; callId: string; digits: string }
+  /** The audio route has already changed. */
+  | { type: 'speaker'; callId: string; isSpeakerOn: boolean }
+  /** The system holds the call while the user takes another, such as one on their personal line. */
+  | { type: 'hold'; callId: string; isOnHold: boolean };
 
 /**
  * The operating system's call screen. It owns the audio session, so a call must be reported before
@@ -47,7 +52,11 @@ export interface SystemCallScreen {
   reportConnected: (callId: string) => Promise<void>;
   reportMuted: (callId: string, isMuted: boolean) => Promise<void>;
   reportEnded: (callId: string, reason: SystemCallEndReason) => Promise<void>;
+  /** Asks the system to end a hold. A "hold" action follows if it does. */
+  requestResume: (callId: string) => Promise<void>;
   onAction: (listener: (action: SystemCallAction) => void) => Unsubscribe;
+  /** Called when the user calls back from the system's list of recent calls. */
+  onDialRequest: (listener: (phoneNumber: string) => void) => Unsubscribe;
 }
 
 export interface Calling {

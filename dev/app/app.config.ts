@@ -18,6 +18,8 @@ const devConfig: ExpoConfig = {
       NSLocalNetworkUsageDescription: 'Connects to the development server on your network.',
     },
   },
+  // expo-callkit-telecom fails to initialize on Android without a Firebase configuration.
+  android: { ...appConfig.android, googleServicesFile: process.env.GOOGLE_SERVICES_JSON },
   plugins: [
     ...(appConfig.plugins ?? []),
     ['expo-callkit-telecom', { cameraPermission: false }],

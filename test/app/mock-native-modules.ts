@@ -34,6 +34,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('expo-background-task', () => ({}));
 jest.mock('expo-task-manager', () => ({}));
+jest.mock('react-native-incall-manager', () => ({
+  startProximitySensor: jest.fn(),
+  stopProximitySensor: jest.fn(),
+  turnScreenOff: jest.fn(),
+  turnScreenOn: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-localization', () => ({
   getCalendars: jest.fn(() => [{ timeZone: 'America/Chicago' }]),
 }));

@@ -5,6 +5,7 @@ const createReport = () => jest.fn(async () => undefined);
 
 export function createFakeSystemCallScreen() {
   const actions = createEmitter<[SystemCallAction]>();
+  const dialRequests = createEmitter<[string]>();
   const screen = {
     reportIncoming: createReport(),
     reportOutgoing: createReport(),
@@ -12,9 +13,11 @@ export function createFakeSystemCallScreen() {
     reportConnected: createReport(),
     reportMuted: createReport(),
     reportEnded: createReport(),
+    requestResume: createReport(),
     onAction: actions.subscribe,
+    onDialRequest: dialRequests.subscribe,
   } satisfies SystemCallScreen;
-  return { ...screen, emitAction: actions.emit };
+  return { ...screen, emitAction: actions.emit, emitDialRequest: dialRequests.emit };
 }
 
 /** Records how the app uses the calling provider, and carries no audio. */

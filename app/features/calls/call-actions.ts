@@ -13,6 +13,7 @@ export interface CallActions {
   answerCall: () => Promise<void>;
   declineCall: (textBody?: string) => Promise<void>;
   hangUp: () => void;
+  resumeCall: () => void;
   setMuted: (isMuted: boolean) => void;
   setSpeakerOn: (isSpeakerOn: boolean) => void;
   sendDigits: (digits: string) => void;
@@ -99,6 +100,10 @@ export function createCallActions(runtime: CallRuntime): CallActions {
     },
     hangUp() {
       if (runtime.session?.isOpen()) endSession(runtime.session, 'local_ended');
+    },
+    resumeCall() {
+      const call = store.getCall();
+      if (call) void services.calling.systemCallScreen?.requestResume(call.callId);
     },
     setMuted: (isMuted) => runtime.session?.setMuted(isMuted),
     setSpeakerOn: (isSpeakerOn) => runtime.session?.setSpeakerOn(isSpeakerOn),

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { CALLS_LANE } from '@inbox/core/contract/calls';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
-import { Vibration } from 'react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { DeviceEventEmitter, Platform, Vibration } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
 import { denyMicrophone, renderCalls } from '../../../test/app/render-calls';
-import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
-import { createFakeSystemCallScreen } from '../../../test/stand-ins/fake-calling';
+import { pressButton, selectOption } from '../../../test/app/user-actions';
 import { createFakePush } from '../../../test/stand-ins/fake-push';
 import { buildMember, MEMBER_ID, WORKSPACE_ID } from '../../../test/stand-ins/model-builders';
 
@@ -169,6 +170,10 @@ describe('an active call', () => {
     expect(screen.getByHintText('Returns to the call')).toHaveTextContent(/^Maria Lopez/);
   });
 
+  test('keeps the screen awake', () => {
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
   test('lost audio ends the call with a message', async () => {
     app.calling.join.mock.calls[0]![1].onDisconnect();
 
@@ -177,55 +182,47 @@ describe('an active call', () => {
   });
 });
 
-describe('with a system call screen', () => {
-  const systemCallScreen = createFakeSystemCallScreen();
+describe('the proximity sensor', () => {
+  const inCallManager = jest.mocked(InCallManager);
+  // iOS turns the screen off and on by itself.
+  const expectedScreenChangeCount = Platform.OS === 'android' ? 1 : 0;
 
-  test('the app plays no ringtone of its own', async () => {
-    await (await renderCalls({ systemCallScreen })).answerCall();
+  test('is off while a call rings', async () => {
+    await (await renderCalls()).startRing();
 
-    expect(systemCallScreen.reportIncoming).toHaveBeenCalledTimes(1);
-    expect(createAudioPlayer).not.toHaveBeenCalled();
+    expect(inCallManager.startProximitySensor).not.toHaveBeenCalled();
   });
 
-  test('the app rings by itself if the system refuses the call', async () => {
-    systemCallScreen.reportIncoming.mockRejectedValueOnce(new Error('Refused'));
+  test('starts when the call is answered', async () => {
+    await (await renderCalls()).answerCall();
 
-    await (await renderCalls({ systemCallScreen })).startRing();
-
-    await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+    expect(inCallManager.startProximitySensor).toHaveBeenCalledTimes(1);
   });
 
-  test.each([
-    ['answer', 'answerCall'],
-    ['end', 'declineCall'],
-  ] as const)('"%s" on a ringing call requests %s', async (type, routeName) => {
-    const { backend, callId, startRing } = await renderCalls({ systemCallScreen });
-    await startRing();
+  test.each(['Speaker', 'Hang up'])('stops at %s', async (label) => {
+    await (await renderCalls()).answerCall();
 
-    await act(async () => systemCallScreen.emitAction({ type, callId }));
+    await pressButton(label);
 
-    await waitFor(() => expect(backend.listRequests(routeName)).toEqual([{ id: callId }]));
+    await waitFor(() => expect(inCallManager.stopProximitySensor).toHaveBeenCalledTimes(1));
   });
 
-  test('the end of a call is reported', async () => {
-    const { callId, answerCall, sendUpdate } = await renderCalls({ systemCallScreen });
+  test('turns the screen off at the ear', async () => {
+    await (await renderCalls()).answerCall();
+
+    DeviceEventEmitter.emit('Proximity', { isNear: true });
+
+    expect(inCallManager.turnScreenOff).toHaveBeenCalledTimes(expectedScreenChangeCount);
+  });
+
+  test('turns the screen on again if the call ends at the ear', async () => {
+    const { answerCall, sendUpdate } = await renderCalls();
     await answerCall();
+    DeviceEventEmitter.emit('Proximity', { isNear: true });
 
     sendUpdate('ended');
 
-    await waitFor(() =>
-      expect(systemCallScreen.reportEnded).toHaveBeenCalledWith(callId, 'remote_ended'),
-    );
-  });
-
-  test('an outgoing call that the system refuses is not joined', async () => {
-    systemCallScreen.reportOutgoing.mockRejectedValueOnce(new Error('Refused'));
-    const { backend, calling } = await renderCalls({ systemCallScreen });
-
-    await fillField('Phone number', '4155550123');
-    await pressButton('Call');
-
-    await waitFor(() => expect(backend.listRequests('endCall')).toHaveLength(1));
-    expect(calling.join).not.toHaveBeenCalled();
+    await waitFor(() => expect(inCallManager.stopProximitySensor).toHaveBeenCalled());
+    expect(inCallManager.turnScreenOn).toHaveBeenCalledTimes(expectedScreenChangeCount);
   });
 });

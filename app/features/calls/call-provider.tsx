@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useMemo,
   useState,
   useSyncExternalStore,
@@ -9,11 +10,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { PlaybackProvider } from '../voicemail/playback-context';
 import { CallControlsContext, HasCallContext } from './call-context';
 import { createCurrentCallStore } from './current-call';
+import { DialRequestHandler } from './dial-request-handler';
 import { ActiveCallScreen } from './screens/active-call-screen';
 import { CallBar } from './screens/call-bar';
 import { CallOverlay } from './screens/call-overlay';
 import { MicrophoneSheet } from './screens/microphone-help';
 import { RingScreen } from './screens/ring-screen';
+import { startProximitySensor } from './start-proximity-sensor';
 import { useCallAlerts } from './use-call-alerts';
 import { useCallController } from './use-call-controller';
 import { useCallNotices } from './use-call-notices';
@@ -33,6 +36,8 @@ export function CallProvider({ children }: PropsWithChildren): ReactNode {
     [controller],
   );
   const isMinimized = call?.callId === minimizedCallId;
+  const usesEarpiece = call !== null && call.status !== 'ringing' && !call.isSpeakerOn;
+  useEffect(() => (usesEarpiece ? startProximitySensor() : undefined), [usesEarpiece]);
   useCallNotices(controller);
   useCallAlerts();
 
@@ -62,6 +67,7 @@ export function CallProvider({ children }: PropsWithChildren): ReactNode {
           )}
         </CallOverlay>
       )}
+      <DialRequestHandler />
       <MicrophoneSheet
         isVisible={isMicrophoneHelpVisible}
         onClose={() => setIsMicrophoneHelpVisible(false)}

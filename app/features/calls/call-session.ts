@@ -14,6 +14,7 @@ export interface CallSession {
   markConnected: () => void;
   setMuted: (isMuted: boolean) => void;
   setSpeakerOn: (isSpeakerOn: boolean) => void;
+  setOnHold: (isOnHold: boolean) => void;
   sendDigits: (digits: string) => void;
   close: (reason: SystemCallEndReason) => void;
 }
@@ -34,6 +35,12 @@ export function openCallSession(
   let isClosed = false;
   const getCall = (): CurrentCall | null => (isClosed ? null : store.getCall());
   store.openCall(call);
+
+  /** A hold mutes too, or the customer could hear the user's other call. */
+  function updateMicrophone(): void {
+    const currentCall = getCall();
+    if (currentCall) audio?.setMuted(currentCall.isMuted || currentCall.isOnHold);
+  }
 
   return {
     callId,
@@ -66,7 +73,7 @@ export function openCallSession(
         return;
       }
       audio = joinedAudio;
-      if (joinedCall.isMuted) audio.setMuted(true);
+      updateMicrophone();
       if (joinedCall.isSpeakerOn) audio.setSpeakerOn(true);
     },
     markConnected() {
@@ -75,12 +82,16 @@ export function openCallSession(
     },
     setMuted(isMuted) {
       store.updateCall(callId, { isMuted });
-      audio?.setMuted(isMuted);
+      updateMicrophone();
       void systemCallScreen?.reportMuted(callId, isMuted);
     },
     setSpeakerOn(isSpeakerOn) {
       store.updateCall(callId, { isSpeakerOn });
       audio?.setSpeakerOn(isSpeakerOn);
+    },
+    setOnHold(isOnHold) {
+      store.updateCall(callId, { isOnHold });
+      updateMicrophone();
     },
     sendDigits: (digits) => audio?.sendDigits(digits),
     close(reason) {

@@ -27,16 +27,20 @@ export function createCallController(
   };
   const actions = createCallActions(runtime);
 
+  async function handleSystemAnswer(callId: string): Promise<void> {
+    await actions.answerCall();
+    if (!store.getCall()?.isMicrophoneDenied) return;
+    // The system cannot return an answered call to ringing, so the app takes the ring over.
+    store.updateCall(callId, { needsRingtone: true });
+    await services.calling.systemCallScreen?.reportEnded(callId, 'failed');
+  }
+
   async function handleSystemAction(action: SystemCallAction): Promise<void> {
     const call = store.getCall();
     if (call?.callId !== action.callId) return;
     switch (action.type) {
       case 'answer':
-        await actions.answerCall();
-        // The system already shows the call as answered, so it cannot be left ringing.
-        if (store.getCall()?.isMicrophoneDenied) {
-          await services.calling.systemCallScreen?.reportEnded(call.callId, 'failed');
-        }
+        await handleSystemAnswer(call.callId);
         break;
       case 'end':
         if (call.status === 'ringing') await actions.declineCall();
@@ -47,6 +51,12 @@ export function createCallController(
         break;
       case 'digits':
         actions.sendDigits(action.digits);
+        break;
+      case 'speaker':
+        store.updateCall(call.callId, { isSpeakerOn: action.isSpeakerOn });
+        break;
+      case 'hold':
+        runtime.session?.setOnHold(action.isOnHold);
     }
   }
 

@@ -14,7 +14,8 @@ export interface CurrentCall {
   connectedAt: number | null;
   isMuted: boolean;
   isSpeakerOn: boolean;
-  /** False while the system's call screen plays the ringtone. */
+  isOnHold: boolean;
+  /** True if the call rings, or rang, without the system's call screen. */
   needsRingtone: boolean;
   /** Set after an attempt to answer without microphone permission. */
   isMicrophoneDenied: boolean;
@@ -47,6 +48,7 @@ export function createCurrentCallStore(): CurrentCallStore {
         connectedAt: null,
         isMuted: false,
         isSpeakerOn: false,
+        isOnHold: false,
         needsRingtone: false,
         isMicrophoneDenied: false,
       }),

@@ -7,11 +7,11 @@ import { useUnreadIndicators } from './use-unread-indicators';
 
 /** Mounted while signed in. An alert with a `callId` belongs to the calls feature's ring screen. */
 export function AlertRouter(): null {
-  const { push } = useProviders();
+  const { calling, push } = useProviders();
   const catchUp = useCatchUp();
   const openConversation = useOpenConversation();
   const visibleConversationId = useVisibleConversationId();
-  const isForeground = useIsForeground();
+  const hasRingScreen = useIsForeground() || calling?.systemCallScreen !== undefined;
   usePermissionSync();
   usePushRegistration();
   useUnreadIndicators();
@@ -29,9 +29,9 @@ export function AlertRouter(): null {
   useEffect(
     () =>
       push?.suppressAlerts(({ conversationId, callId }) =>
-        callId === undefined ? conversationId === visibleConversationId : isForeground,
+        callId === undefined ? conversationId === visibleConversationId : hasRingScreen,
       ),
-    [push, visibleConversationId, isForeground],
+    [push, visibleConversationId, hasRingScreen],
   );
 
   return null;

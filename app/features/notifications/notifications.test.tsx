@@ -5,7 +5,12 @@ import { Linking, Platform } from 'react-native';
 import { renderApp, renderScreen, startBackend } from '../../../test/app/render-app';
 import { pressButton } from '../../../test/app/user-actions';
 import { FakeApiError } from '../../../test/stand-ins/fake-backend';
+import {
+  createFakeCalling,
+  createFakeSystemCallScreen,
+} from '../../../test/stand-ins/fake-calling';
 import { createFakePush } from '../../../test/stand-ins/fake-push';
+import type { ProviderFactories } from '../../providers/providers';
 
 const DENIED_MESSAGE = 'Notifications are off, so calls will not ring.';
 
@@ -15,11 +20,13 @@ function setPermission(granted: boolean) {
   jest.mocked(Notifications.requestPermissionsAsync).mockResolvedValue(permission);
 }
 
-async function renderWithPush() {
+async function renderWithPush(calling?: ProviderFactories['calling']) {
   const backend = await startBackend();
   const { conversation } = backend.addThread({ contact: { name: 'Dana Lee' } });
   const push = createFakePush();
-  const app = await renderScreen(backend, 'Tabs', undefined, { providers: { push: () => push } });
+  const app = await renderScreen(backend, 'Tabs', undefined, {
+    providers: { calling, push: () => push },
+  });
   const alert: Alert = {
     topic: 'sms',
     priority: 'normal',
@@ -118,6 +125,23 @@ describe('alerts', () => {
 
     await waitFor(() => expect(push.isSuppressed(alert)).toBe(true));
     expect(push.isSuppressed({ ...alert, conversationId: 'other' })).toBe(false);
+  });
+
+  it('presents a call’s alert in the background', async () => {
+    const { push, alert, platform } = await renderWithPush(() => createFakeCalling());
+
+    act(() => platform.setForeground(false));
+
+    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(false);
+  });
+
+  it('suppresses a call’s alert in the background if the system’s call screen rings', async () => {
+    const calling = createFakeCalling(createFakeSystemCallScreen());
+    const { push, alert, platform } = await renderWithPush(() => calling);
+
+    act(() => platform.setForeground(false));
+
+    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(true);
   });
 });
 

@@ -5,6 +5,8 @@ const CALL = { callId: 'call-1', displayName: 'Rosa Díaz', phoneNumber: '+14155
 const { callId } = CALL;
 const SESSION_ID = 'session-1';
 
+const createRouteEvent = (portType: string) => ({ currentRoute: { outputs: [{ portType }] } });
+
 /** Like expo-callkit-telecom, it emits an event for the app's requests as well as the user's. */
 function setUpScreen() {
   const listeners: Record<string, (event: object) => void> = {};
@@ -15,15 +17,20 @@ function setUpScreen() {
     addCallSessionRemovedListener: addListener('removed'),
     addSetMutedActionListener: addListener('muted'),
     addDTMFListener: addListener('digits'),
+    addSetHeldActionListener: addListener('held'),
+    addAudioRouteChangedListener: addListener('route'),
+    addCallIntentReceivedListener: addListener('intent'),
     getActiveCallSession: async () => ({ id: SESSION_ID }),
     startOutgoingCall: jest.fn(async () => SESSION_ID),
     answerCall: jest.fn(() => emit('answered', { requestId: 'request-1' })),
     setMuted: jest.fn((_id, isMuted) => emit('muted', { isMuted })),
+    setHeld: jest.fn((_id, isOnHold) => emit('held', { isOnHold })),
     endCall: jest.fn(() => emit('removed')),
     reportCallEnded: jest.fn(() => emit('removed')),
     reportIncomingCall: jest.fn(),
     reportOutgoingCallConnected: jest.fn(),
     fulfillIncomingCallConnected: jest.fn(),
+    failIncomingCallConnected: jest.fn(),
   };
   const screen = createSystemCallScreen(system as never);
   const actions: unknown[] = [];
@@ -85,6 +92,57 @@ test('fulfills an answer request that arrives after audio is connected', async (
   emit('answered', { requestId: 'late-request' });
 
   expect(system.fulfillIncomingCallConnected.mock.calls).toEqual([['late-request']]);
+});
+
+test('fails the answer request of a call that ends before audio is connected', async () => {
+  const { screen, system } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  await screen.reportAnswered(callId);
+  await screen.reportEnded(callId, 'answered_elsewhere');
+
+  expect(system.failIncomingCallConnected).toHaveBeenCalledWith(SESSION_ID, 'request-1');
+});
+
+test('passes on a hold, and its end after requestResume', async () => {
+  const { screen, actions, emit } = setUpScreen();
+  await screen.reportOutgoing(CALL);
+  emit('held', { isOnHold: true });
+  await screen.requestResume(callId);
+
+  expect(actions).toEqual([
+    { type: 'hold', callId, isOnHold: true },
+    { type: 'hold', callId, isOnHold: false },
+  ]);
+});
+
+test('passes on only the route changes to and from the speaker', async () => {
+  const { screen, actions, emit } = setUpScreen();
+  await screen.reportOutgoing(CALL);
+  for (const portType of ['builtInReceiver', 'builtInSpeaker', 'bluetoothHFP', 'headphones']) {
+    emit('route', createRouteEvent(portType));
+  }
+
+  expect(actions).toEqual([
+    { type: 'speaker', callId, isSpeakerOn: true },
+    { type: 'speaker', callId, isSpeakerOn: false },
+  ]);
+});
+
+test('ignores the route of a ringing call', async () => {
+  const { screen, actions, emit } = setUpScreen();
+  await screen.reportIncoming(CALL);
+  emit('route', createRouteEvent('builtInSpeaker'));
+
+  expect(actions).toEqual([]);
+});
+
+test('passes on a call back from the system’s recent calls', () => {
+  const { screen, emit } = setUpScreen();
+  const listener = jest.fn();
+  screen.onDialRequest(listener);
+  emit('intent', { handle: CALL.phoneNumber });
+
+  expect(listener).toHaveBeenCalledWith(CALL.phoneNumber);
 });
 
 test('reports an outgoing call as connected', async () => {

@@ -21,15 +21,34 @@ interface ReportedCall {
   sessionId: string;
   state: 'dialing' | 'ringing' | 'answered' | 'connected';
   isMuted: boolean;
+  isSpeakerOn: boolean;
   /** The system waits for this request to be fulfilled before it activates audio. */
   answerRequestId?: string;
 }
+
+const INITIAL_AUDIO_STATE = { isMuted: false, isSpeakerOn: false };
 
 function toParticipant(call: SystemCall): CallKitTelecom.CallParticipant {
   const { displayName, phoneNumber } = call;
   const id = phoneNumber ?? call.callId;
   // On iOS, expo-callkit-telecom shows `displayName` only for a participant without `phoneNumber`.
   return Platform.OS === 'ios' ? { id, displayName } : { id, displayName, phoneNumber };
+}
+
+async function endSystemCall(
+  system: typeof CallKitTelecom,
+  { sessionId, state, answerRequestId }: ReportedCall,
+  reason: SystemCallEndReason,
+): Promise<void> {
+  if (state === 'answered' && answerRequestId) {
+    // Ending the call does not settle its answer request, which CallKit would await for 30 seconds.
+    await system.failIncomingCallConnected(sessionId, answerRequestId);
+    await system.reportCallEnded(sessionId, 'failed');
+  } else if (reason === 'local_ended') {
+    await system.endCall(sessionId);
+  } else {
+    await system.reportCallEnded(sessionId, NATIVE_END_REASONS[reason]);
+  }
 }
 
 /** Adapts CallKit (iOS) and Core-Telecom (Android). `system` is expo-callkit-telecom. */
@@ -77,6 +96,16 @@ export function createSystemCallScreen(system: typeof CallKitTelecom): SystemCal
   system.addDTMFListener(({ id, digits }) => {
     if (current?.sessionId === id) emitAction({ type: 'digits', callId: current.callId, digits });
   });
+  system.addSetHeldActionListener(({ id, isOnHold }) => {
+    if (current?.sessionId === id) emitAction({ type: 'hold', callId: current.callId, isOnHold });
+  });
+  system.addAudioRouteChangedListener(({ currentRoute }) => {
+    const isSpeakerOn = currentRoute.outputs.some(({ portType }) => portType === 'builtInSpeaker');
+    // The route of a ringing call is the ringtone's.
+    if (!current || current.state === 'ringing' || current.isSpeakerOn === isSpeakerOn) return;
+    current.isSpeakerOn = isSpeakerOn;
+    emitAction({ type: 'speaker', callId: current.callId, isSpeakerOn });
+  });
 
   return {
     reportIncoming: (call) =>
@@ -87,13 +116,13 @@ export function createSystemCallScreen(system: typeof CallKitTelecom): SystemCal
         await system.reportIncomingCall({ ...event, hasVideo: false });
         const session = await system.getActiveCallSession();
         if (!session) throw new Error(`The system has no session for call ${callId}`);
-        current = { callId, sessionId: session.id, state: 'ringing', isMuted: false };
+        current = { callId, sessionId: session.id, state: 'ringing', ...INITIAL_AUDIO_STATE };
       }),
     reportOutgoing: (call) =>
       queueReport(async () => {
         if (current?.callId === call.callId) return;
         const sessionId = await system.startOutgoingCall(toParticipant(call), { hasVideo: false });
-        current = { callId: call.callId, sessionId, state: 'dialing', isMuted: false };
+        current = { callId: call.callId, sessionId, state: 'dialing', ...INITIAL_AUDIO_STATE };
       }),
     reportAnswered: (callId) =>
       queueUpdate(callId, async (call) => {
@@ -116,11 +145,17 @@ export function createSystemCallScreen(system: typeof CallKitTelecom): SystemCal
         await system.setMuted(call.sessionId, isMuted);
       }),
     reportEnded: (callId, reason) =>
-      queueUpdate(callId, async ({ sessionId }) => {
+      queueUpdate(callId, async (call) => {
         current = undefined;
-        if (reason === 'local_ended') await system.endCall(sessionId);
-        else await system.reportCallEnded(sessionId, NATIVE_END_REASONS[reason]);
+        await endSystemCall(system, call, reason);
       }),
+    requestResume: (callId) =>
+      queueUpdate(callId, ({ sessionId }) => system.setHeld(sessionId, false)),
     onAction,
+    onDialRequest(listener) {
+      // The library keeps the request that launched the app until there is a listener.
+      const subscription = system.addCallIntentReceivedListener(({ handle }) => listener(handle));
+      return () => subscription.remove();
+    },
   };
 }

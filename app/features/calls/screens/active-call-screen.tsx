@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenConversation } from '../../../navigation/use-open-conversation';
-import { Button, IconButton, Text, typography } from '../../../ui';
+import { Button, IconButton, spacing, Text, typography } from '../../../ui';
 import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
 import { Keypad } from '../keypad';
 import { CallButton, CallButtonRow } from './call-button';
+import { CallScrollView } from './call-overlay';
 import { CallStatus } from './call-status';
 import { PartySummary } from './party-summary';
 
@@ -15,6 +16,12 @@ interface ActiveCallScreenProps {
   call: CurrentCall;
   controller: CallController;
   onMinimize: () => void;
+}
+
+interface CallControlRowProps {
+  call: CurrentCall;
+  controller: CallController;
+  onShowKeypad: () => void;
 }
 
 function ToneKeypad({ controller }: { controller: CallController }): ReactNode {
@@ -35,6 +42,27 @@ function ToneKeypad({ controller }: { controller: CallController }): ReactNode {
   );
 }
 
+function CallControlRow({ call, controller, onShowKeypad }: CallControlRowProps): ReactNode {
+  const { isMuted, isSpeakerOn } = call;
+  return (
+    <CallButtonRow>
+      <CallButton
+        label={isMuted ? 'Unmute' : 'Mute'}
+        icon={isMuted ? 'mic-off' : 'mic-off-outline'}
+        variant={isMuted ? 'selected' : 'neutral'}
+        onPress={() => controller.setMuted(!isMuted)}
+      />
+      <CallButton label="Keypad" icon="keypad-outline" onPress={onShowKeypad} />
+      <CallButton
+        label={isSpeakerOn ? 'Speaker off' : 'Speaker'}
+        icon={isSpeakerOn ? 'volume-high' : 'volume-high-outline'}
+        variant={isSpeakerOn ? 'selected' : 'neutral'}
+        onPress={() => controller.setSpeakerOn(!isSpeakerOn)}
+      />
+    </CallButtonRow>
+  );
+}
+
 export function ActiveCallScreen({
   call,
   controller,
@@ -42,7 +70,7 @@ export function ActiveCallScreen({
 }: ActiveCallScreenProps): ReactNode {
   const openConversation = useOpenConversation();
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
-  const { party, isMuted, isSpeakerOn } = call;
+  const { party } = call;
 
   function showConversation(): void {
     const { conversationId, address } = party;
@@ -62,32 +90,23 @@ export function ActiveCallScreen({
           onPress={showConversation}
         />
       </View>
-      <PartySummary party={party} isCompact={isKeypadVisible}>
-        <CallStatus call={call} variant="headline" color="success" />
-      </PartySummary>
-      {isKeypadVisible ? (
-        <ToneKeypad controller={controller} />
-      ) : (
-        <CallButtonRow>
-          <CallButton
-            label={isMuted ? 'Unmute' : 'Mute'}
-            icon={isMuted ? 'mic-off' : 'mic-off-outline'}
-            variant={isMuted ? 'selected' : 'neutral'}
-            onPress={() => controller.setMuted(!isMuted)}
+      <CallScrollView>
+        <PartySummary party={party} isCompact={isKeypadVisible}>
+          <CallStatus call={call} variant="headline" color="success" />
+          {call.isOnHold && (
+            <Button label="Resume call" style={styles.resume} onPress={controller.resumeCall} />
+          )}
+        </PartySummary>
+        {isKeypadVisible ? (
+          <ToneKeypad controller={controller} />
+        ) : (
+          <CallControlRow
+            call={call}
+            controller={controller}
+            onShowKeypad={() => setIsKeypadVisible(true)}
           />
-          <CallButton
-            label="Keypad"
-            icon="keypad-outline"
-            onPress={() => setIsKeypadVisible(true)}
-          />
-          <CallButton
-            label={isSpeakerOn ? 'Speaker off' : 'Speaker'}
-            icon={isSpeakerOn ? 'volume-high' : 'volume-high-outline'}
-            variant={isSpeakerOn ? 'selected' : 'neutral'}
-            onPress={() => controller.setSpeakerOn(!isSpeakerOn)}
-          />
-        </CallButtonRow>
-      )}
+        )}
+      </CallScrollView>
       <View>
         <CallButtonRow>
           <CallButton label="Hang up" icon="call" variant="end" onPress={controller.hangUp} />
@@ -108,6 +127,7 @@ export function ActiveCallScreen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  resume: { marginTop: spacing.sm },
   sentDigits: { minHeight: typography.title.lineHeight },
   // Beside Hang up, which stays in the middle whether or not the keypad is shown.
   hideKeypad: { position: 'absolute', top: 21, end: '8%' },

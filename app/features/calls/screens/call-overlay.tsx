@@ -1,6 +1,7 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, ScrollView } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { createThemedStyles, ForceDarkTheme, spacing } from '../../../ui';
@@ -11,15 +12,18 @@ function CallBackdrop({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={styles.backdrop}
-      contentContainerStyle={[
-        styles.content,
-        { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.xxl },
-      ]}
-    >
+    <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusBar style="light" />
+      <View style={styles.column}>{children}</View>
+    </View>
+  );
+}
+
+/** The part of a call screen that scrolls. Answer and Hang up go outside it, and stay in view. */
+export function CallScrollView({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
       {children}
     </ScrollView>
   );
@@ -31,6 +35,8 @@ export function CallOverlay({
   children,
 }: PropsWithChildren<{ onBack: () => void }>): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
+  // Deactivation rejects if the system refused the wake lock, or Android's activity is gone.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const content = (
     <ForceDarkTheme>
       <CallBackdrop>{children}</CallBackdrop>
@@ -52,12 +58,15 @@ export function CallOverlay({
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.background },
-  content: {
-    flexGrow: 1,
+  column: {
+    flex: 1,
     alignSelf: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
     width: '100%',
     maxWidth: MAX_WIDTH,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
     paddingHorizontal: spacing.lg,
   },
+  scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
 }));

@@ -28,6 +28,7 @@ function CallTimer({ connectedAt, ...textProps }: TextProps & { connectedAt: num
 
 /** The timer of a connected call, or else what the call is waiting for. */
 export function CallStatus({ call, ...textProps }: TextProps & { call: CurrentCall }): ReactNode {
+  if (call.isOnHold) return <Text {...textProps}>On hold</Text>;
   if (call.connectedAt !== null) return <CallTimer connectedAt={call.connectedAt} {...textProps} />;
   return <Text {...textProps}>{call.status === 'dialing' ? 'Calling…' : 'Connecting…'}</Text>;
 }

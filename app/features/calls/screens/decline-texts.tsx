@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../../data';
-import { Chip, ListRow, ListSection, spacing } from '../../../ui';
+import { ListRow, ListSection } from '../../../ui';
 
 // ASCII apostrophes keep each text in one GSM-7 segment.
 const DECLINE_TEXTS = [
@@ -10,32 +9,22 @@ const DECLINE_TEXTS = [
   "I'm on my way.",
 ];
 
-/** The saved replies scroll sideways, so that any number of them leaves room for Answer. */
 export function DeclineTexts({ onSelect }: { onSelect: (body: string) => unknown }): ReactNode {
   const { savedReplies } = useBusiness();
   return (
-    <View>
+    <>
       <ListSection title="Decline and send">
         {DECLINE_TEXTS.map((text) => (
           <ListRow key={text} title={text} hasChevron={false} onPress={() => onSelect(text)} />
         ))}
       </ListSection>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.savedReplies}
-      >
-        {savedReplies.map(({ id, title, body }) => (
-          <Chip
-            key={id}
-            label={title}
-            icon="chatbox-ellipses-outline"
-            onPress={() => onSelect(body)}
-          />
-        ))}
-      </ScrollView>
-    </View>
+      {savedReplies.length > 0 && (
+        <ListSection title="Or send a saved reply">
+          {savedReplies.map(({ id, title, body }) => (
+            <ListRow key={id} title={title} hasChevron={false} onPress={() => onSelect(body)} />
+          ))}
+        </ListSection>
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ savedReplies: { gap: spacing.sm, paddingTop: spacing.sm } });

@@ -6,6 +6,7 @@ import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
 import { startRinger } from '../ringer/start-ringer';
 import { CallButton, CallButtonRow } from './call-button';
+import { CallScrollView } from './call-overlay';
 import { DeclineTexts } from './decline-texts';
 import { MicrophoneBanner } from './microphone-help';
 import { PartySummary } from './party-summary';
@@ -27,13 +28,15 @@ export function RingScreen({ call, controller }: RingScreenProps): ReactNode {
 
   return (
     <>
-      <PartySummary party={party} isCompact={isChoosingText || isMicrophoneDenied}>
-        <Text color="secondaryText" align="center" numberOfLines={2}>
-          Calling {workspace.name}
-        </Text>
-      </PartySummary>
-      {isMicrophoneDenied && <MicrophoneBanner />}
-      {isChoosingText && <DeclineTexts onSelect={controller.declineCall} />}
+      <CallScrollView>
+        <PartySummary party={party} isCompact={isChoosingText || isMicrophoneDenied}>
+          <Text color="secondaryText" align="center" numberOfLines={2}>
+            Calling {workspace.name}
+          </Text>
+        </PartySummary>
+        {isMicrophoneDenied && <MicrophoneBanner />}
+        {isChoosingText && <DeclineTexts onSelect={controller.declineCall} />}
+      </CallScrollView>
       {party.canReceiveTexts && !isChoosingText && (
         <Button
           label="Decline with a text"
