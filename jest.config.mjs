@@ -12,10 +12,12 @@ const ESM_ONLY_PACKAGES = [
   'file-type',
   'htmlparser2',
   'llama-tokenizer-js',
+  'p-limit',
   'strtok3',
   'token-types',
   'uint8array-extras',
   'uuid',
+  'yocto-queue',
 ];
 
 const swcOptions = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };

@@ -3,5 +3,5 @@ import { register } from 'tsx/esm/api';
 
 register();
 
-export const { checkDmarc, parseMail, parseMailHeaders, sanitizeEmailHtml } =
+export const { readMail, readMailHeaders, sanitizeEmailHtml } =
   await import('@inbox/server/features/email/mail-parser-worker');

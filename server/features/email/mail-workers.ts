@@ -1,53 +1,92 @@
+import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 import type { ServerContext } from '../../platform/context';
-import { MINUTE_MS, SECOND_MS } from '../../platform/time';
+import { HOUR_MS, MINUTE_MS } from '../../platform/time';
 import type * as WorkerModule from './mail-parser-worker';
 
 type Tasks = typeof WorkerModule;
+type PoolOptions = ConstructorParameters<typeof Piscina>[0];
 
-const TASK_TIMEOUT_MS = 60 * SECOND_MS;
-const IDLE_TIMEOUT_MS = 60 * MINUTE_MS;
-const WORKER_HEAP_MB = 256;
+const THREADS_PER_POOL = 2;
+const RESOURCE_LIMITS = {
+  maxOldGenerationSizeMb: 256,
+  // postal-mime allocates 100 kB for each part. At the default size, minor collections are too rare
+  // to free that in time, and V8 runs a full collection every 70 messages.
+  maxYoungGenerationSizeMb: 12,
+};
+
+const EXCLUSIVE_POOL_OPTIONS: PoolOptions = { minThreads: 0, idleTimeout: HOUR_MS };
+const SHARED_POOL_OPTIONS: PoolOptions = {
+  minThreads: THREADS_PER_POOL,
+  concurrentTasksPerWorker: 100,
+};
+
+/** Rejects if the task throws, exceeds the timeout or exhausts the worker's heap. */
+type RunTask = <Name extends keyof Tasks>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
 
 export interface MailWorkers {
-  /** Rejects if the task throws, exceeds its timeout or exhausts the worker's heap. */
-  runTask: <Name extends keyof Tasks>(
-    name: Name,
-    input: Parameters<Tasks[Name]>[0],
-  ) => Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  /** Gives the task a thread of its own. */
+  runExclusiveTask: RunTask;
+  /**
+   * For a short task, which shares its thread with others while it waits for DNS. If it fails, it
+   * runs again as an exclusive task, because another task may have ended the thread.
+   */
+  runSharedTask: RunTask;
   close: () => Promise<void>;
 }
 
 /** Runs the CPU-bound work on untrusted mail in worker threads, which start on first use. */
-export function createMailWorkers({ mailParserWorkerUrl, logger }: ServerContext): MailWorkers {
-  const options = {
-    filename: mailParserWorkerUrl.href,
-    minThreads: 0,
-    recordTiming: false,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
-  };
-  const parserPool = new Piscina({ ...options, name: 'parseMail', maxThreads: 2 });
-  // A task with a timeout occupies a whole thread. DMARC mostly waits for DNS, so it has its own.
-  const dmarcPool = new Piscina({
-    ...options,
-    name: 'checkDmarc',
-    maxThreads: 1,
-    concurrentTasksPerWorker: 100,
-    atomics: 'disabled',
-  });
-  const pools = [parserPool, dmarcPool];
-  for (const pool of pools) {
-    pool.on('error', (error: Error) => logger.error({ err: error }, 'Mail worker failed'));
+export function createMailWorkers(
+  { mailParserWorkerUrl, logger }: Pick<ServerContext, 'mailParserWorkerUrl' | 'logger'>,
+  timeoutMs = MINUTE_MS,
+): MailWorkers {
+  function createPool(options: PoolOptions): Piscina {
+    const pool = new Piscina({
+      ...options,
+      filename: mailParserWorkerUrl.href,
+      maxThreads: THREADS_PER_POOL,
+      resourceLimits: RESOURCE_LIMITS,
+      // With Atomics, an idle thread would not process the DNS answers that its cache awaits.
+      atomics: 'disabled',
+      recordTiming: false,
+    });
+    return pool.on('error', (error: Error) => logger.error({ err: error }, 'Mail worker failed'));
   }
 
+  const exclusivePool = createPool(EXCLUSIVE_POOL_OPTIONS);
+  // Tasks wait here, not in the pool's queue, so that waiting does not count toward the timeout.
+  const limitConcurrency = pLimit(THREADS_PER_POOL);
+  let sharedPool: Piscina | undefined;
+
+  async function destroySharedPool(): Promise<void> {
+    const pool = sharedPool;
+    sharedPool = undefined;
+    await pool?.destroy();
+  }
+
+  const runExclusiveTask: RunTask = (name, input) =>
+    limitConcurrency(() =>
+      exclusivePool.run(input, { name, signal: AbortSignal.timeout(timeoutMs) }),
+    );
+
+  const runSharedTask: RunTask = (name, input) => {
+    sharedPool ??= createPool(SHARED_POOL_OPTIONS);
+    // Piscina shares no thread with a task that has an abort signal.
+    const timer = setTimeout(() => void destroySharedPool(), timeoutMs);
+    return sharedPool
+      .run(input, { name })
+      .finally(() => clearTimeout(timer))
+      .catch(() => runExclusiveTask(name, input));
+  };
+
   return {
-    runTask: (name, input) =>
-      name === 'checkDmarc'
-        ? dmarcPool.run(input)
-        : parserPool.run(input, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) }),
+    runExclusiveTask,
+    runSharedTask,
     async close() {
-      await Promise.all(pools.map((pool) => pool.destroy()));
+      await Promise.all([destroySharedPool(), exclusivePool.destroy()]);
     },
   };
 }

@@ -56,7 +56,7 @@ export async function getEmailHtml(
     .select(['html', 'inlineImages'])
     .where('itemId', '=', id)
     .executeTakeFirst();
-  return workers.runTask('sanitizeEmailHtml', {
+  return workers.runExclusiveTask('sanitizeEmailHtml', {
     html: message?.html ?? renderTextAsHtml(item),
     inlineImages: await readInlineImages(db, item, message?.inlineImages ?? []),
     allowsRemoteImages: remoteImages === 'allowed',

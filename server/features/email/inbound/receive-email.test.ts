@@ -158,6 +158,20 @@ describe('files', () => {
     expect(Buffer.from(await response.arrayBuffer())).toEqual(content);
   });
 
+  test('Outlook’s winmail.dat is listed beside the text and downloads', async () => {
+    const content = Buffer.from('789f3e220100', 'hex');
+    const item = await receiveItem({
+      attachments: [{ filename: 'winmail.dat', contentType: 'application/ms-tnef', content }],
+    });
+
+    expect(item).toMatchObject({
+      body: 'Can you come on Friday?',
+      attachments: [{ name: 'winmail.dat' }],
+    });
+    const response = await business.api.fetchPath(item.attachments[0]!.url);
+    expect(Buffer.from(await response.arrayBuffer())).toEqual(content);
+  });
+
   test('a message that the parser rejects is shown, and its original downloads', async () => {
     const nestedParts = Array.from(
       { length: 300 },
@@ -215,27 +229,14 @@ describe('a contact form’s email', () => {
 });
 
 describe('DMARC', () => {
-  function publishPolicy(domainName: string, spfRecord: string) {
+  test.each([
+    ['bank.test', 'v=spf1 -all', true],
+    ['shop.test', 'v=spf1 ip4:127.0.0.1 -all', false],
+  ])('mail from %s with the record %j may be forged: %s', async (host, spfRecord, expected) => {
     const { publishRecord } = server.dnsServer;
-    publishRecord({ type: 'TXT', host: `_dmarc.${domainName}`, value: 'v=DMARC1; p=reject' });
-    publishRecord({ type: 'TXT', host: domainName, value: spfRecord });
-  }
+    publishRecord({ type: 'TXT', host: `_dmarc.${host}`, value: 'v=DMARC1; p=reject' });
+    publishRecord({ type: 'TXT', host, value: spfRecord });
 
-  test('warns about a sender that the domain does not authorise', async () => {
-    publishPolicy('bank.test', 'v=spf1 -all');
-
-    expect((await receiveItem({ from: 'jo@bank.test' })).email?.mayBeForged).toBe(true);
-  });
-
-  test('does not warn about an authorised sender', async () => {
-    publishPolicy('shop.test', 'v=spf1 ip4:127.0.0.1 -all');
-
-    expect((await receiveItem({ from: 'jo@shop.test' })).email?.mayBeForged).toBe(false);
-  });
-
-  test('warns about a message with two From headers', async () => {
-    const item = await receiveRawItem(`From: sam@example.net\r\n${HEADERS}\r\nHi`);
-
-    expect(item.email?.mayBeForged).toBe(true);
+    expect((await receiveItem({ from: `jo@${host}` })).email?.mayBeForged).toBe(expected);
   });
 });

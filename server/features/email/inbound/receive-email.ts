@@ -1,18 +1,18 @@
-import { toStorableText } from '@inbox/core/rules/storable-text';
+import { MEGABYTE } from '@inbox/core/limits';
 import type { ServerContext } from '../../../platform/context';
 import { prepareFile } from '../../../platform/files/prepare-file';
 import { writeWorkspace } from '../../../platform/workspace-write';
 import { advanceSendStatus } from '../../inbox/send-queue';
 import { createRejection } from '../delivery-failure';
 import type { MailWorkers } from '../mail-workers';
-import { isUnattendedAddress } from '../parsing/automatic-mail';
-import type { SmtpClient } from '../parsing/check-dmarc';
+import type { SmtpClient } from '../parsing/dmarc';
 import type { MailAttachment } from '../parsing/parse-mail';
+import { toBuffer } from '../to-buffer';
 import type { Recipient } from './recipients';
 import { storeInboundEmail, type InboundEmail } from './store-inbound-email';
 
-const UNKNOWN_SENDER = 'unknown-sender@invalid';
-const MAX_ADDRESS_LENGTH = 254;
+/** Parsing a larger message would delay the others in its thread. */
+const MAX_SHARED_TASK_BYTES = MEGABYTE / 2;
 
 interface SmtpTransaction {
   raw: Buffer;
@@ -23,8 +23,7 @@ interface SmtpTransaction {
 async function prepareAttachments(attachments: MailAttachment[]): Promise<InboundEmail['files']> {
   const files: InboundEmail['files'] = [];
   for (const { name, content, contentId } of attachments) {
-    const bytes = Buffer.from(content.buffer, content.byteOffset, content.byteLength);
-    files.push({ ...(await prepareFile({ name, content: bytes })), contentId });
+    files.push({ ...(await prepareFile({ name, content: toBuffer(content) })), contentId });
   }
   return files;
 }
@@ -34,31 +33,14 @@ async function readInboundEmail(
   workers: MailWorkers,
   { raw, client }: SmtpTransaction,
 ): Promise<InboundEmail> {
-  const [{ attachments, ...mail }, { mayBeForged }] = await Promise.all([
-    workers.runTask('parseMail', raw).catch((error: unknown) => {
-      logger.warn({ err: error }, 'Inbound mail could not be parsed');
-      return workers.runTask('parseMailHeaders', raw);
-    }),
-    workers.runTask('checkDmarc', { raw, client, dnsServers }).catch((error: unknown) => {
-      logger.warn({ err: error }, 'DMARC could not be checked');
-      return { mayBeForged: false };
-    }),
-  ]);
-  const envelopeSender = toStorableText(client.sender.slice(-MAX_ADDRESS_LENGTH)).toLowerCase();
-  const fromAddr =
-    mail.from?.address ?? (envelopeSender.includes('@') ? envelopeSender : UNKNOWN_SENDER);
-  return {
-    ...mail,
-    raw,
-    fromAddr,
-    mayBeForged,
-    // A contact form writes from a no-reply address, but the person in Reply-To awaits an answer.
-    isAutomatic:
-      mail.hasAutomaticMarker ||
-      envelopeSender === '' ||
-      isUnattendedAddress(mail.replyTo ?? fromAddr),
-    files: await prepareAttachments(attachments),
-  };
+  const task = { raw, client, dnsServers };
+  const runTask =
+    raw.length <= MAX_SHARED_TASK_BYTES ? workers.runSharedTask : workers.runExclusiveTask;
+  const { attachments, ...mail } = await runTask('readMail', task).catch((error: unknown) => {
+    logger.warn({ err: error }, 'Inbound mail could not be parsed');
+    return workers.runExclusiveTask('readMailHeaders', task);
+  });
+  return { ...mail, raw, files: await prepareAttachments(attachments) };
 }
 
 /** A message to several addresses of one workspace makes one item, under the first of them. */

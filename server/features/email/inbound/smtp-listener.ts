@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import { LIMITS } from '@inbox/core/limits';
+import { LIMITS, MEGABYTE } from '@inbox/core/limits';
 import {
   SMTPServer,
   type SMTPServerAddress,
@@ -8,11 +8,11 @@ import {
   type SMTPServerSession,
 } from 'smtp-server';
 import type { ServerContext } from '../../../platform/context';
+import { createSpool } from '../../../platform/files/spool';
 import { toListenError } from '../../../platform/startup-error';
 import { MINUTE_MS, SECOND_MS } from '../../../platform/time';
 import type { MailWorkers } from '../mail-workers';
 import { createConnectionLimit } from './connection-limit';
-import { createMessageSpool } from './message-spool';
 import { receiveEmail } from './receive-email';
 import { findRecipient, type Recipient } from './recipients';
 import { SmtpError } from './smtp-error';
@@ -29,10 +29,15 @@ export interface SmtpListener {
   close: () => Promise<void>;
 }
 
+function createSizeError(): SmtpError {
+  const limitMb = LIMITS.inboundMailBytes / MEGABYTE;
+  return new SmtpError(552, `Message exceeds the size limit of ${limitMb} MB`);
+}
+
 export function createSmtpListener(context: ServerContext, workers: MailWorkers): SmtpListener {
   const { settings, logger } = context;
   const certificate = loadTlsCertificate(settings);
-  const spool = createMessageSpool();
+  const spool = createSpool({ maxBytes: LIMITS.inboundMailBytes, createSizeError });
   const acceptedRecipients = new WeakMap<SMTPServerAddress, Recipient>();
   const pendingReplies = new Set<Promise<void>>();
 
@@ -50,11 +55,9 @@ export function createSmtpListener(context: ServerContext, workers: MailWorkers)
       sender: mailFrom ? mailFrom.address : '',
     };
     const recipients = rcptTo.flatMap((address) => acceptedRecipients.get(address) ?? []);
-    // smtp-server replies only after the stream has ended, so a failure must not destroy it.
-    const chunks = stream.iterator({ destroyOnReturn: false });
-    return spool
-      .processMessage(chunks, (raw) => receiveEmail(context, workers, { raw, client, recipients }))
-      .finally(() => stream.resume());
+    return spool.processStream(stream, (raw) =>
+      receiveEmail(context, workers, { raw, client, recipients }),
+    );
   }
 
   /** Any unexpected failure is temporary, so that the sender keeps the message and retries. */

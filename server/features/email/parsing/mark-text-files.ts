@@ -23,8 +23,8 @@ function setAttachmentDisposition(headers: string): string {
  * Returns `raw` with each named text part that follows the body marked as an attachment. Apple Mail
  * and Thunderbird attach text files as "inline", and postal-mime would join those to the body.
  */
-export function markTextFiles(raw: Uint8Array): Uint8Array {
-  const message = Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength).toString('latin1');
+export function markTextFiles(raw: Buffer): Buffer {
+  const message = raw.toString('latin1');
   const [rootHeaders = ''] = message.slice(0, MAX_HEADER_BYTES).split(/\n\r?\n/, 1);
   const rootType = readHeader(rootHeaders, 'content-type');
   // An attached message declares its boundaries in a part's content, so it stays unchanged.

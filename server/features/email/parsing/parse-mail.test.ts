@@ -61,6 +61,12 @@ describe('wrong or missing character sets', () => {
     },
   );
 
+  test('shows UTF-7 undecoded, which keeps its ASCII words readable', async () => {
+    const { body } = await parseLines('Content-Type: text/plain; charset=utf-7', '', 'A caf+AOk-');
+
+    expect(body).toBe('A caf+AOk-');
+  });
+
   test('reads unencoded Latin-1 in a header', async () => {
     expect((await parseLines('Subject: Caf\xE9', '', 'Hi')).subject).toBe('Café');
   });

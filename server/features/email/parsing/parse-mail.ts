@@ -12,7 +12,8 @@ import { splitQuotedText } from './split-quoted-text';
 const MAX_HEADER_TEXT_LENGTH = 1000;
 const MAX_ATTACHMENT_COUNT = 200;
 const MAX_REFERENCE_COUNT = 50;
-const FALLBACK_HEADER_BYTES = 64 * 1024;
+/** How much is read of a message that `parseMail` rejects. */
+export const FALLBACK_BYTES = 64 * 1024;
 
 const ADDRESS = /^[^\p{Cc}<>]{1,128}@[^\s\p{Cc}<>@]{1,125}$/u;
 // Printable ASCII only, because replies copy these into their own headers.
@@ -43,6 +44,7 @@ export interface MailAttachment {
 
 export interface ParsedMail {
   from: Mailbox | null;
+  fromHeaderCount: number;
   /** Null unless it differs from `from`. */
   replyTo: string | null;
   to: string[];
@@ -94,14 +96,13 @@ function toMailAttachment({ filename, mimeType, content, contentId }: Attachment
   };
 }
 
-function findBodyOffset(raw: Uint8Array): number {
-  const bytes = Buffer.from(raw.buffer, raw.byteOffset, raw.byteLength);
-  const offsets = [bytes.indexOf('\n\r\n'), bytes.indexOf('\n\n')].filter((offset) => offset >= 0);
+function findBodyOffset(raw: Buffer): number {
+  const offsets = [raw.indexOf('\n\r\n'), raw.indexOf('\n\n')].filter((offset) => offset >= 0);
   return Math.min(raw.length, ...offsets);
 }
 
 /** Covers the content too, because some senders reuse one Message-ID for different messages. */
-function computeDedupeKey(email: Email, raw: Uint8Array): Uint8Array | null {
+function computeDedupeKey(email: Email, raw: Buffer): Uint8Array | null {
   // The oldest Received header dates a message whose author gave it neither an ID nor a date.
   const origin =
     email.messageId ?? email.date ?? email.headers.findLast(({ key }) => key === 'received')?.value;
@@ -117,7 +118,7 @@ function computeDedupeKey(email: Email, raw: Uint8Array): Uint8Array | null {
     .digest();
 }
 
-function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
+function toParsedMail(email: Email, raw: Buffer): ParsedMail {
   const [from = null] = listMailboxes([email.from, email.sender]);
   const [replyTo = null] = listAddresses(email.replyTo);
   const subject = toHeaderText(email.subject);
@@ -127,6 +128,7 @@ function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
   const notes = email.attachments.length > MAX_ATTACHMENT_COUNT ? [MORE_FILES_NOTE] : [];
   return {
     from,
+    fromHeaderCount: email.headers.filter(({ key }) => key === 'from').length,
     replyTo: replyTo === from?.address ? null : replyTo,
     to: listAddresses(email.to),
     cc: listAddresses(email.cc),
@@ -143,14 +145,14 @@ function toParsedMail(email: Email, raw: Uint8Array): ParsedMail {
   };
 }
 
-export async function parseMail(raw: Uint8Array): Promise<ParsedMail> {
+export async function parseMail(raw: Buffer): Promise<ParsedMail> {
   const email = await PostalMime.parse(markTextFiles(raw), { forceRfc822Attachments: true });
   return toParsedMail(email, raw);
 }
 
 /** For a message that `parseMail` rejects: its sender and subject, and a note as its body. */
-export async function parseMailHeaders(raw: Uint8Array): Promise<ParsedMail> {
-  const headerBytes = raw.slice(0, Math.min(findBodyOffset(raw), FALLBACK_HEADER_BYTES));
+export async function parseMailHeaders(raw: Buffer): Promise<ParsedMail> {
+  const headerBytes = raw.subarray(0, Math.min(findBodyOffset(raw), FALLBACK_BYTES));
   const email = await PostalMime.parse(headerBytes, { maxHeadersSize: Number.MAX_SAFE_INTEGER });
   return toParsedMail({ ...email, text: UNREADABLE_NOTE, html: undefined, attachments: [] }, raw);
 }
