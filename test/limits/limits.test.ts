@@ -120,6 +120,13 @@ describe('an email’s attachments', () => {
   test('over 25 MB in one file are refused at upload', async () => {
     await expect(uploadFiles([25 * MB + 1])).rejects.toMatchObject(createRefusal(413, '25 MB'));
   });
+
+  test('over 25 MB in one file are refused without a Content-Length too', async () => {
+    const body = new Blob([Buffer.alloc(25 * MB + 1)]).stream();
+    const request = { method: 'PUT', body, duplex: 'half' };
+
+    expect((await business.api.fetchPath(`/v1/files/${randomUUID()}`, request)).status).toBe(413);
+  });
 });
 
 describe('a text’s attachments', () => {

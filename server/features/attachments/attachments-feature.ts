@@ -1,31 +1,22 @@
 import { attachmentRoutes } from '@inbox/core/contract/attachments';
-import { idSchema, textSchema } from '@inbox/core/fields/common';
-import { LIMITS } from '@inbox/core/limits';
+import { idSchema } from '@inbox/core/fields/common';
 import type { Attachment } from '@inbox/core/models/item';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import type { Feature } from '../../platform/feature';
 import { deleteExpiredFiles, findFiles } from '../../platform/files/file-store';
-import {
-  assertPlanNotCanceled,
-  requireMembership,
-  requireSession,
-  type MemberActor,
-} from '../../platform/http/access';
+import { requireMembership, requireSession } from '../../platform/http/access';
 import { createNotFoundError, parseInput } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { setRawBodyParser } from '../../platform/http/body-parsers';
 import { createRecurringJob } from '../../platform/jobs/jobs';
 import { createSessionFinder } from '../auth/sessions';
 import { createFileLink, verifyFileLink } from './file-links';
 import { sendFile } from './send-file';
-import { storeUpload } from './uploads';
+import { registerUploadRoute } from './upload-route';
 
-const FILE_PATH = '/v1/files/:id';
 const fileParamsSchema = v.object({ id: idSchema });
-const uploadQuerySchema = v.object({ name: v.optional(textSchema) });
 
 async function getFile(db: Database, workspaceId: string, fileId: string): Promise<Attachment> {
   const [file] = await findFiles(db, workspaceId, [fileId]);
@@ -33,39 +24,17 @@ async function getFile(db: Database, workspaceId: string, fileId: string): Promi
   return file;
 }
 
-function registerFileRoutes(scope: FastifyInstance, context: ServerContext): void {
+function registerDownloadRoute(scope: FastifyInstance, context: ServerContext): void {
   const findSession = createSessionFinder(context);
 
-  async function authenticateMember(request: FastifyRequest): Promise<MemberActor> {
-    return requireMembership(await requireSession(request, findSession));
-  }
-
-  scope.get<{ Querystring: Record<string, unknown> }>(FILE_PATH, async (request, reply) => {
+  scope.get<{ Querystring: Record<string, unknown> }>('/v1/files/:id', async (request, reply) => {
     const { id } = parseInput(fileParamsSchema, request.params);
     const workspaceId =
       'signature' in request.query
         ? verifyFileLink(context, id, request.query)
-        : (await authenticateMember(request)).workspaceId;
+        : requireMembership(await requireSession(request, findSession)).workspaceId;
     return sendFile(context.db, reply, await getFile(context.db, workspaceId, id));
   });
-
-  setRawBodyParser(scope);
-  scope.put<{ Body: Buffer | undefined }>(
-    FILE_PATH,
-    // onRequest rejects an anonymous upload before its body is buffered.
-    { bodyLimit: LIMITS.emailAttachmentBytes, onRequest: authenticateMember },
-    async (request) => {
-      const actor = await authenticateMember(request);
-      assertPlanNotCanceled(actor);
-      const { id } = parseInput(fileParamsSchema, request.params);
-      const { name } = parseInput(uploadQuerySchema, request.query);
-      return storeUpload(context, actor.workspaceId, {
-        id,
-        name,
-        content: request.body ?? Buffer.alloc(0),
-      });
-    },
-  );
 }
 
 export function createAttachmentsFeature(context: ServerContext): Feature {
@@ -81,6 +50,9 @@ export function createAttachmentsFeature(context: ServerContext): Feature {
         deleteExpiredFiles(context.db, context.clock.now()),
       ),
     ],
-    registerHttp: (scope) => registerFileRoutes(scope, context),
+    registerHttp(scope) {
+      registerDownloadRoute(scope, context);
+      registerUploadRoute(scope, context);
+    },
   };
 }
