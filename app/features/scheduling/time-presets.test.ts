@@ -22,8 +22,12 @@ test('offers no opening if every day is closed', () => {
   expect(getTimestampsByLabel('2027-01-08T10:00', CLOSED_WEEK)).not.toHaveProperty('When we open');
 });
 
-test('omits this evening once it has passed', () => {
-  expect(getTimestampsByLabel('2027-01-08T20:00')).not.toHaveProperty('This evening');
+test.each(['17:15', '20:00'])('omits this evening at %s', (time) => {
+  expect(getTimestampsByLabel(`2027-01-08T${time}`)).not.toHaveProperty('This evening');
+});
+
+test('omits next week on a Sunday, when it equals tomorrow morning', () => {
+  expect(getTimestampsByLabel('2027-01-10T12:00')).not.toHaveProperty('Next week');
 });
 
 test('keeps the wall-clock morning across a daylight saving change', () => {
