@@ -3,17 +3,17 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnreadCount } from '../data';
 import { DialerScreen } from '../features/dialer/dialer-screen';
-import { formatBadgeCount } from '../features/inbox/format-badge-count';
 import { SettingsScreen } from '../features/settings/settings-screen';
-import { Icon, useTheme } from '../ui';
+import { Icon, MAX_BAR_FONT_SCALE, useTheme } from '../ui';
 import { InboxTab } from './inbox-tab';
+import { InboxTabButton } from './inbox-tab-button';
 import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
-const BADGE_STYLE = { borderWidth: 1.5, fontSize: 11, fontWeight: '600', lineHeight: 15 } as const;
+const LABEL_FONT_SIZE = 12;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -31,16 +31,8 @@ function createTabIcon(
   };
 }
 
-function getUnreadOptions(unreadCount: number): BottomTabNavigationOptions {
-  if (unreadCount === 0) return {};
-  return {
-    tabBarBadge: formatBadgeCount(unreadCount),
-    tabBarAccessibilityLabel: `Inbox, ${unreadCount} unread`,
-  };
-}
-
 export function TabNavigator(): ReactNode {
-  const unreadCount = useUnreadCount();
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   return (
@@ -49,15 +41,19 @@ export function TabNavigator(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-        // The border separates the badge from the selected icon, which has the same color.
-        tabBarBadgeStyle: { ...BADGE_STYLE, borderColor: colors.background },
-        tabBarLabelStyle: { fontSize: 12 },
+        tabBarLabelPosition: 'below-icon',
+        // The navigator's own font scaling has no upper limit.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: LABEL_FONT_SIZE * labelScale },
       }}
     >
       <Tab.Screen
         name="Inbox"
         component={InboxTab}
-        options={{ tabBarIcon: createTabIcon('file-tray'), ...getUnreadOptions(unreadCount) }}
+        options={{
+          tabBarIcon: createTabIcon('file-tray'),
+          tabBarButton: (props) => <InboxTabButton {...props} />,
+        }}
       />
       <Tab.Screen
         name="Dialer"

@@ -40,7 +40,7 @@ test('Acceptance check 3: an inbound text appears at the top, unread, with a pus
   );
   await waitForText(app, 'Are you open Saturday?');
   expect(await listRowLabels(app)).toEqual([
-    expect.stringContaining('Unread, (415) 555-0123, Text, Are you open Saturday?'),
+    expect.stringMatching(/^Unread, \(415\) 555-0123, .*Are you open Saturday\?.*, Text$/),
     expect.stringContaining('An older text'),
   ]);
 

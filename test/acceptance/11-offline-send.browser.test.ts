@@ -70,7 +70,7 @@ test('an email written offline to a new address keeps its attachment across a re
   await getButton(app, 'Send').click();
   await waitForText(app, /^Queued/);
   await restartInAirplaneMode(app);
-  await getButton(app, /^dana@example.com, Email, Queued: Your quote/).waitFor();
+  await getButton(app, /^dana@example.com, .*Queued: Your quote/).waitFor();
 
   await disableAirplaneMode(app);
 

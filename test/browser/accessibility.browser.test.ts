@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 import { CUSTOMER_PHONE, type TestBusiness } from '../support/test-business';
 import { createSolidPng } from '../support/test-images';
 import { CUSTOMER_EMAIL, receiveEmail } from '../support/test-mail';
-import { getButton, openSetting, openTab, signIn, waitForText } from './app-actions';
+import { getButton, getField, openSetting, openTab, signIn, waitForText } from './app-actions';
 import { findAxeViolations } from './find-axe-violations';
 import { setUpBrowserTest } from './set-up-browser-test';
 import { setUpSoftphones } from './set-up-softphones';
@@ -60,21 +60,13 @@ beforeAll(async () => {
   await business.receiveText('Are you open Saturday?');
 });
 
-/**
- * This rule requires a label to repeat all visible text in order. An inbox row's label omits the
- * avatar's initials, and the Inbox tab's puts the badge count last, so that both read well aloud.
- */
-function isExempt(ruleId: string, html: string) {
-  return ruleId === 'label-content-name-mismatch' && /"inbox-row"|role="tab"/.test(html);
-}
-
 async function expectNoSeriousViolations(screenName: string) {
   // Contrast is measured wrongly while a sheet fades in.
   await page.waitForFunction(() => document.getAnimations().length === 0);
   const violations = (await findAxeViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => ({ screenName, id, html })));
-  expect(violations.filter(({ id, html }) => !isExempt(id, html))).toEqual([]);
+  expect(violations).toEqual([]);
 }
 
 async function openAndAudit(buttonPrefix: string) {
@@ -91,6 +83,12 @@ async function auditScreens(tree: ScreenTree) {
       .filter({ visible: true })
       .click();
   }
+}
+
+async function sendReply(body: string) {
+  await page.getByTestId('inbox-row').click();
+  await getField(page, 'Message').fill(body);
+  await getButton(page, 'Send').click();
 }
 
 describe.each(['light', 'dark'] as const)('in %s mode, axe-core passes', (colorScheme) => {
@@ -118,6 +116,49 @@ describe.each(['light', 'dark'] as const)('in %s mode, axe-core passes', (colorS
     await getButton(page, 'Close').click();
     await openAndAudit('Conversation options');
     await openAndAudit('Snooze');
+  });
+
+  test('an unread row and search results', async () => {
+    await business.receiveText('The water heater is leaking');
+    await signIn(page, business);
+    await getButton(page, /^Unread, Dana/).waitFor();
+    await expectNoSeriousViolations('Unread');
+    await page.getByRole('searchbox').fill('saturday');
+    await waitForText(page, 'Are you open Saturday?');
+    await expectNoSeriousViolations('Search results');
+  });
+
+  test('a failed send', async () => {
+    const rejection = { outcome: 'rejected', reason: 'That phone is switched off.' } as const;
+    jest.spyOn(harness.smsNetwork, 'sendSms').mockResolvedValueOnce(rejection);
+    await signIn(page, business);
+    await sendReply('On my way');
+    await getButton(page, 'Retry').waitFor();
+    await expectNoSeriousViolations('Failed send');
+    await getButton(page, 'Delete message').click();
+    await getButton(page, 'Edit as draft').waitFor();
+    await expectNoSeriousViolations('Snackbar');
+  });
+
+  test('the inbox and a queued text while offline', async () => {
+    await signIn(page, business);
+    await page.getByTestId('inbox-row').waitFor();
+    await page.context().setOffline(true);
+    await waitForText(page, 'You’re offline');
+    await expectNoSeriousViolations('Offline inbox');
+    await sendReply('On my way');
+    await waitForText(page, /^Queued/);
+    await expectNoSeriousViolations('Queued text');
+  });
+
+  test('the wide layout', async () => {
+    await page.setViewportSize({ width: 1180, height: 820 });
+    await signIn(page, business);
+    await waitForText(page, 'No conversation open');
+    await expectNoSeriousViolations('Wide inbox');
+    await page.getByTestId('inbox-row').click();
+    await getField(page, 'Message').waitFor();
+    await expectNoSeriousViolations('Wide conversation');
   });
 
   test('the dialer and a call', async () => {

@@ -127,9 +127,12 @@ export function describeRow(source: RowSource): RowDescription {
   };
 }
 
-/** For example "Unread, Dana Lee, Text, Are you open Saturday?, 9:41 AM, Waiting 5 min". */
+/**
+ * For example "Unread, Dana Lee, 9:41 AM, Are you open Saturday?, Waiting 5 min, Text". The visible
+ * text stays together and in order, so that voice control can match it (WCAG 2.5.3).
+ */
 export function getAccessibilityLabel(row: RowDescription): string {
   const preview = row.prefix ? `${row.prefix.text} ${row.snippet}` : row.snippet;
-  const parts = [row.name, row.channel.text, preview, row.time, ...row.tags.map((tag) => tag.text)];
+  const parts = [row.name, row.time, preview, ...row.tags.map((tag) => tag.text), row.channel.text];
   return (row.isUnread ? ['Unread', ...parts] : parts).join(', ');
 }

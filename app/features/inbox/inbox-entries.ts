@@ -1,5 +1,6 @@
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ConversationTarget } from '../../navigation/routes';
 
 export interface InboxEntry {
@@ -20,6 +21,9 @@ export function getTargetKey(target: ConversationTarget): string {
 export function getEntryKey(entry: InboxEntry): string {
   return getTargetKey(getEntryTarget(entry));
 }
+
+// Memoized, because the list re-renders the cell of every entry whose identity changes.
+const createEntry = weakMapMemoize(({ id }: Conversation): InboxEntry => ({ conversationId: id }));
 
 function matchesChannelFilter(item: Item, filter: InboxFilter): boolean {
   return filter === 'all' || filter === (item.kind === 'sms' ? 'texts' : 'email');
@@ -42,8 +46,9 @@ export function listInboxEntries(
     const isPreferred = !entriesByKey.has(getEntryKey(entry)) || unsentItem.status === 'failed';
     if (isListed && isPreferred) entriesByKey.set(getEntryKey(entry), entry);
   }
-  for (const { id } of conversations) {
-    if (!entriesByKey.has(id)) entriesByKey.set(id, { conversationId: id });
+  for (const conversation of conversations) {
+    const { id } = conversation;
+    if (!entriesByKey.has(id)) entriesByKey.set(id, createEntry(conversation));
   }
   return [...entriesByKey.values()];
 }

@@ -1,7 +1,7 @@
 import type { InboxFilter } from '@inbox/core/models/conversation';
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useCatchUp, useConversationList, useInboxSearch, useOutboxItems } from '../../data';
 import { ScreenList } from '../../navigation/screen-list';
 import { useSplitView } from '../../navigation/split-view-context';
@@ -32,6 +32,7 @@ export function InboxList({ filter, query, children }: InboxListProps): ReactNod
     [list.conversations, outboxItems, filter],
   );
   const isSearching = query !== '';
+  const entries = isSearching ? search.matches : listEntries;
   const paging = isSearching ? search : list;
 
   const listRef = useRef<FlashListRef<InboxEntry>>(null);
@@ -52,29 +53,33 @@ export function InboxList({ filter, query, children }: InboxListProps): ReactNod
   const selectedTarget = useSplitView()?.target;
   const selectedKey = selectedTarget && getTargetKey(selectedTarget);
   const [menuState, setMenuState] = useState<TriageMenuState>();
+  const renderRow = useCallback(
+    ({ item: entry }: ListRenderItemInfo<InboxEntry>) => (
+      <InboxRow
+        {...entry}
+        query={query}
+        now={now}
+        isSelected={getEntryKey(entry) === selectedKey}
+        onOpen={openConversation}
+        onOpenMenu={setMenuState}
+      />
+    ),
+    [query, now, selectedKey, openConversation],
+  );
 
   return (
     <>
       <ScreenList<InboxEntry>
         ref={listRef}
         testID="inbox-list"
-        data={isSearching ? search.matches : listEntries}
+        data={entries}
         keyExtractor={getEntryKey}
-        renderItem={({ item: entry }) => (
-          <InboxRow
-            {...entry}
-            query={query}
-            now={now}
-            isSelected={getEntryKey(entry) === selectedKey}
-            onOpen={openConversation}
-            onOpenMenu={setMenuState}
-          />
-        )}
+        renderItem={renderRow}
         ListHeaderComponent={<>{children}</>}
         ListEmptyComponent={
           paging.isLoading || paging.error ? null : <EmptyInbox filter={filter} query={query} />
         }
-        ListFooterComponent={<InboxListFooter paging={paging} />}
+        ListFooterComponent={<InboxListFooter paging={paging} isListEmpty={entries.length === 0} />}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={paging.error ? undefined : paging.loadMore}
         onEndReachedThreshold={2}

@@ -1,4 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import {
   useBusiness,
   useContact,
@@ -9,7 +10,7 @@ import {
   useLastReplierId,
 } from '../../data';
 import type { ConversationTarget } from '../../navigation/routes';
-import { createThemedStyles, Touchable } from '../../ui';
+import { Avatar, createThemedStyles, spacing, Touchable } from '../../ui';
 import { describeRow, getAccessibilityLabel } from './describe-row';
 import { getEntryTarget, type InboxEntry } from './inbox-entries';
 import { InboxRowContent } from './inbox-row-content';
@@ -17,6 +18,8 @@ import { SwipeableRow } from './swipeable-row';
 import type { TriageMenuState } from './triage-menu';
 import { getTriageMenuActions, listMenuActions } from './triage-menu-actions';
 import { useTriageActions } from './use-triage-actions';
+
+const AVATAR_SIZE = 48;
 
 interface InboxRowProps extends InboxEntry {
   /** Empty unless the row is a search result. */
@@ -52,22 +55,33 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode 
       : null;
   const menuActions = actions ? listMenuActions(actions) : [];
 
-  const button = (
-    <Touchable
-      testID="inbox-row"
-      aria-label={getAccessibilityLabel(row)}
-      accessibilityActions={menuActions.map(({ label }) => ({ name: label, label }))}
-      onAccessibilityAction={({ nativeEvent }) =>
-        menuActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-      }
-      onPress={isSwiping ? undefined : () => onOpen(getEntryTarget(props))}
-      onLongPress={actions && !isSwiping ? openActionMenu : undefined}
-      style={isSelected && styles.selected}
-    >
-      <InboxRowContent row={row} contactName={contact?.name ?? null} query={props.query} />
-    </Touchable>
+  // The avatar lies under the button, not in it: its initials are no part of the button's name.
+  const content = (
+    <View style={isSelected && styles.selected}>
+      <View style={styles.avatar}>
+        <Avatar
+          name={contact?.name}
+          size={AVATAR_SIZE}
+          badgeIcon={row.channel.icon}
+          badgeColor={row.channel.color}
+        />
+      </View>
+      <Touchable
+        testID="inbox-row"
+        aria-label={getAccessibilityLabel(row)}
+        accessibilityActions={menuActions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          menuActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+        }
+        onPress={isSwiping ? undefined : () => onOpen(getEntryTarget(props))}
+        onLongPress={actions && !isSwiping ? openActionMenu : undefined}
+        style={styles.button}
+      >
+        <InboxRowContent row={row} query={props.query} />
+      </Touchable>
+    </View>
   );
-  if (!actions) return button;
+  if (!actions) return content;
   return (
     <SwipeableRow
       leadingAction={actions.toggleUnread}
@@ -75,11 +89,13 @@ export const InboxRow = memo(function InboxRow(props: InboxRowProps): ReactNode 
       isSwiping={isSwiping}
       onSwipingChange={setIsSwiping}
     >
-      {button}
+      {content}
     </SwipeableRow>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
+  avatar: { position: 'absolute', top: 0, bottom: 0, start: spacing.lg, justifyContent: 'center' },
+  button: { paddingStart: spacing.lg + AVATAR_SIZE + spacing.md },
   selected: { backgroundColor: colors.accentSoft },
 }));

@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { RefreshControl, Share, StyleSheet } from 'react-native';
 import { renderScreen, startBackend } from '../../../test/app/render-app';
 import { fillField, pressButton, selectOption } from '../../../test/app/user-actions';
+import { FakeApiError } from '../../../test/stand-ins/fake-backend';
 import { buildMember, type ThreadOverrides } from '../../../test/stand-ins/model-builders';
 import { draftChanged } from '../../data/drafts/drafts-slice';
 
@@ -80,9 +81,9 @@ describe('empty inbox', () => {
 
 describe('rows', () => {
   it.each([
-    /^Unread, Dana, Text, The water heater leaks/,
-    /^Omar, Voicemail, Burst pipe, .*, Urgent, Waiting 2 hr$/,
-    /^Priya, Email, Not sent: Quote/,
+    /^Unread, Dana, [^,]+, The water heater leaks, Text$/,
+    /^Omar, [^,]+, Burst pipe, Urgent, Waiting 2 hr, Voicemail$/,
+    /^Priya, [^,]+, Not sent: Quote.*, Email$/,
   ])('announces %s', async (label) => {
     await renderInbox();
 
@@ -98,7 +99,7 @@ describe('rows', () => {
       items: [{ direction: 'out', body: 'On my way', handledByMemberId: teammate.id }],
     });
 
-    expect(await findRow(/Text, Sam: On my way/)).toBeOnTheScreen();
+    expect(await findRow(/Sam: On my way/)).toBeOnTheScreen();
   });
 
   it('shows a draft in place of the snippet', async () => {
@@ -112,7 +113,7 @@ describe('rows', () => {
         ),
     );
 
-    expect(await findRow(/Dana, Text, Draft: I can come/)).toBeOnTheScreen();
+    expect(await findRow(/Dana, .*Draft: I can come/)).toBeOnTheScreen();
   });
 
   it('moves a conversation to the top on an arrival', async () => {
@@ -189,6 +190,19 @@ describe('history beyond the cache', () => {
     expect(await screen.findByText('Sump')).toHaveStyle({ fontWeight: '700' });
   });
 
+  it('offers to repeat a search that failed', async () => {
+    const { backend } = await renderInbox(LONG_HISTORY);
+    backend.handle('listConversations', () => {
+      throw new FakeApiError(500, { code: 'internal', message: 'Something went wrong.' });
+    });
+    await fillField('Search inbox', 'sump');
+    await screen.findByText('This didn’t load');
+
+    await pressButton('Try again');
+
+    await waitFor(() => expect(backend.listRequests('listConversations')).toHaveLength(2));
+  });
+
   it('loads at the end of the list', async () => {
     await renderInbox(LONG_HISTORY);
     await findRow(/Customer 0,/);
@@ -228,7 +242,7 @@ describe('connectivity', () => {
       () => void runtime.outbox.sendMessage({ kind: 'sms', to: '+14155550188', body: 'On my way' }),
     );
 
-    expect(await findRow(/^\(415\) 555-0188, Text, Queued: On my way/)).toBeOnTheScreen();
+    expect(await findRow(/^\(415\) 555-0188, .*Queued: On my way/)).toBeOnTheScreen();
   });
 
   it('catches up on Retry', async () => {

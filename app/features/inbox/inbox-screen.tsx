@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsReadOnly } from '../../data';
 import { TabHeader } from '../../navigation/tab-header';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
-import { IconButton, Screen, SearchField, spacing } from '../../ui';
+import { IconButton, MAX_BAR_FONT_SCALE, Screen, SearchField, spacing } from '../../ui';
 import { HoursPrompts } from '../hours/hours-prompts';
 import { OpenStatusPill } from '../hours/open-status-pill';
 import { PermissionBanner } from '../notifications/permission-banner';
@@ -40,12 +40,15 @@ export function InboxScreen(): ReactNode {
           placeholder="Search"
           value={searchText}
           onChangeText={setSearchText}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.search}
         />
-        <NeedsReplyToggle
-          isSelected={filter === 'needs_reply'}
-          onChange={(isSelected) => setFilter(isSelected ? 'needs_reply' : 'all')}
-        />
+        {(searchText === '' || filter === 'needs_reply') && (
+          <NeedsReplyToggle
+            isSelected={filter === 'needs_reply'}
+            onChange={(isSelected) => setFilter(isSelected ? 'needs_reply' : 'all')}
+          />
+        )}
       </View>
       <FilterBar filter={filter} onChange={setFilter} />
       <InboxList filter={filter} query={query}>
