@@ -1,10 +1,10 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
-import { formatAddress, isEmailAddress } from '@inbox/core/rules/contact-names';
+import { formatAddress, isEmailAddress, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useBusiness } from '../../../data';
+import { useAccount, useBusiness } from '../../../data';
 import type { ConversationTarget } from '../../../navigation/routes';
 import { useOpenConversation } from '../../../navigation/use-open-conversation';
 import { Button, ListRow, Screen, spacing, Text, TextField } from '../../../ui';
@@ -18,9 +18,11 @@ export function NewMessageScreen(): ReactNode {
   const openConversation = useOpenConversation();
   const [typedRecipient, setTypedRecipient] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { address, error } = parseRecipient(typedRecipient, useBusiness());
+  const { allowedCountries } = useAccount();
+  const { address, error } = parseRecipient(typedRecipient, useBusiness(), allowedCountries);
   const query = address ?? typedRecipient.trim();
   const contactList = useContactList({ routeName: 'listContacts', query });
+  const contacts = contactList.contacts.filter((contact) => !isWithheldCaller(contact));
 
   const openTarget = (target: ConversationTarget): void =>
     openConversation(target, { shouldReplace: true });
@@ -67,10 +69,10 @@ export function NewMessageScreen(): ReactNode {
       )}
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.results}>
         <ContactList
-          list={contactList}
+          list={{ ...contactList, contacts }}
           emptyState={
             <Text variant="callout" color="secondaryText" align="center" style={styles.field}>
-              {address === undefined && 'Enter any phone number or email address to write to it.'}
+              {address === undefined && !isSubmitted && 'Enter a phone number or email address.'}
             </Text>
           }
           onSelect={selectContact}

@@ -1,6 +1,7 @@
 import { emailAddressSchema, phoneNumberSchema } from '@inbox/core/fields/addresses';
 import type { Business } from '@inbox/core/models/business';
 import { isEmailAddress } from '@inbox/core/rules/contact-names';
+import { getBarredReason } from '@inbox/core/rules/phone-numbers';
 import * as v from 'valibot';
 
 /** `address` is in stored form, and `error` is a user-facing sentence. */
@@ -10,6 +11,7 @@ export type Recipient = { address: string; error?: never } | { address?: never; 
 export function parseRecipient(
   typed: string,
   business: Pick<Business, 'number' | 'senderAddresses'>,
+  allowedCountries: readonly string[],
 ): Recipient {
   if (!isEmailAddress(typed) && !/\p{Nd}/u.test(typed)) {
     return { error: 'Choose a contact, or enter a phone number or email address.' };
@@ -21,5 +23,6 @@ export function parseRecipient(
   if (business.senderAddresses.includes(address)) {
     return { error: 'That’s your own business address.' };
   }
-  return { address };
+  const barredReason = isEmailAddress(address) ? null : getBarredReason(address, allowedCountries);
+  return barredReason ? { error: barredReason } : { address };
 }
