@@ -97,6 +97,21 @@ test('an email arrives live, its file downloads, and the owner answers in its th
   });
 });
 
+test('Send stays in view in the room that a small phone leaves above its keyboard', async () => {
+  const viewport = { width: 320, height: 300 };
+  await receiveEmail(harness, { to: business.address, cc: 'pat@example.org' });
+  const app = await openConversation();
+  await getButton(app, 'Reply all').click();
+  await attachPhoto(app, 400);
+
+  await app.setViewportSize(viewport);
+
+  await waitUntil(async () => {
+    const { y, height } = (await getButton(app, 'Send').boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual(viewport.height);
+  });
+});
+
 test('a text that the carrier rejects shows the reason, and Retry delivers it', async () => {
   const rejection = { outcome: 'rejected', reason: 'That phone is switched off.' } as const;
   jest.spyOn(harness.smsNetwork, 'sendSms').mockResolvedValueOnce(rejection);

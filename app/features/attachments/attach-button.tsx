@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { MenuButton } from '../../ui';
 import type { AttachmentSource } from './use-attachment-picker';
 
@@ -7,7 +7,10 @@ interface AttachButtonProps {
   onSelectSource: (source: AttachmentSource) => unknown;
 }
 
-export function AttachButton({ isDisabled, onSelectSource }: AttachButtonProps): ReactNode {
+export const AttachButton = memo(function AttachButton({
+  isDisabled,
+  onSelectSource,
+}: AttachButtonProps): ReactNode {
   return (
     <MenuButton
       icon="add"
@@ -22,4 +25,4 @@ export function AttachButton({ isDisabled, onSelectSource }: AttachButtonProps):
       ]}
     />
   );
-}
+});

@@ -4,7 +4,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useImageSource, useIsInOutbox, useItem } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { EmptyState, ForceDarkTheme, IconButton, Screen, spacing, Text } from '../../ui';
+import {
+  EmptyState,
+  ForceDarkTheme,
+  IconButton,
+  MAX_BAR_FONT_SCALE,
+  Screen,
+  spacing,
+  Text,
+} from '../../ui';
 import { getThumbnailUrl, isPicture, type Picture } from './picture';
 import { useDownload } from './use-download';
 import { ZoomableView } from './zoomable-view';
@@ -43,7 +51,13 @@ export function PictureScreen({ navigation, route }: RootScreenProps<'Picture'>)
       <Screen edges={['top', 'bottom']}>
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" color="text" onPress={() => navigation.goBack()} />
-          <Text variant="headline" align="center" numberOfLines={1} style={styles.label}>
+          <Text
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {picture?.name}
           </Text>
           {picture && (

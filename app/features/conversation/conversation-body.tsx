@@ -1,13 +1,13 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactNode } from 'react';
 import { useIsReadOnly, type Timeline } from '../../data';
 import { Banner } from '../../ui';
 import type { Customer } from './addressing';
 import { Composer, type ComposerHandle } from './composer/composer';
 import { ConversationNotices } from './conversation-notices';
-import { AddressMenu } from './timeline/address-menu';
 import { EmptyTimeline } from './timeline/empty-timeline';
 import { TimelineActionsContext, type TimelineActions } from './timeline/timeline-actions';
 import { TimelineList, type TimelineListHandle } from './timeline/timeline-list';
+import { useAddressMenu } from './timeline/use-address-menu';
 import { TypingIndicator } from './typing-indicator';
 
 interface ConversationBodyProps {
@@ -28,14 +28,14 @@ export function ConversationBody({
   const isReadOnly = useIsReadOnly();
   const listRef = useRef<TimelineListHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
-  const [addressMenu, setAddressMenu] = useState({ address: '', isVisible: false });
+  const { addressMenu, showAddressMenu } = useAddressMenu();
   const timelineActions = useMemo<TimelineActions>(
     () => ({
       startReply: (channel, addressing) => composerRef.current?.startReply(channel, addressing),
       restoreDraft: (item) => composerRef.current?.restoreDraft(item),
-      showAddressMenu: (address) => setAddressMenu({ address, isVisible: true }),
+      showAddressMenu,
     }),
-    [],
+    [showAddressMenu],
   );
 
   return (
@@ -70,10 +70,7 @@ export function ConversationBody({
           {...composerProps}
         />
       )}
-      <AddressMenu
-        {...addressMenu}
-        onClose={() => setAddressMenu({ ...addressMenu, isVisible: false })}
-      />
+      {addressMenu}
     </>
   );
 }

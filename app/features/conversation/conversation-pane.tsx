@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ConversationTarget } from '../../navigation/routes';
 import { Screen, Separator, spacing } from '../../ui';
-import { ConversationView, type ConversationHeaderProps } from './conversation-view';
+import type { HeaderLayoutProps } from './conversation-header';
+import { ConversationView } from './conversation-view';
 
-function PaneHeader({ title, buttons }: ConversationHeaderProps): ReactNode {
+function PaneHeader({ title, buttons }: HeaderLayoutProps): ReactNode {
   return (
     <>
       <View style={styles.header}>
@@ -20,7 +21,7 @@ function PaneHeader({ title, buttons }: ConversationHeaderProps): ReactNode {
 export function ConversationPane({ target }: { target: ConversationTarget }): ReactNode {
   return (
     <Screen edges={['top']}>
-      <ConversationView target={target} Header={PaneHeader} bottomInset={0} />
+      <ConversationView target={target} HeaderLayout={PaneHeader} bottomInset={0} />
     </Screen>
   );
 }

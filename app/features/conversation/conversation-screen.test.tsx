@@ -65,6 +65,29 @@ test.each(['22395', 'anonymous'])('says that %p can’t be called or texted', as
   expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
 });
 
+test.each([
+  ['+442079460958', /in a country your business number can’t call or text/],
+  ['+19005550123', /Premium-rate numbers can’t be called or texted/],
+])('says before anything is typed that %s can’t be texted', async (phone, expectedReason) => {
+  await openConversation({ contact: { phones: [phone] }, items: [{ fromAddr: phone }] });
+
+  expect(screen.getByText(expectedReason)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('an arrival re-renders neither the header nor the composer’s buttons', async () => {
+  const { backend, receiveItem } = await openConversation();
+  // A host element gets a new props object whenever its component renders.
+  const getProps = (name: string) => screen.getByRole('button', { name }).props;
+  const names = ['Call', 'Attach', 'Saved replies', 'Send later', 'Send'];
+  const previousProps = names.map(getProps);
+
+  receiveItem({ body: 'Still there?' });
+  await waitForRequest(backend, 'markConversationRead');
+
+  expect(names.filter((name, index) => getProps(name) !== previousProps[index])).toEqual([]);
+});
+
 test('is read-only when the plan is canceled', async () => {
   await openConversation({ business: { workspace: { planStatus: 'canceled' } } });
 

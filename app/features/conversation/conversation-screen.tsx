@@ -4,12 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { MIN_TOUCH_SIZE, Screen } from '../../ui';
-import { ConversationView, type ConversationHeaderProps } from './conversation-view';
+import type { HeaderLayoutProps } from './conversation-header';
+import { ConversationView } from './conversation-view';
 
 /** Back, two buttons and their margins. The native header does not truncate a custom title. */
 const HEADER_CONTROLS_WIDTH = 4 * MIN_TOUCH_SIZE;
 
-function StackHeader({ title, buttons }: ConversationHeaderProps): ReactNode {
+function StackHeader({ title, buttons }: HeaderLayoutProps): ReactNode {
   const navigation = useAppNavigation();
   const maxWidth = useWindowDimensions().width - HEADER_CONTROLS_WIDTH;
   useLayoutEffect(() => {
@@ -29,7 +30,7 @@ export function ConversationScreen({ route }: RootScreenProps<'Conversation'>): 
         // An alert can navigate this screen to another conversation, which must start afresh.
         key={JSON.stringify(route.params)}
         target={route.params}
-        Header={StackHeader}
+        HeaderLayout={StackHeader}
         bottomInset={insets.bottom}
       />
     </Screen>

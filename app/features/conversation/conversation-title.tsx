@@ -1,6 +1,7 @@
 import { formatAddress, getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../navigation/use-is-compact-layout';
 import { Avatar, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import type { Customer } from './addressing';
 
@@ -14,10 +15,11 @@ interface ConversationTitleProps {
 }
 
 export function ConversationTitle({ customer, phone, onPress }: ConversationTitleProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   const address = phone ?? customer.emails[0] ?? customer.phones[0];
   const content = (
     <>
-      {customer.name !== null && <Avatar name={customer.name} size={34} />}
+      {customer.name !== null && !isCompact && <Avatar name={customer.name} size={34} />}
       <View style={styles.labels}>
         <Text role="heading" variant="headline" {...TITLE_PROPS}>
           {getContactName(customer)}

@@ -1,7 +1,15 @@
 import { formatAddress } from '@inbox/core/rules/contact-names';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionMenu, Icon, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../../ui';
+import {
+  ActionMenu,
+  Icon,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  spacing,
+  Text,
+  Touchable,
+} from '../../../ui';
 
 interface AddressPickerProps extends PropsWithChildren {
   label: 'To' | 'From';
@@ -22,7 +30,13 @@ export function AddressPicker({
   const addresses = [...new Set([...options, value])];
   const summary = (
     <View style={styles.summary}>
-      <Text variant="caption" color="secondaryText" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label} <Text variant="caption">{formatAddress(value)}</Text>
       </Text>
       {children}
@@ -50,7 +64,7 @@ export function AddressPicker({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexShrink: 1 },
+  summary: { flexShrink: 1, paddingVertical: spacing.xs },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

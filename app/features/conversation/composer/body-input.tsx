@@ -1,11 +1,13 @@
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { DraftChannel } from '../../../data';
-import { IconButton, MIN_TOUCH_SIZE, spacing, typography } from '../../../ui';
-import { SavedReplyPicker } from '../../saved-replies/saved-reply-picker';
+import { useIsCompactLayout } from '../../../navigation/use-is-compact-layout';
+import { MIN_TOUCH_SIZE, spacing, typography } from '../../../ui';
 import { AUTO_GROW_STYLE } from './auto-grow-style';
 import { ComposerInput } from './composer-input';
 import { insertAtCursor, type Selection } from './insert-at-cursor';
+import { SavedReplyButton } from './saved-reply-button';
 
 const MAX_LINE_COUNT = 5;
 /** Five lines of the largest text would not fit above the keyboard. */
@@ -13,10 +15,10 @@ const MAX_WINDOW_FRACTION = 0.25;
 const { lineHeight: LINE_HEIGHT } = typography.body;
 const VERTICAL_PADDING = (MIN_TOUCH_SIZE - LINE_HEIGHT) / 2;
 
-const PLACEHOLDERS: Record<DraftChannel, string> = {
-  sms: 'Text message',
-  email: 'Email message',
-  note: 'Private note, never sent',
+const PLACEHOLDERS: Record<DraftChannel, { long: string; short: string }> = {
+  sms: { long: 'Text message', short: 'Text' },
+  email: { long: 'Email message', short: 'Email' },
+  note: { long: 'Private note, never sent', short: 'Private note' },
 };
 
 interface BodyInputProps {
@@ -37,7 +39,7 @@ export function BodyInput({
   ...inputProps
 }: BodyInputProps): ReactNode {
   const { fontScale, height: windowHeight } = useWindowDimensions();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const placeholder = PLACEHOLDERS[channel][useIsCompactLayout() ? 'short' : 'long'];
   const selectionRef = useRef<Selection>(null);
   // Controlled only until the next event, because a controlled selection makes typing jump.
   const [forcedSelection, setForcedSelection] = useState<Selection>();
@@ -47,14 +49,14 @@ export function BodyInput({
     MAX_WINDOW_FRACTION * windowHeight,
   );
 
-  function insertSavedReply(body: string): void {
+  const insertSavedReply = useLatestCallback((body: string) => {
     const selection = selectionRef.current ?? { start: value.length, end: value.length };
     const { text, cursorIndex } = insertAtCursor(value, selection, body);
     const cursor = { start: cursorIndex, end: cursorIndex };
     selectionRef.current = cursor;
     onChange(text);
     setForcedSelection(cursor);
-  }
+  });
 
   return (
     <View style={[styles.row, isNote && styles.noteRow]}>
@@ -62,7 +64,7 @@ export function BodyInput({
         ref={inputRef}
         multiline
         aria-label={isNote ? 'Private note' : 'Message'}
-        placeholder={PLACEHOLDERS[channel]}
+        placeholder={placeholder}
         value={value}
         selection={
           forcedSelection && forcedSelection.end <= value.length ? forcedSelection : undefined
@@ -78,20 +80,7 @@ export function BodyInput({
         }}
         {...inputProps}
       />
-      {!isNote && (
-        <IconButton
-          icon="chatbox-ellipses-outline"
-          label="Saved replies"
-          iconSize={22}
-          color="secondaryText"
-          onPress={() => setIsPickerVisible(true)}
-        />
-      )}
-      <SavedReplyPicker
-        isVisible={isPickerVisible}
-        onPick={insertSavedReply}
-        onClose={() => setIsPickerVisible(false)}
-      />
+      {!isNote && <SavedReplyButton onPick={insertSavedReply} />}
     </View>
   );
 }

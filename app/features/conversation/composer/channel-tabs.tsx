@@ -1,18 +1,32 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftChannel } from '../../../data';
-import { MIN_TOUCH_SIZE, radii, spacing, Text, TONES, Touchable, useTheme } from '../../../ui';
+import {
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  Text,
+  TONES,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 
 const CHANNEL_LABELS: Record<DraftChannel, string> = { sms: 'Text', email: 'Email', note: 'Note' };
 
 interface ChannelTabsProps {
-  channels: DraftChannel[];
+  canAddNote: boolean;
   value: DraftChannel;
   onChange: (channel: DraftChannel) => void;
 }
 
-export function ChannelTabs({ channels, value, onChange }: ChannelTabsProps): ReactNode {
+export const ChannelTabs = memo(function ChannelTabs({
+  canAddNote,
+  value,
+  onChange,
+}: ChannelTabsProps): ReactNode {
   const { colors } = useTheme();
+  const channels: DraftChannel[] = canAddNote ? ['sms', 'email', 'note'] : ['sms', 'email'];
   const tone = TONES[value === 'note' ? 'warning' : 'info'];
   return (
     <View role="radiogroup" aria-label="Kind of message" style={styles.group}>
@@ -31,6 +45,7 @@ export function ChannelTabs({ channels, value, onChange }: ChannelTabsProps): Re
                 variant="caption"
                 weight="600"
                 color={isSelected ? tone.foreground : 'secondaryText'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {CHANNEL_LABELS[channel]}
               </Text>
@@ -40,10 +55,10 @@ export function ChannelTabs({ channels, value, onChange }: ChannelTabsProps): Re
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+  group: { flexDirection: 'row' },
   target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     alignItems: 'center',

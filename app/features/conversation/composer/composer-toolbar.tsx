@@ -1,7 +1,6 @@
 import { isDialable } from '@inbox/core/rules/phone-numbers';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DraftChannel } from '../../../data';
 import { spacing } from '../../../ui';
 import type { Customer } from '../addressing';
 import { AddressPicker } from './address-picker';
@@ -12,28 +11,28 @@ import type { ComposerState } from './use-composer';
 interface ComposerToolbarProps extends PropsWithChildren {
   composer: ComposerState;
   customer: Customer;
-  channels: DraftChannel[];
+  canAddNote: boolean;
 }
 
-/** The channel tabs and, for a text, its recipient and segment count. */
+/** The channel tabs, the recipient and a text's segment count. */
 export function ComposerToolbar({
   composer: { channel, draft, selectChannel, updateDraft },
   customer,
-  channels,
+  canAddNote,
   children,
 }: ComposerToolbarProps): ReactNode {
   return (
     <View style={styles.toolbar}>
       <View style={styles.fields}>
-        <ChannelTabs channels={channels} value={channel} onChange={selectChannel} />
-        {channel === 'sms' && draft.to !== undefined && (
+        <ChannelTabs canAddNote={canAddNote} value={channel} onChange={selectChannel} />
+        {channel !== 'note' && draft.to !== undefined && (
           <AddressPicker
             label="To"
             value={draft.to}
-            options={customer.phones.filter(isDialable)}
-            onChange={(to) => updateDraft({ to })}
+            options={channel === 'sms' ? customer.phones.filter(isDialable) : customer.emails}
+            onChange={(to) => updateDraft({ to, replyToItemId: undefined })}
           >
-            <SegmentCount body={draft.body} />
+            {channel === 'sms' && <SegmentCount body={draft.body} />}
           </AddressPicker>
         )}
       </View>

@@ -35,6 +35,14 @@ test('keeps an over-long text and names the limit', async () => {
   expect(getMessageField()).toHaveDisplayValue(body);
 });
 
+test('counts the segments of a text', async () => {
+  await openConversation();
+
+  await fillField('Message', 'a'.repeat(161));
+
+  expect(screen.getByText('2 segments')).toBeOnTheScreen();
+});
+
 test('sends to the chosen number', async () => {
   const { backend } = await openConversation({ contact: { phones: [CUSTOMER_PHONE, WORK_PHONE] } });
   await pressButton(/^To /);

@@ -1,20 +1,15 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
-import { hasDraftContent, type DraftChannel } from '../../../data';
-import {
-  createThemedStyles,
-  FieldMessage,
-  IconButton,
-  MIN_TOUCH_SIZE,
-  Separator,
-  spacing,
-} from '../../../ui';
+import { ScrollView, View, type TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { hasDraftContent, useAccount } from '../../../data';
+import { createThemedStyles, FieldMessage, MIN_TOUCH_SIZE, Separator, spacing } from '../../../ui';
 import { AttachButton } from '../../attachments/attach-button';
 import { AttachmentTray } from '../../attachments/attachment-tray';
 import { BodyInput } from './body-input';
 import { ComposerToolbar } from './composer-toolbar';
 import { EmailFields } from './email-fields';
 import { RestrictionNotice } from './restriction-notice';
+import { SendButton } from './send-button';
 import { SendLaterButton } from './send-later-button';
 import { findSendRestriction } from './send-restriction';
 import { SubjectInput } from './subject-input';
@@ -29,19 +24,25 @@ interface ComposerProps extends ComposerOptions {
   onEditContact: () => void;
 }
 
-/** Only this subtree subscribes to the draft, so a keystroke does not re-render the timeline. */
+/**
+ * Only this subtree subscribes to the draft, and its buttons are memoized, so a keystroke
+ * re-renders little more than the field.
+ */
 export function Composer({ ref, onSend, onEditContact, ...options }: ComposerProps): ReactNode {
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const [shouldFocusInput, setShouldFocusInput] = useState(options.preferredAddress !== undefined);
+  const { allowedCountries } = useAccount();
   const composer = useComposer(options);
   const { isImporting, attachFiles } = useDraftAttachments(composer);
 
   const { customer, conversationId } = options;
   const { channel, draft, error, updateDraft } = composer;
-  const channels: DraftChannel[] = conversationId ? ['sms', 'email', 'note'] : ['sms', 'email'];
   const isNote = channel === 'note';
-  const restriction = findSendRestriction(customer, channel, draft.to);
+  const restriction = findSendRestriction(
+    { customer, channel, recipient: draft.to },
+    allowedCountries,
+  );
   const canSend = hasDraftContent(draft) && !restriction && !isImporting;
   const focusInput = (): void => inputRef.current?.focus();
 
@@ -59,36 +60,36 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
     composer.keepChannel();
   }
 
-  function sendDraft(sendAt?: string): void {
+  const sendDraft = useLatestCallback((sendAt?: string) => {
     if (canSend && composer.sendDraft(sendAt)) onSend();
-  }
+  });
 
   return (
     <View testID="composer" style={styles.composer}>
       <Separator />
-      <ComposerToolbar composer={composer} customer={customer} channels={channels}>
+      <ComposerToolbar
+        composer={composer}
+        customer={customer}
+        canAddNote={conversationId !== undefined}
+      >
         {!isNote && <SendLaterButton isDisabled={!canSend} onSchedule={sendDraft} />}
       </ComposerToolbar>
       {restriction ? (
-        <RestrictionNotice
-          restriction={restriction}
-          recipient={draft.to}
-          onEditContact={onEditContact}
-        />
+        <RestrictionNotice {...restriction} recipient={draft.to} onEditContact={onEditContact} />
       ) : (
         <>
-          {channel === 'email' && (
-            <EmailFields
-              draft={draft}
-              updateDraft={updateDraft}
-              recipientOptions={customer.emails}
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="always"
+            style={styles.details}
+          >
+            {channel === 'email' && <EmailFields draft={draft} updateDraft={updateDraft} />}
+            <AttachmentTray
+              attachments={draft.attachments}
+              isImporting={isImporting}
+              onChange={(attachments) => updateDraft({ attachments })}
             />
-          )}
-          <AttachmentTray
-            attachments={draft.attachments}
-            isImporting={isImporting}
-            onChange={(attachments) => updateDraft({ attachments })}
-          />
+          </ScrollView>
           {error !== undefined && (
             <View style={styles.error}>
               <FieldMessage error={error} />
@@ -109,15 +110,7 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
                 onFocus={handleFocus}
               />
             </View>
-            <IconButton
-              icon={isNote ? 'lock-closed' : 'arrow-up'}
-              label={isNote ? 'Add note' : 'Send'}
-              iconSize={22}
-              color="onAccent"
-              background={isNote ? 'warning' : 'accent'}
-              isDisabled={!canSend}
-              onPress={() => sendDraft()}
-            />
+            <SendButton isNote={isNote} isDisabled={!canSend} onPress={sendDraft} />
           </View>
         </>
       )}
@@ -126,7 +119,9 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  composer: { paddingBottom: spacing.sm },
+  composer: { flexShrink: 1, paddingBottom: spacing.sm },
+  // The only part that shrinks, so that the field and Send stay above the keyboard.
+  details: { flexGrow: 0 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   inputRow: {
     flexDirection: 'row',

@@ -5,21 +5,11 @@ import { spacing } from '../../../ui';
 import { AddressPicker } from './address-picker';
 import { CcField } from './cc-field';
 
-interface EmailFieldsProps extends Omit<DraftEditor, 'clearDraft'> {
-  recipientOptions: string[];
-}
-
-/** The To of an email draft, and its Cc and From when there is something to choose. */
-export function EmailFields({ draft, updateDraft, recipientOptions }: EmailFieldsProps): ReactNode {
+/** The Cc and From of an email draft, when there is something to choose. */
+export function EmailFields({ draft, updateDraft }: Omit<DraftEditor, 'clearDraft'>): ReactNode {
   const { address, senderAddresses } = useBusiness();
   return (
     <View style={styles.fields}>
-      <AddressPicker
-        label="To"
-        value={draft.to ?? ''}
-        options={recipientOptions}
-        onChange={(to) => updateDraft({ to, replyToItemId: undefined })}
-      />
       {draft.cc.length > 0 && (
         <CcField addresses={draft.cc} onChange={(cc) => updateDraft({ cc })} />
       )}
@@ -35,6 +25,4 @@ export function EmailFields({ draft, updateDraft, recipientOptions }: EmailField
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});
+const styles = StyleSheet.create({ fields: { paddingHorizontal: spacing.lg } });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { IconButton } from '../../../ui';
 import { FutureTimeSheet } from '../../scheduling/future-time-sheet';
 
@@ -7,7 +7,10 @@ interface SendLaterButtonProps {
   onSchedule: (sendAt: string) => void;
 }
 
-export function SendLaterButton({ isDisabled, onSchedule }: SendLaterButtonProps): ReactNode {
+export const SendLaterButton = memo(function SendLaterButton({
+  isDisabled,
+  onSchedule,
+}: SendLaterButtonProps): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -29,4 +32,4 @@ export function SendLaterButton({ isDisabled, onSchedule }: SendLaterButtonProps
       />
     </>
   );
-}
+});

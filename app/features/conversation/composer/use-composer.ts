@@ -1,5 +1,5 @@
 import type { Attachment, Item } from '@inbox/core/models/item';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import {
   useBusiness,
   useDraftChannel,
@@ -81,10 +81,10 @@ export function useComposer(options: ComposerOptions): ComposerState {
   const draft = { ...editor.draft, from: from ?? senderAddresses[0] };
   const replySubject = useReplySubject(draft);
 
-  function selectChannel(newChannel: DraftChannel): void {
+  const selectChannel = useCallback((newChannel: DraftChannel) => {
     setChosenChannel(newChannel);
     setError(undefined);
-  }
+  }, []);
 
   function editDraft(editedChannel: DraftChannel, changes: Partial<Draft>): void {
     selectChannel(editedChannel);

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {
   useAttachmentPicker,
   type AttachmentSource,
@@ -13,19 +13,15 @@ export interface DraftAttachments {
 export function useDraftAttachments(composer: ComposerState): DraftAttachments {
   const { isImporting, pickAttachments } = useAttachmentPicker();
   // Converting photos takes seconds, during which the user may go on editing the draft.
-  const latestComposerRef = useRef(composer);
-  useEffect(() => {
-    latestComposerRef.current = composer;
-  });
+  const addAttachments = useLatestCallback(composer.addAttachments);
 
-  async function attachFiles(source: AttachmentSource): Promise<void> {
-    const { channel } = composer;
+  const attachFiles = useLatestCallback(async (source: AttachmentSource) => {
+    const { channel, setError } = composer;
     if (channel === 'note') return;
     const { attachments, errors } = await pickAttachments(source, channel);
-    const { addAttachments, setError } = latestComposerRef.current;
     if (attachments.length > 0) addAttachments(channel, attachments);
     setError(errors.join(' ') || undefined);
-  }
+  });
 
   return { isImporting, attachFiles };
 }

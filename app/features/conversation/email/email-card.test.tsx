@@ -15,6 +15,12 @@ async function sendReply(backend: FakeBackend) {
   return waitForRequest(backend, 'sendEmail');
 }
 
+test('shows the sender’s address beside the name that they chose', async () => {
+  await openConversation({ items: [buildInboundEmail({ fromName: 'Your Bank' })] });
+
+  expect(await screen.findByText(`From: Your Bank <${CUSTOMER_EMAIL}>`)).toBeOnTheScreen();
+});
+
 test('unfolds quoted text', async () => {
   await openConversation({ items: [buildInboundEmail({}, { quotedText: '> Any day works.' })] });
   expect(screen.queryByText('> Any day works.')).toBeNull();

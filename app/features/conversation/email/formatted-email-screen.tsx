@@ -1,7 +1,7 @@
 import { parseContactAddress } from '@inbox/core/fields/contact-addresses';
 import { decodePercentEscapes } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { api, useItem } from '../../../data';
 import type { RootScreenProps } from '../../../navigation/routes';
 import {
@@ -14,29 +14,26 @@ import {
   Separator,
   spacing,
 } from '../../../ui';
-import { AddressMenu } from '../timeline/address-menu';
+import { useAddressMenu } from '../timeline/use-address-menu';
 import { EmailHeader } from './email-header';
 import { ForgedSenderWarning } from './forged-sender-warning';
 
 const ADDRESS_LINK = /^(?:mailto|tel):([^?]*)/i;
 
 function EmailDocument({ html }: { html: string }): ReactNode {
-  const [addressMenu, setAddressMenu] = useState({ address: '', isVisible: false });
+  const { addressMenu, showAddressMenu } = useAddressMenu();
 
   function openLink(url: string): void {
     const address = parseContactAddress(decodePercentEscapes(ADDRESS_LINK.exec(url)?.[1] ?? ''));
     // The system's apps would call or write from the user's personal number or address.
-    if (address) setAddressMenu({ address, isVisible: true });
+    if (address) showAddressMenu(address);
     else openExternalUrl(url);
   }
 
   return (
     <>
       <HtmlView html={html} title="Formatted email" style={styles.html} onLinkPress={openLink} />
-      <AddressMenu
-        {...addressMenu}
-        onClose={() => setAddressMenu({ ...addressMenu, isVisible: false })}
-      />
+      {addressMenu}
     </>
   );
 }
@@ -68,10 +65,10 @@ export function FormattedEmailScreen({ route }: RootScreenProps<'FormattedEmail'
   return (
     <Screen edges={['bottom']}>
       {item && (
-        <View style={styles.header}>
+        <ScrollView style={styles.header} contentContainerStyle={styles.headerContent}>
           <EmailHeader item={item} />
           {item.email?.mayBeForged && <ForgedSenderWarning />}
-        </View>
+        </ScrollView>
       )}
       <Separator />
       <FormattedBody itemId={itemId} />
@@ -80,6 +77,8 @@ export function FormattedEmailScreen({ route }: RootScreenProps<'FormattedEmail'
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, padding: spacing.lg },
+  // Many recipients or large text must leave room for the email.
+  header: { flexGrow: 0, maxHeight: '40%' },
+  headerContent: { gap: spacing.md, padding: spacing.lg },
   html: { flex: 1 },
 });

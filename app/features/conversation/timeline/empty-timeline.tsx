@@ -5,7 +5,7 @@ import { useBusiness, type Timeline } from '../../../data';
 import { EmptyState, ErrorState, LoadingState } from '../../../ui';
 
 function StatusMessage({ timeline }: { timeline: Timeline }): ReactNode {
-  const { number } = useBusiness();
+  const { number, address } = useBusiness();
   switch (timeline.status) {
     case 'loading':
       return <LoadingState label="Loading messages" />;
@@ -32,7 +32,7 @@ function StatusMessage({ timeline }: { timeline: Timeline }): ReactNode {
         <EmptyState
           icon="chatbubbles-outline"
           title="No messages yet"
-          message={`Your texts and calls come from ${formatPhoneNumber(number)}.`}
+          message={`What you send comes from your business:\n${formatPhoneNumber(number)}\n${address}`}
         />
       );
   }
@@ -41,10 +41,10 @@ function StatusMessage({ timeline }: { timeline: Timeline }): ReactNode {
 /** Scrolls, because the keyboard can leave it less room than it needs. */
 export function EmptyTimeline({ timeline }: { timeline: Timeline }): ReactNode {
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView style={styles.container} contentContainerStyle={styles.content}>
       <StatusMessage timeline={timeline} />
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ container: { flex: 1 }, content: { flexGrow: 1 } });

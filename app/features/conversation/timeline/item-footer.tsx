@@ -2,8 +2,8 @@ import type { ItemStatus } from '@inbox/core/models/item';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing, Text } from '../../../ui';
-import { useHandlerName } from '../team-hooks';
 import { formatTime } from '../../scheduling/time-labels';
+import { useHandlerName } from '../team-hooks';
 import { isUnsent, type ItemRow } from './timeline-rows';
 import { UnsentFooter } from './unsent-footer';
 

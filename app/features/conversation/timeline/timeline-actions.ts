@@ -2,7 +2,6 @@ import { createContext, use } from 'react';
 import type { ComposerHandle } from '../composer/composer';
 
 export interface TimelineActions extends ComposerHandle {
-  /** Offers to call, write to or copy a number or email address found in a message. */
   showAddressMenu: (address: string) => void;
 }
 

@@ -1,4 +1,5 @@
 import type { Item } from '@inbox/core/models/item';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 const MAX_GROUP_GAP_MS = 5 * 60_000;
 
@@ -13,6 +14,24 @@ export interface ItemRow {
 }
 
 export type TimelineRow = ItemRow | { type: 'day-divider'; key: string; timestamp: string };
+
+// Memoized, because the list re-renders the cell of every row whose identity changes.
+const createItemRow = weakMapMemoize(
+  (item: Item, isGroupStart: boolean, isGroupEnd: boolean, isLastOutbound: boolean): ItemRow => ({
+    type: 'item',
+    key: item.id,
+    item,
+    isGroupStart,
+    isGroupEnd,
+    isLastOutbound,
+  }),
+);
+
+const createDividerRow = weakMapMemoize(({ id, occurredAt }: Item): TimelineRow => ({
+  type: 'day-divider',
+  key: `day-${id}`,
+  timestamp: occurredAt,
+}));
 
 function isSameLocalDay(a: Item, b: Item): boolean {
   return new Date(a.occurredAt).toDateString() === new Date(b.occurredAt).toDateString();
@@ -63,17 +82,10 @@ export function buildTimelineRows(
   const lastOutbound = items.findLast((item) => isSentByPerson(item) && item.sendAt === null);
   return items.flatMap((item, index): TimelineRow[] => {
     const previous = items[index - 1];
-    const row: ItemRow = {
-      type: 'item',
-      key: item.id,
-      item,
-      isGroupStart: !isSameGroup(previous, item),
-      isGroupEnd: !isSameGroup(item, items[index + 1]),
-      isLastOutbound: item === lastOutbound,
-    };
+    const isGroupStart = !isSameGroup(previous, item);
+    const isGroupEnd = !isSameGroup(item, items[index + 1]);
+    const row = createItemRow(item, isGroupStart, isGroupEnd, item === lastOutbound);
     const startsDay = previous ? !isSameLocalDay(previous, item) : !hasOlderItems;
-    return startsDay && item.sendAt === null
-      ? [{ type: 'day-divider', key: `day-${item.id}`, timestamp: item.occurredAt }, row]
-      : [row];
+    return startsDay && item.sendAt === null ? [createDividerRow(item), row] : [row];
   });
 }

@@ -33,7 +33,7 @@ export function useFollowNewest<Row>(
   const isFollowingRef = useRef(true);
   // A drag dismisses the keyboard, and the resulting resize must not undo the drag.
   const isUserScrollingRef = useRef(false);
-  const maxOffsetRef = useRef(0);
+  const lastScrollRef = useRef({ offset: 0, maxOffset: 0 });
 
   const followNewest = useCallback(() => {
     if (isFollowingRef.current && !isUserScrollingRef.current) {
@@ -67,11 +67,13 @@ export function useFollowNewest<Row>(
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const maxOffset = contentSize.height - layoutMeasurement.height;
         const distanceToEnd = maxOffset - contentOffset.y;
-        // If `maxOffset` has changed, the end may have moved away rather than the user.
-        const isUserScroll = isUserScrollingRef.current || maxOffset === maxOffsetRef.current;
+        // A screen reader or a wheel scrolls without a drag. A layout change also moves `maxOffset`.
+        const lastScroll = lastScrollRef.current;
+        const isScrollingUp =
+          maxOffset === lastScroll.maxOffset && contentOffset.y < lastScroll.offset;
         if (distanceToEnd <= FOLLOW_DISTANCE) isFollowingRef.current = true;
-        else if (isUserScroll) isFollowingRef.current = false;
-        maxOffsetRef.current = maxOffset;
+        else if (isUserScrollingRef.current || isScrollingUp) isFollowingRef.current = false;
+        lastScrollRef.current = { offset: contentOffset.y, maxOffset };
         setIsScrolledBack(distanceToEnd > layoutMeasurement.height / 2);
       },
     },

@@ -1,5 +1,5 @@
 import { formatAddress, isEmailAddress } from '@inbox/core/rules/contact-names';
-import type { ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useOpenConversation } from '../../../navigation/use-open-conversation';
 import { ActionMenu, copyText, type MenuAction } from '../../../ui';
 import { useStartCall } from '../../calls/use-start-call';
@@ -10,7 +10,7 @@ interface AddressMenuProps {
   onClose: () => void;
 }
 
-export function AddressMenu({ address, ...menuProps }: AddressMenuProps): ReactNode {
+function AddressMenu({ address, ...menuProps }: AddressMenuProps): ReactNode {
   const startCall = useStartCall();
   const openConversation = useOpenConversation();
   const title = formatAddress(address);
@@ -31,4 +31,21 @@ export function AddressMenu({ address, ...menuProps }: AddressMenuProps): ReactN
       {...menuProps}
     />
   );
+}
+
+interface AddressMenuHandle {
+  /** The element for the caller to render. */
+  addressMenu: ReactNode;
+  showAddressMenu: (address: string) => void;
+}
+
+/** A menu that offers to call, write to or copy a number or email address found in a message. */
+export function useAddressMenu(): AddressMenuHandle {
+  const [state, setState] = useState<Omit<AddressMenuProps, 'onClose'>>();
+  return {
+    addressMenu: state && (
+      <AddressMenu {...state} onClose={() => setState({ ...state, isVisible: false })} />
+    ),
+    showAddressMenu: useCallback((address) => setState({ address, isVisible: true }), []),
+  };
 }
