@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { destination, pino, type Logger } from 'pino';
 import { getErrorCode } from './startup-error';
 
 // PostgreSQL and SMTP errors carry row values and message text in other properties.
@@ -12,5 +12,7 @@ function serializeError(error: Error): object {
 }
 
 export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { err: serializeError } });
+  // Buffered, to save a system call for each request. pino flushes it when the process exits.
+  const stdout = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  return pino({ level, serializers: { err: serializeError } }, stdout);
 }

@@ -84,12 +84,12 @@ export async function appendItem(
     ...fields
   } = newItem;
   const item: Item = {
-    ...ITEM_DEFAULTS,
-    ...fields,
     id,
     occurredAt,
     conversationId: contact.id,
     sequence,
+    ...ITEM_DEFAULTS,
+    ...fields,
   };
 
   const summary = applyNewItem(conversation ?? createConversation(contact, item), item);

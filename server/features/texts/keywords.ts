@@ -65,14 +65,8 @@ export async function applyUrgentKeyword(
   if (parseSmsKeyword(item.body ?? '') !== 'urgent') return false;
   const conversation = await getConversation(write, item.conversationId);
   if (!hours.urgentEnabled || conversation.isBlocked) return false;
-  if (
-    !(await claimSlot(write.tx, {
-      contactId: contact.id,
-      slot: 'urgent',
-      claimedAt: item.occurredAt,
-    }))
-  )
-    return false;
+  const claim = { contactId: contact.id, slot: 'urgent', claimedAt: item.occurredAt } as const;
+  if (!(await claimSlot(write.tx, claim))) return false;
   await saveConversation(write, { ...conversation, isUrgent: true });
   return true;
 }
