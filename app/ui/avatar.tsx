@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { createThemedStyles, type ColorName } from './theme';
+import { createThemedStyles, useTheme, type ColorName } from './theme';
 import { radii } from './tokens';
 
 interface AvatarProps {
   /** A name with no word that starts with a letter, such as a phone number, shows a person icon. */
   name?: string | null;
   size?: number;
+  background?: ColorName;
   badgeIcon?: IconName;
   badgeColor?: ColorName;
 }
@@ -21,13 +22,15 @@ function getInitials(name: string): string {
 export function Avatar({
   name,
   size = 48,
+  background = 'fill',
   badgeIcon,
   badgeColor = 'secondaryText',
 }: AvatarProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const initials = getInitials(name ?? '');
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
       {initials === '' ? (
         <Icon name="person" size={size * 0.46} color="secondaryText" />
       ) : (
@@ -54,7 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
-    backgroundColor: colors.fill,
   },
   badge: {
     position: 'absolute',

@@ -5,13 +5,20 @@ import { useTheme } from './theme';
 import { radii, spacing } from './tokens';
 import { TONES, type Tone } from './tones';
 
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  /** Limits the label's scale, for a badge in a bar or beside a row's title. */
+  maxFontScale?: number;
+}
+
 /** A short, non-interactive status label. */
-export function Badge({ label, tone = 'neutral' }: { label: string; tone?: Tone }): ReactNode {
+export function Badge({ label, tone = 'neutral', maxFontScale }: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Text variant="caption" weight="600" color={foreground}>
+      <Text variant="caption" weight="600" color={foreground} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </View>

@@ -7,6 +7,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { MAX_BAR_FONT_SCALE, radii, spacing } from './tokens';
 import { TONES, type Tone } from './tones';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -42,6 +43,7 @@ export function Banner({
   const { foreground, background } = TONES[tone];
   const maxFontScale = isFullWidth ? MAX_BAR_FONT_SCALE : undefined;
   const messageVariant = isFullWidth && title !== undefined ? 'caption' : 'callout';
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       style={[
@@ -67,7 +69,15 @@ export function Banner({
           {message}
         </Text>
       </View>
-      {action && <Button variant="plain" size="compact" style={styles.action} {...action} />}
+      {action && (
+        <Button
+          variant="plain"
+          size="compact"
+          maxFontScale={maxFontScale}
+          style={styles.action}
+          {...action}
+        />
+      )}
       {onDismiss && (
         <IconButton
           icon="close"

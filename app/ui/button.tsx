@@ -20,7 +20,7 @@ export interface Action {
   onPress: () => unknown;
 }
 
-interface ButtonProps extends Action {
+export interface ButtonProps extends Action {
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'compact';
   icon?: IconName;
@@ -28,6 +28,8 @@ interface ButtonProps extends Action {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   accessibilityLabel?: string;
+  /** Limits the label's scale, for a button in a header or bar. */
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   accessibilityLabel = label,
+  maxFontScale,
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
@@ -64,6 +67,7 @@ export function Button({
         weight="600"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

@@ -50,6 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from './empty-state';
-import { getErrorMessage } from './server-errors';
+import { getErrorMessage } from './get-error-message';
 
 interface ErrorStateProps {
   title?: string;

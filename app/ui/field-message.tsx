@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text } from './text';
+import { useIosAnnouncement } from './use-ios-announcement';
 
 export interface FieldMessageProps {
   hint?: string;
@@ -8,6 +9,7 @@ export interface FieldMessageProps {
 }
 
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactNode {
+  useIosAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -31,7 +31,6 @@ export function FormScreen({
         bottomOffset={FIELD_MESSAGE_OFFSET + (footer ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-
         contentContainerStyle={[styles.scrollContent, !footer && { paddingBottom: insets.bottom }]}
       >
         <View style={[styles.column, styles.body]}>{children}</View>

@@ -8,12 +8,15 @@ export interface FormTextFieldProps<Values extends FieldValues, Output> extends 
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null | undefined>;
+  /** Rewrites the text as it is typed. */
+  normalizeText?: (typed: string) => string;
 }
 
 /** A `TextField` bound to the react-hook-form field `name`. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  normalizeText = (typed) => typed,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   return (
@@ -24,7 +27,7 @@ export function FormTextField<Values extends FieldValues, Output>({
         <TextField
           ref={field.ref}
           value={field.value ?? ''}
-          onChangeText={field.onChange}
+          onChangeText={(typed) => field.onChange(normalizeText(typed))}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
           {...textFieldProps}

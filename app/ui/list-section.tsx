@@ -49,7 +49,7 @@ export function ListSection({ title, footer, isOutlined, children }: ListSection
 const useStyles = createThemedStyles((colors) => ({
   section: { gap: spacing.sm },
   title: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  group: { borderRadius: radii.control, backgroundColor: colors.surface, overflow: 'hidden' },
+  group: { borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden' },
   outline: { borderWidth: 1, borderColor: colors.separator },
   footer: { paddingHorizontal: spacing.lg },
 }));

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { AUTO_GROW_STYLE } from './auto-grow-style';
 import { FieldMessage, type FieldMessageProps } from './field-message';
 import { Text } from './text';
 import { createThemedStyles, useTheme } from './theme';
@@ -31,7 +32,14 @@ export function TextField({
       <Text aria-hidden variant="callout" weight="600">
         {label}
       </Text>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          inputProps.readOnly && styles.readOnly,
+          Boolean(error) && styles.invalid,
+        ]}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -67,6 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.accent },
+  readOnly: { borderColor: colors.separator, backgroundColor: 'transparent' },
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
@@ -78,5 +87,5 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, textAlignVertical: 'top', ...AUTO_GROW_STYLE },
 }));

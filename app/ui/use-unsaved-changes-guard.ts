@@ -29,6 +29,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   });
 
   function leaveScreen(): void {
+    // After a slow request another screen can be on top, and `goBack` would remove that one.
+    if (!navigation.isFocused()) return;
     isBypassedRef.current = true;
     navigation.goBack();
   }

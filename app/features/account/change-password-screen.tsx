@@ -4,12 +4,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import {
-  Button,
   createSubmitHandler,
-  FormError,
   FormPasswordField,
   FormScreen,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../ui';
 
@@ -19,8 +18,7 @@ export function ChangePasswordScreen(): ReactNode {
     resolver: valibotResolver(authRoutes.changePassword.input),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { isDirty, isSubmitting } = form.formState;
-  const { leaveScreen } = useUnsavedChangesGuard(isDirty);
+  const { leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
   const submitForm = createSubmitHandler(form, async (passwords) => {
     await changePassword(passwords).unwrap();
     showToast('Password changed');
@@ -28,14 +26,13 @@ export function ChangePasswordScreen(): ReactNode {
   });
 
   return (
-    <FormScreen footer={<Button label="Save" isLoading={isSubmitting} onPress={submitForm} />}>
-      <FormError control={form.control} />
+    <FormScreen footer={<SubmitButton control={form.control} label="Save" onPress={submitForm} />}>
       <FormPasswordField
         control={form.control}
         name="currentPassword"
         label="Current password"
         autoComplete="current-password"
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -45,7 +42,7 @@ export function ChangePasswordScreen(): ReactNode {
         label="New password"
         hint="At least 8 characters. Your other devices will be signed out."
         autoComplete="new-password"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
     </FormScreen>

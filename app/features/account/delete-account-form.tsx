@@ -5,16 +5,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api, useSession } from '../../data';
 import {
-  Button,
   confirmAction,
   createSubmitHandler,
-  FormError,
   FormPasswordField,
   FormScreen,
   Icon,
   ListRow,
   ListSection,
   showToast,
+  SubmitButton,
 } from '../../ui';
 import { useOpenWebAccount } from '../plan/use-open-web-account';
 
@@ -45,15 +44,12 @@ export function DeleteAccountForm({ business }: { business: AccountBusiness | nu
   return (
     <FormScreen
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label="Delete account"
-            variant="destructive"
-            isLoading={form.formState.isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          control={form.control}
+          label="Delete account"
+          variant="destructive"
+          onPress={submitForm}
+        />
       }
     >
       <ListSection title="What happens">
@@ -74,7 +70,7 @@ export function DeleteAccountForm({ business }: { business: AccountBusiness | nu
         name="password"
         label="Your password"
         autoComplete="current-password"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
     </FormScreen>

@@ -5,14 +5,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { api } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
-  Button,
   createSubmitHandler,
-  FormError,
   FormScreen,
   FormTextField,
   ListRow,
   ListSection,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../ui';
 import { AddressSettingsLoader } from './address-settings-loader';
@@ -34,9 +33,7 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
 
   return (
     <FormScreen
-      footer={
-        <Button label="Add address" isLoading={form.formState.isSubmitting} onPress={submitForm} />
-      }
+      footer={<SubmitButton control={form.control} label="Add address" onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
@@ -48,7 +45,7 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
       <AddressSettingsLoader>
@@ -65,7 +62,6 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
           </ListSection>
         )}
       </AddressSettingsLoader>
-      <FormError control={form.control} />
     </FormScreen>
   );
 }

@@ -5,11 +5,10 @@ import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
-  Button,
   createSubmitHandler,
-  FormError,
   FormScreen,
   FormTextField,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../ui';
 
@@ -32,9 +31,7 @@ export function AddDomainScreen({ navigation }: RootScreenProps<'AddDomain'>): R
 
   return (
     <FormScreen
-      footer={
-        <Button label="Add domain" isLoading={form.formState.isSubmitting} onPress={submitForm} />
-      }
+      footer={<SubmitButton control={form.control} label="Add domain" onPress={submitForm} />}
     >
       <FormTextField
         control={form.control}
@@ -46,10 +43,9 @@ export function AddDomainScreen({ navigation }: RootScreenProps<'AddDomain'>): R
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
     </FormScreen>
   );
 }

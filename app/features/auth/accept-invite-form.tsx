@@ -7,10 +7,10 @@ import { api, useSession } from '../../data';
 import {
   Button,
   createSubmitHandler,
-  FormError,
   FormPasswordField,
   FormScreen,
   FormTextField,
+  SubmitButton,
 } from '../../ui';
 import { getPasswordFieldProps } from './credentials-form';
 import { EntryHeading } from './entry-heading';
@@ -77,8 +77,7 @@ export function AcceptInviteForm({ invite, onForgotPassword }: AcceptInviteFormP
           {...getPasswordFieldProps(!invite.hasAccount)}
         />
       )}
-      <FormError control={form.control} />
-      <Button label="Join the team" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <SubmitButton control={form.control} label="Join the team" onPress={submitForm} />
       {needsPassword && invite.hasAccount && (
         <Button
           label="Forgot password?"

@@ -1,13 +1,7 @@
 import type { ReactNode } from 'react';
-import { useFormState, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useSession } from '../../data';
-import {
-  Button,
-  createSubmitHandler,
-  FormEmailField,
-  FormError,
-  FormPasswordField,
-} from '../../ui';
+import { createSubmitHandler, FormEmailField, FormPasswordField, SubmitButton } from '../../ui';
 
 interface Credentials {
   email: string;
@@ -37,7 +31,6 @@ export function CredentialsForm({
   requestToken,
 }: CredentialsFormProps): ReactNode {
   const { control } = form;
-  const { isSubmitting } = useFormState({ control });
   const { startSession } = useSession();
   const submitForm = createSubmitHandler(form, async (credentials) => {
     const { token } = await requestToken(credentials);
@@ -63,8 +56,7 @@ export function CredentialsForm({
         onSubmitEditing={submitForm}
         {...getPasswordFieldProps(isNewPassword)}
       />
-      <FormError control={control} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton control={control} label={submitLabel} onPress={submitForm} />
     </>
   );
 }

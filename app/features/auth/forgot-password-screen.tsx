@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import type { EntryScreenProps } from '../../navigation/routes';
-import { Button, createSubmitHandler, FormEmailField, FormError, FormScreen } from '../../ui';
+import { Button, createSubmitHandler, FormEmailField, FormScreen, SubmitButton } from '../../ui';
 import { EntryHeading } from './entry-heading';
 
 export function ForgotPasswordScreen({
@@ -49,12 +49,7 @@ export function ForgotPasswordScreen({
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button
-        label="Send reset link"
-        isLoading={form.formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton control={form.control} label="Send reset link" onPress={submitForm} />
     </FormScreen>
   );
 }

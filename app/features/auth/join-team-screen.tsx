@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import type { EntryScreenProps } from '../../navigation/routes';
-import { Button, createSubmitHandler, FormError, FormScreen, FormTextField } from '../../ui';
+import { createSubmitHandler, FormScreen, FormTextField, SubmitButton } from '../../ui';
 import { AcceptInviteForm, type VerifiedInvite } from './accept-invite-form';
 import { EntryHeading } from './entry-heading';
 
@@ -43,8 +43,7 @@ export function JoinTeamScreen({ navigation, route }: EntryScreenProps<'JoinTeam
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button label="Continue" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <SubmitButton control={form.control} label="Continue" onPress={submitForm} />
     </FormScreen>
   );
 }

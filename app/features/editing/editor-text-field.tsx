@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { FormTextField, type FormTextFieldProps } from '../../ui/form-text-field';
+import { FormTextField, type FormTextFieldProps } from '../../ui';
 import type { Editor } from './use-editor';
 
 interface EditorTextFieldProps<Values extends FieldValues, Output> extends Omit<

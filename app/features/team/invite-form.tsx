@@ -4,12 +4,11 @@ import { useEffect, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import {
-  Button,
   Card,
   createSubmitHandler,
   FormEmailField,
-  FormError,
   showToast,
+  SubmitButton,
   useUnsavedChangesGuard,
 } from '../../ui';
 
@@ -42,8 +41,7 @@ export function InviteForm(): ReactNode {
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button label="Send invite" isLoading={form.formState.isSubmitting} onPress={submitForm} />
+      <SubmitButton control={form.control} label="Send invite" onPress={submitForm} />
     </Card>
   );
 }

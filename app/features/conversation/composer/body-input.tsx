@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 import useLatestCallback from 'use-latest-callback';
 import type { DraftChannel } from '../../../data';
 import { useIsCompactLayout } from '../../../navigation/use-is-compact-layout';
-import { MIN_TOUCH_SIZE, spacing, typography } from '../../../ui';
-import { AUTO_GROW_STYLE } from './auto-grow-style';
+import { AUTO_GROW_STYLE, MIN_TOUCH_SIZE, spacing, typography } from '../../../ui';
 import { ComposerInput } from './composer-input';
 import { insertAtCursor, type Selection } from './insert-at-cursor';
 import { SavedReplyButton } from './saved-reply-button';

@@ -1,28 +1,22 @@
+import { apiErrorSchema } from '@inbox/core/contract/route';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import * as v from 'valibot';
+import { getErrorMessage } from './get-error-message';
 
-const serverErrorSchema = v.object({
-  code: v.string(),
-  message: v.string(),
-  field: v.optional(v.string()),
-});
-
-/** Returns the message of an API error. Other errors are not written for users. */
-export function getErrorMessage(error: unknown): string {
-  return v.is(serverErrorSchema, error) ? error.message : 'Something went wrong. Try again.';
-}
-
-/** Sets `error` on the field that it names, or on the form's root, which `FormError` renders. */
+/** Sets `error` on the field that it names, or on the form's root, which `SubmitButton` shows. */
 function setServerError<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
 ): void {
   const message = getErrorMessage(error);
-  const field = v.is(serverErrorSchema, error) ? error.field : undefined;
+  const field = v.is(apiErrorSchema, error) ? error.field : undefined;
   if (field !== undefined && get(form.getValues(), field) !== undefined) {
     form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
   } else {
     form.setError('root', { message });
+    // The keyboard would cover the message.
+    Keyboard.dismiss();
   }
 }
 
