@@ -5,6 +5,7 @@ import { ForgotPasswordScreen } from '../features/auth/forgot-password-screen';
 import { JoinTeamScreen } from '../features/auth/join-team-screen';
 import { SignInScreen } from '../features/auth/sign-in-screen';
 import { SignUpScreen } from '../features/auth/sign-up-screen';
+import { WelcomeScreen } from '../features/auth/welcome-screen';
 import { OnboardingScreen } from '../features/onboarding/onboarding-screen';
 import type { EntryStackParamList } from './routes';
 import { DEFAULT_STACK_OPTIONS } from './stack-options';
@@ -18,7 +19,7 @@ export function EntryNavigator({ hasSession }: { hasSession: boolean }): ReactNo
     >
       <Stack.Screen
         name="Start"
-        component={hasSession ? OnboardingScreen : SignInScreen}
+        component={hasSession ? OnboardingScreen : WelcomeScreen}
         options={{ headerShown: false }}
       />
       {hasSession ? (
@@ -27,6 +28,7 @@ export function EntryNavigator({ hasSession }: { hasSession: boolean }): ReactNo
         </Stack.Screen>
       ) : (
         <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="SignUp" component={SignUpScreen} />
           <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         </>

@@ -11,10 +11,11 @@ export type ConversationTarget = { conversationId: string } | { address: string 
 /** React Navigation requires an implicit index signature, which interfaces lack. */
 export type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
 
-/** The screens of a user who is not yet in a business. `Start` is sign-in or onboarding. */
+/** The screens of a user who is not yet in a business. `Start` is Welcome or onboarding. */
 export type EntryStackParamList = ParamList<{
   Start: undefined;
-  SignUp: { email: string };
+  SignIn: { email: string } | undefined;
+  SignUp: undefined;
   ForgotPassword: { email: string };
   JoinTeam: { code?: string } | undefined;
   DeleteNewAccount: undefined;

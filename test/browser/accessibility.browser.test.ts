@@ -97,8 +97,12 @@ describe.each(['light', 'dark'] as const)('in %s mode, axe-core passes', (colorS
   });
 
   test('sign-in and onboarding', async () => {
-    await openAndAudit('Sign in');
-    await auditScreens({ 'Forgot password': {}, 'Join a team': {}, 'Create an account': {} });
+    await auditScreens({
+      'Sign in': { 'Forgot password': {} },
+      'Join a team': {},
+      'Create an account': {},
+    });
+    await expectNoSeriousViolations('Welcome');
     await signUpAndReserveNumber(page);
     await waitForText(page, 'is available');
     await expectNoSeriousViolations('Address');

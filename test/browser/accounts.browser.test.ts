@@ -6,6 +6,7 @@ import {
   openSetting,
   openTab,
   signIn,
+  submitSignIn,
   waitForInbox,
   waitForText,
 } from './app-actions';
@@ -25,6 +26,7 @@ test('a user resets their password through the mailed link', async () => {
   const { email } = await harness.createBusiness();
   const password = 'brass-ball-valve';
   const app = await harness.openApp();
+  await getButton(app, 'Sign in').click();
   await getButton(app, 'Forgot password?').click();
   await getField(app, 'Email').fill(email);
   const mailText = await captureMailText(harness, email, () =>
@@ -37,7 +39,7 @@ test('a user resets their password through the mailed link', async () => {
   await waitForText(resetPage, 'Password saved');
 
   await getButton(app, 'Done').click();
-  await signIn(app, { email, password });
+  await submitSignIn(app, { email, password });
   await openTab(app, 'Settings');
   expect(await app.getByText(/^Signed in as/).textContent()).toBe(`Signed in as ${email}`);
 });

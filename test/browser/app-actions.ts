@@ -26,10 +26,16 @@ export async function openSetting(page: Page, title: string) {
   await getButton(page, new RegExp(`^${title}`)).click();
 }
 
-export async function signIn(page: Page, { email, password }: Credentials) {
+export async function submitSignIn(page: Page, { email, password }: Credentials) {
   await getField(page, 'Email').fill(email);
   await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
+}
+
+/** Starts on the welcome screen. */
+export async function signIn(page: Page, credentials: Credentials) {
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, credentials);
 }
 
 export const selectOption = (app: Page, name: string | RegExp) =>

@@ -3,7 +3,7 @@ import { TEST_PASSWORD } from '../support/test-business';
 import { createUniqueEmail } from '../support/test-teammate';
 import { getButton, getField } from './app-actions';
 
-/** Goes from the sign-in screen to onboarding's address step. Returns the number as displayed. */
+/** Goes from the welcome screen to onboarding's address step. Returns the number as displayed. */
 export async function signUpAndReserveNumber(app: Page) {
   await getButton(app, 'Create an account').click();
   await getField(app, 'Email').fill(createUniqueEmail());

@@ -24,9 +24,13 @@ interface AcceptInviteFormProps {
 
 const joinTeamEntries = teamRoutes.joinTeam.input.entries;
 
-function getInstructions({ email, hasAccount }: Invite, needsPassword: boolean): string {
-  if (!needsPassword) return `This invite is for ${email}.`;
-  return hasAccount ? `Enter the password for ${email}.` : `Choose a password for ${email}.`;
+function getInstructions(
+  { businessName, email, hasAccount }: Invite,
+  needsPassword: boolean,
+): string {
+  const invitation = `${businessName} invited ${email}.`;
+  if (!needsPassword) return invitation;
+  return `${invitation} ${hasAccount ? 'Enter your password' : 'Choose a password'} to join.`;
 }
 
 export function AcceptInviteForm({ invite, onForgotPassword }: AcceptInviteFormProps): ReactNode {
@@ -54,10 +58,7 @@ export function AcceptInviteForm({ invite, onForgotPassword }: AcceptInviteFormP
 
   return (
     <FormScreen background="background">
-      <EntryHeading
-        title={`Join ${invite.businessName}`}
-        message={getInstructions(invite, needsPassword)}
-      />
+      <EntryHeading title="You’re invited" message={getInstructions(invite, needsPassword)} />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -65,6 +66,9 @@ export function AcceptInviteForm({ invite, onForgotPassword }: AcceptInviteFormP
         hint="Your team sees it on the replies and calls you handle."
         autoCapitalize="words"
         autoComplete="name"
+        enterKeyHint={needsPassword ? 'next' : 'go'}
+        submitBehavior="submit"
+        onSubmitEditing={needsPassword ? () => form.setFocus('password') : submitForm}
       />
       {needsPassword && (
         <FormPasswordField

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 import { renderApp, startBackend } from '../../../test/app/render-app';
 import { fillField, findTab, pressButton } from '../../../test/app/user-actions';
 import { FakeApiError, type FakeBackend } from '../../../test/stand-ins/fake-backend';
@@ -15,6 +15,7 @@ beforeEach(async () => {
 const renderSignedOutApp = () => renderApp(backend, { platform: createFakePlatform() });
 
 async function submitSignIn(email: string) {
+  await pressButton('Sign in');
   await fillField('Email', email);
   await fillField('Password', PASSWORD);
   await pressButton('Sign in');
@@ -54,6 +55,17 @@ describe('sign in', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue(PASSWORD);
   });
 
+  test('closes the keyboard to show a connection error', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+    renderSignedOutApp();
+    await screen.findByRole('button', { name: 'Sign in' });
+    backend.setReachable(false);
+    await submitSignIn('rosa@example.com');
+
+    await screen.findByText(/Check your connection/);
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
   test('explains a session that the server ended', async () => {
     backend.setSessionValid(false);
     renderApp(backend);
@@ -62,7 +74,31 @@ describe('sign in', () => {
   });
 });
 
-test('the retry screen leads to sign-in once the backend is reachable', async () => {
+describe('sign up', () => {
+  beforeEach(async () => {
+    backend = await startBackend({ account: { membership: null } });
+    renderSignedOutApp();
+    await pressButton('Create an account');
+    await fillField('Email', 'rosa@example.com');
+  });
+
+  test('leads to onboarding', async () => {
+    backend.handle('signUp', () => ({ token: backend.token }));
+    await fillField('Password', PASSWORD);
+    await pressButton('Sign up');
+
+    expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+  });
+
+  test('passes the typed email on to sign-in', async () => {
+    await pressButton('I already have an account');
+
+    await screen.findByText('Welcome back');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('rosa@example.com');
+  });
+});
+
+test('the retry screen leads to the welcome screen once the backend is reachable', async () => {
   backend.setReachable(false);
   renderSignedOutApp();
   await pressButton('Try again');
@@ -74,6 +110,7 @@ test('the retry screen leads to sign-in once the backend is reachable', async ()
 test('Forgot password requests a link for the email typed at sign-in', async () => {
   backend.handle('requestPasswordReset', () => ({}));
   renderSignedOutApp();
+  await pressButton('Sign in');
   await fillField('Email', 'rosa@example.com');
   await pressButton('Forgot password?');
   await pressButton('Send reset link');

@@ -44,6 +44,7 @@ export function CredentialsForm({
         label="Email"
         autoComplete="email"
         textContentType="username"
+        autoFocus
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}

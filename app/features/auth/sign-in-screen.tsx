@@ -2,31 +2,21 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { authRoutes } from '@inbox/core/contract/auth';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Image, StyleSheet, View } from 'react-native';
-import appIcon from '../../assets/icon.png';
-import { api, useSession } from '../../data';
+import { api } from '../../data';
 import type { EntryScreenProps } from '../../navigation/routes';
-import { Banner, Button, FormScreen, radii, spacing } from '../../ui';
+import { Button, FormScreen } from '../../ui';
 import { CredentialsForm } from './credentials-form';
 import { EntryHeading } from './entry-heading';
 
-export function SignInScreen({ navigation }: EntryScreenProps<'Start'>): ReactNode {
-  const { hasExpired } = useSession();
+export function SignInScreen({ navigation, route }: EntryScreenProps<'SignIn'>): ReactNode {
   const [signIn] = api.useSignInMutation();
   const form = useForm({
     resolver: valibotResolver(authRoutes.signIn.input),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
   });
   return (
-    <FormScreen background="background" edges={['top']}>
-      <Image aria-hidden source={appIcon} style={styles.icon} />
-      <EntryHeading
-        title="Business Phone Inbox"
-        message="Your business calls, texts and email, in one place."
-      />
-      {hasExpired && (
-        <Banner tone="warning" message="You were signed out. Sign in to keep getting calls." />
-      )}
+    <FormScreen background="background">
+      <EntryHeading title="Welcome back" message="Sign in to get your calls on this phone." />
       <CredentialsForm
         form={form}
         isNewPassword={false}
@@ -39,23 +29,6 @@ export function SignInScreen({ navigation }: EntryScreenProps<'Start'>): ReactNo
         size="compact"
         onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
       />
-      <View style={styles.alternatives}>
-        <Button
-          label="Create an account"
-          variant="secondary"
-          onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
-        />
-        <Button
-          label="Join a team"
-          variant="plain"
-          onPress={() => navigation.navigate('JoinTeam')}
-        />
-      </View>
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { width: 64, height: 64, marginTop: spacing.xxl, borderRadius: radii.card },
-  alternatives: { marginTop: 'auto', gap: spacing.xs },
-});

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { api } from '../../data';
 import type { EntryScreenProps } from '../../navigation/routes';
-import { FormScreen } from '../../ui';
+import { Button, FormScreen } from '../../ui';
 import { CredentialsForm } from './credentials-form';
 import { EntryHeading } from './entry-heading';
 
-export function SignUpScreen({ route }: EntryScreenProps<'SignUp'>): ReactNode {
+export function SignUpScreen({ navigation }: EntryScreenProps<'SignUp'>): ReactNode {
   const [signUp] = api.useSignUpMutation();
   const form = useForm({
     resolver: valibotResolver(authRoutes.signUp.input),
-    defaultValues: { email: route.params.email, password: '' },
+    defaultValues: { email: '', password: '' },
   });
   return (
     <FormScreen background="background">
@@ -25,6 +25,12 @@ export function SignUpScreen({ route }: EntryScreenProps<'SignUp'>): ReactNode {
         isNewPassword
         submitLabel="Sign up"
         requestToken={(credentials) => signUp(credentials).unwrap()}
+      />
+      <Button
+        label="I already have an account"
+        variant="plain"
+        size="compact"
+        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') })}
       />
     </FormScreen>
   );
