@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { api } from '../../data';
-import { Banner, Button, FormScreen, spacing, Text, TextField } from '../../ui';
+import { Banner, Button, FormScreen, MAX_BAR_FONT_SCALE, spacing, Text, TextField } from '../../ui';
 import { EntryHeading } from '../auth/entry-heading';
 import type { StepProps } from './onboarding-draft';
 import { suggestLocalPart } from './suggest-local-part';
+import { useDomainSuffix } from './use-domain-suffix';
 import { useLocalPartCheck } from './use-local-part-check';
 
 export function AddressStep({ draft, updateDraft }: StepProps): ReactNode {
-  const { data: onboarding } = api.useGetOnboardingQuery({});
-  const domainSuffix = onboarding ? `@${onboarding.mailDomain}` : '';
+  const domainSuffix = useDomainSuffix();
   const localPart = draft.localPart ?? suggestLocalPart(draft.name);
   const { status, errorMessage, retry } = useLocalPartCheck(localPart);
   const isAvailable = status === 'available';
@@ -21,14 +20,7 @@ export function AddressStep({ draft, updateDraft }: StepProps): ReactNode {
   return (
     <FormScreen
       background="background"
-      footer={
-        <Button
-          label="Continue"
-          isDisabled={!isAvailable}
-          isLoading={status === 'checking'}
-          onPress={submitAddress}
-        />
-      }
+      footer={<Button label="Continue" isDisabled={!isAvailable} onPress={submitAddress} />}
     >
       <EntryHeading
         title="Choose your email address"
@@ -36,14 +28,19 @@ export function AddressStep({ draft, updateDraft }: StepProps): ReactNode {
       />
       <TextField
         label="Address"
-        hint="Letters, numbers, dots and hyphens."
+        hint={status === 'checking' ? 'Checking…' : 'Letters, numbers, dots and hyphens.'}
         error={errorMessage}
         value={localPart}
         onChangeText={(typed) =>
           updateDraft({ localPart: typed.toLowerCase().trim().replace(domainSuffix, '') })
         }
         trailing={
-          <Text color="secondaryText" numberOfLines={1} style={styles.suffix}>
+          <Text
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.suffix}
+          >
             {domainSuffix}
           </Text>
         }

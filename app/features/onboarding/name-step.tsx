@@ -30,6 +30,7 @@ export function NameStep({ draft, updateDraft }: StepProps): ReactNode {
         label="Business name"
         autoCapitalize="words"
         autoComplete="organization"
+        autoCorrect={false}
         autoFocus
         enterKeyHint="next"
         onSubmitEditing={() => void submitForm()}

@@ -42,12 +42,13 @@ export function NumberStep({ draft, updateDraft }: StepProps): ReactNode {
     { skip: !canSearch, refetchOnMountOrArgChange: true },
   );
   const numbers = result?.numbers.map(({ e164 }) => e164) ?? [];
+  const hasResult = result !== undefined;
   const hasNumbers = numbers.length > 0;
 
-  // The number pad has no key that closes it, and would cover the results.
+  // The number pad has no key that closes it, and would cover the result.
   useEffect(() => {
-    if (hasNumbers) Keyboard.dismiss();
-  }, [hasNumbers]);
+    if (hasResult) Keyboard.dismiss();
+  }, [hasResult]);
 
   async function reserveSelectedNumber(): Promise<void> {
     try {

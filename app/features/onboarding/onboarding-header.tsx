@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
-import { createThemedStyles, IconButton, radii, spacing } from '../../ui';
+import { createThemedStyles, IconButton, MIN_TOUCH_SIZE, radii, spacing } from '../../ui';
 import { AccountMenu } from './account-menu';
 import { ONBOARDING_STEPS, type StepProps } from './onboarding-draft';
 
@@ -23,13 +23,15 @@ export function OnboardingHeader({ draft, updateDraft }: StepProps): ReactNode {
 
   return (
     <View style={styles.header}>
-      {previousStep && (
-        <IconButton
-          icon="chevron-back"
-          label="Back"
-          onPress={() => updateDraft({ step: previousStep })}
-        />
-      )}
+      <View style={styles.backSlot}>
+        {previousStep && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            onPress={() => updateDraft({ step: previousStep })}
+          />
+        )}
+      </View>
       <View
         accessible
         role="progressbar"
@@ -47,6 +49,7 @@ export function OnboardingHeader({ draft, updateDraft }: StepProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  backSlot: { width: MIN_TOUCH_SIZE },
   progress: { flex: 1, flexDirection: 'row', gap: spacing.xs, padding: spacing.md },
   segment: { flex: 1, height: 4, borderRadius: radii.full, backgroundColor: colors.fill },
   reached: { backgroundColor: colors.accent },

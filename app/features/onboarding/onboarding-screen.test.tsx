@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { renderApp, startBackend } from '../../../test/app/render-app';
 import { fillField, findTab, pressButton, selectOption } from '../../../test/app/user-actions';
 import { FakeApiError, type FakeBackend } from '../../../test/stand-ins/fake-backend';
@@ -81,6 +82,14 @@ test('suggests other area codes for one without numbers', async () => {
   expect(await screen.findByRole('radio', { name: '(415) 555-0900' })).toBeOnTheScreen();
 });
 
+test('closes the number pad, which would cover the suggested area codes', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await completeNameStep();
+  await fillField('Area code', '999');
+
+  await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
+});
+
 test('reloads the list when the selected number is taken', async () => {
   backend.handle('reserveNumber', () => {
     backend.handle('listAvailableNumbers', () => ({
@@ -106,12 +115,26 @@ test.each([
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 });
 
-test('selects a time zone found by city', async () => {
+test('creates the business in a time zone found by city', async () => {
   await openTimeZoneStep();
-  await fillField('Search by city or time zone', 'halifax');
+  await pressButton(/^Central Time/);
+  await fillField('City or time zone', 'halifax');
   await selectOption(/Atlantic Time/);
+  await pressButton('Open my inbox');
 
-  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Halifax/);
+  await findTab('Inbox');
+  expect(backend.listRequests('createWorkspace')).toMatchObject([{ timeZone: 'America/Halifax' }]);
+});
+
+test.each([
+  ['Rosa’s Café', 'Business name'],
+  ['(415) 555-0900', 'Area code'],
+  ['rosas-cafe@inbox.test', 'Address'],
+])('pressing %s in the last step returns to the field "%s"', async (answer, expectedLabel) => {
+  await openTimeZoneStep();
+  await pressButton(answer);
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('reserves the number again if its reservation has expired', async () => {

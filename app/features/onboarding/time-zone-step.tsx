@@ -1,22 +1,27 @@
+import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import { useState, type ReactNode } from 'react';
 import { api, toApiError } from '../../data';
-import { Button, FormScreen, useSnackbar } from '../../ui';
+import { Button, FormScreen, ListRow, ListSection, useSnackbar } from '../../ui';
 import { EntryHeading } from '../auth/entry-heading';
-import { TimeZoneField } from '../settings/time-zone-field';
+import { TimeZoneRow } from '../settings/time-zone-row';
 import { getDeviceTimeZone } from '../settings/time-zones';
 import type { OnboardingDraft, StepProps } from './onboarding-draft';
+import { useDomainSuffix } from './use-domain-suffix';
 
 const STEP_BY_ERROR_CODE: Partial<Record<string, OnboardingDraft['step']>> = {
   number_taken: 'number',
   address_taken: 'address',
 };
 
+/** Also repeats the earlier answers, because the number and the address are permanent. */
 export function TimeZoneStep({ draft, updateDraft }: StepProps): ReactNode {
   const showSnackbar = useSnackbar();
   const [getOnboarding] = api.useLazyGetOnboardingQuery();
   const [reserveNumber] = api.useReserveNumberMutation();
   const [createWorkspace] = api.useCreateWorkspaceMutation();
   const [isSubmitting, setIsSubmitting] = useState(false);
+  const domainSuffix = useDomainSuffix();
+  const localPart = draft.localPart ?? '';
   const timeZone = draft.timeZone ?? getDeviceTimeZone();
 
   async function finishOnboarding(): Promise<void> {
@@ -25,11 +30,7 @@ export function TimeZoneStep({ draft, updateDraft }: StepProps): ReactNode {
       // The reservation has expired if the user resumed onboarding after a break.
       const { reservation } = await getOnboarding({}).unwrap();
       if (reservation?.e164 !== draft.e164) await reserveNumber({ e164: draft.e164 }).unwrap();
-      await createWorkspace({
-        name: draft.name,
-        localPart: draft.localPart ?? '',
-        timeZone,
-      }).unwrap();
+      await createWorkspace({ name: draft.name, localPart, timeZone }).unwrap();
     } catch (error) {
       const { code, message } = toApiError(error);
       showSnackbar({ message });
@@ -44,10 +45,29 @@ export function TimeZoneStep({ draft, updateDraft }: StepProps): ReactNode {
       footer={<Button label="Open my inbox" isLoading={isSubmitting} onPress={finishOnboarding} />}
     >
       <EntryHeading
-        title="Check your time zone"
-        message="Your business hours and after-hours replies follow it."
+        title="Does this look right?"
+        message="Check your details, and you’re ready for customers."
       />
-      <TimeZoneField value={timeZone} onChange={(name) => updateDraft({ timeZone: name })} />
+      <ListSection isOutlined>
+        <ListRow
+          icon="storefront-outline"
+          title={draft.name}
+          onPress={() => updateDraft({ step: 'name' })}
+        />
+        <ListRow
+          icon="call-outline"
+          title={formatPhoneNumber(draft.e164)}
+          onPress={() => updateDraft({ step: 'number' })}
+        />
+        <ListRow
+          icon="mail-outline"
+          title={localPart + domainSuffix}
+          onPress={() => updateDraft({ step: 'address' })}
+        />
+      </ListSection>
+      <ListSection isOutlined title="Time zone" footer="Your business hours follow it.">
+        <TimeZoneRow value={timeZone} onChange={(name) => updateDraft({ timeZone: name })} />
+      </ListSection>
     </FormScreen>
   );
 }

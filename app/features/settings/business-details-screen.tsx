@@ -1,13 +1,13 @@
 import { workspaceRoutes } from '@inbox/core/contract/workspace';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import * as v from 'valibot';
 import { api, useBusiness } from '../../data';
-import { FieldMessage, Text } from '../../ui';
+import { FieldMessage, ListSection } from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
 import { EditorTextField } from '../editing/editor-text-field';
 import { useEditor } from '../editing/use-editor';
-import { TimeZoneField } from './time-zone-field';
+import { TimeZoneRow } from './time-zone-row';
 
 const detailsSchema = v.required(workspaceRoutes.updateWorkspace.input);
 
@@ -20,6 +20,7 @@ export function BusinessDetailsScreen(): ReactNode {
     access: 'owner',
     saveValues: (input) => updateWorkspace(input).unwrap(),
   });
+  const { field, fieldState } = useController({ control: editor.form.control, name: 'timeZone' });
   return (
     <EditorScreen editor={editor}>
       <EditorTextField
@@ -28,20 +29,13 @@ export function BusinessDetailsScreen(): ReactNode {
         label="Business name"
         hint="If you change it, check your greeting, auto-replies and signature too."
         autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
       />
-      <Text role="heading" variant="callout" weight="600">
-        Time zone
-      </Text>
-      <Controller
-        control={editor.form.control}
-        name="timeZone"
-        render={({ field, fieldState }) => (
-          <>
-            <FieldMessage error={fieldState.error?.message} />
-            <TimeZoneField value={field.value} onChange={field.onChange} />
-          </>
-        )}
-      />
+      <ListSection title="Time zone" footer="Your business hours follow it.">
+        <TimeZoneRow value={field.value} isEditable={editor.isEditable} onChange={field.onChange} />
+      </ListSection>
+      <FieldMessage error={fieldState.error?.message} />
     </EditorScreen>
   );
 }

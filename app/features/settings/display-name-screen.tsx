@@ -24,6 +24,8 @@ export function DisplayNameScreen(): ReactNode {
         autoCapitalize="words"
         autoComplete="name"
         autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={editor.submitForm}
       />
     </EditorScreen>
   );

@@ -1,4 +1,4 @@
-import { PLAN_NAMES } from '@inbox/core/rules/plans';
+import { PLAN_NAMES, STATUS_BADGES } from '@inbox/core/rules/plans';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useCurrentMember, useIsOwner } from '../../data';
@@ -17,6 +17,7 @@ interface LinkRowProps {
   to: RouteWithoutParams;
   icon: IconName;
   title: string;
+  subtitle?: string;
   value?: string;
   color?: 'danger';
 }
@@ -27,7 +28,7 @@ function LinkRow({ to, ...rowProps }: LinkRowProps): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const { plan } = useBusiness().workspace;
+  const { plan, planStatus } = useBusiness().workspace;
   const { displayName, email } = useCurrentMember();
   const isOwner = useIsOwner();
   return (
@@ -36,8 +37,13 @@ export function SettingsScreen(): ReactNode {
         <TabHeader title="Settings" />
       </View>
       <BusinessCard />
-      <ListSection title="Replies">
-        <LinkRow to="BusinessHours" icon="time-outline" title="Business hours" />
+      <ListSection title="Answering">
+        <LinkRow
+          to="BusinessHours"
+          icon="time-outline"
+          title="Business hours"
+          subtitle="Auto-replies and voicemail"
+        />
         <LinkRow to="SavedReplies" icon="chatbox-ellipses-outline" title="Saved replies" />
         <LinkRow to="Signature" icon="create-outline" title="Email signature" />
       </ListSection>
@@ -51,7 +57,12 @@ export function SettingsScreen(): ReactNode {
         )}
         <LinkRow to="Addresses" icon="at-outline" title="Addresses" />
         <LinkRow to="Team" icon="people-outline" title="Team" />
-        <LinkRow to="Plan" icon="card-outline" title="Plan" value={PLAN_NAMES[plan]} />
+        <LinkRow
+          to="Plan"
+          icon="card-outline"
+          title="Plan"
+          value={planStatus === 'active' ? PLAN_NAMES[plan] : STATUS_BADGES[planStatus].statusLabel}
+        />
       </ListSection>
       <ListSection title="You" footer={`Signed in as ${email}`}>
         <LinkRow to="DisplayName" icon="person-outline" title="Your name" value={displayName} />

@@ -12,6 +12,8 @@ import {
 import { buildMember, CUSTOMER_PHONE } from '../../../test/stand-ins/model-builders';
 import type { FakeBackendOptions } from '../../../test/stand-ins/fake-backend';
 
+const CANCELED: FakeBackendOptions = { business: { workspace: { planStatus: 'canceled' } } };
+
 async function renderSettings(options?: FakeBackendOptions) {
   const backend = await startBackend(options);
   return { backend, ...(await renderScreen(backend, 'Tabs', { screen: 'Settings' })) };
@@ -60,6 +62,7 @@ test('saves the business name and time zone', async () => {
   backend.handle('updateWorkspace', () => backend.data.business.workspace);
   await pressButton('Name and time zone');
   await fillField('Business name', 'Acme Heating');
+  await pressButton(/^Pacific Time/);
   await selectOption(/Central Time/);
   await pressButton('Save');
 
@@ -67,6 +70,20 @@ test('saves the business name and time zone', async () => {
   expect(backend.listRequests('updateWorkspace')).toEqual([
     { name: 'Acme Heating', timeZone: 'America/Chicago' },
   ]);
+});
+
+test('a canceled plan’s time zone is read-only', async () => {
+  await renderSettings(CANCELED);
+  await pressButton('Name and time zone');
+  await screen.findByText('Pacific Time');
+
+  expect(screen.queryByRole('button', { name: /^Pacific Time/ })).toBeNull();
+});
+
+test('the Plan row shows a status other than active', async () => {
+  await renderSettings(CANCELED);
+
+  expect(await screen.findByRole('button', { name: /^Plan/ })).toHaveTextContent(/Canceled/);
 });
 
 test('a teammate has no row for the business name', async () => {

@@ -1,7 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, SearchField, Sheet, spacing, Text } from '../../ui';
-import { COMMON_TIME_ZONES, describeLocalTime, getTimeZoneLabel, searchTimeZones } from './time-zones';
+import {
+  COMMON_TIME_ZONES,
+  describeLocalTime,
+  getTimeZoneLabel,
+  searchTimeZones,
+} from './time-zones';
 
 interface TimeZoneProps {
   /** An IANA time zone name. */
@@ -21,7 +26,12 @@ function TimeZoneOptions({ value, onChange }: TimeZoneProps): ReactNode {
   const names = listOptions(query, value);
   return (
     <>
-      <SearchField label="City or time zone" value={query} onChangeText={setQuery} style={styles.search} />
+      <SearchField
+        label="City or time zone"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
       {names.map((name) => (
         <ListRow
           key={name}
@@ -41,7 +51,11 @@ function TimeZoneOptions({ value, onChange }: TimeZoneProps): ReactNode {
 }
 
 /** Shows a time zone, and opens a searchable sheet to change it. */
-export function TimeZoneRow({ value, onChange, isEditable = true }: TimeZoneProps & { isEditable?: boolean }): ReactNode {
+export function TimeZoneRow({
+  value,
+  onChange,
+  isEditable = true,
+}: TimeZoneProps & { isEditable?: boolean }): ReactNode {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
 

@@ -1,5 +1,7 @@
+import { tokenizeText } from '@inbox/core/rules/search';
 import { rawTimeZones, type RawTimeZone } from '@vvo/tzdb';
 import { getCalendars } from 'expo-localization';
+import { DateTime } from 'luxon';
 
 const DEFAULT_TIME_ZONE = 'America/New_York';
 const MAX_RESULT_COUNT = 12;
@@ -18,9 +20,10 @@ export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? DEFAULT_TIME_ZONE;
 }
 
-/** Returns "Los Angeles" for "America/Los_Angeles". */
-export function getTimeZoneCity(name: string): string {
-  return name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+/** Returns "Los Angeles · 2:16 PM" for "America/Los_Angeles". */
+export function describeLocalTime(name: string): string {
+  const city = name.slice(name.lastIndexOf('/') + 1).replaceAll('_', ' ');
+  return `${city} · ${DateTime.local({ zone: name }).toFormat('t')}`;
 }
 
 /** Returns "Pacific Time" for "America/Los_Angeles". */
@@ -31,34 +34,19 @@ export function getTimeZoneLabel(name: string): string {
   return zone?.alternativeName ?? name;
 }
 
-function toSearchText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[\s_/,]+/g, ' ')
-    .toLowerCase();
-}
-
-function describeZone({
-  alternativeName,
-  abbreviation,
-  countryName,
-  mainCities,
-  group,
-}: RawTimeZone): string {
-  return toSearchText(
-    ['', alternativeName, abbreviation, countryName, ...mainCities, ...group].join(' '),
+function hasWordPrefixes(zone: RawTimeZone, prefixes: string[]): boolean {
+  const { alternativeName, abbreviation, countryName, mainCities, group } = zone;
+  const words = tokenizeText(
+    [alternativeName, abbreviation, countryName, ...mainCities, ...group].join(' '),
   );
+  return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
 }
 
-/** Returns the IANA names of the zones in which each word of `query` starts a word, common ones first. */
+/** Returns the IANA names of the zones that match each word of `query`, common ones first. */
 export function searchTimeZones(query: string): string[] {
-  const words = toSearchText(query).trim().split(' ');
+  const prefixes = tokenizeText(query);
   const names = rawTimeZones
-    .filter((zone) => {
-      const description = describeZone(zone);
-      return words.every((word) => description.includes(` ${word}`));
-    })
+    .filter((zone) => hasWordPrefixes(zone, prefixes))
     .map((zone) => zone.name);
   const commonNames = COMMON_TIME_ZONES.filter((name) => names.includes(name));
   return [...new Set([...commonNames, ...names])].slice(0, MAX_RESULT_COUNT);
