@@ -32,7 +32,7 @@ export function BusinessHoursScreen({ navigation }: RootScreenProps<'BusinessHou
           {hours.days.map((day, dayIndex) => (
             <View key={dayIndex} accessible style={styles.day}>
               <Text>{getDayName(dayIndex)}</Text>
-              <Text color={day.open ? 'text' : 'secondaryText'} align="right">
+              <Text color={day.open ? 'text' : 'secondaryText'} align="right" style={styles.times}>
                 {formatDayHours(day)}
               </Text>
             </View>
@@ -85,5 +85,6 @@ export function BusinessHoursScreen({ navigation }: RootScreenProps<'BusinessHou
 
 const styles = StyleSheet.create({
   week: { gap: spacing.md, padding: spacing.lg },
-  day: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  day: { flexDirection: 'row', flexWrap: 'wrap' },
+  times: { flexGrow: 1 },
 });

@@ -1,4 +1,3 @@
-import { DateTime } from 'luxon';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { api, useBusiness } from '../../data';
@@ -16,6 +15,7 @@ import {
 import { useHasTeam } from '../conversation/team-hooks';
 import { getEndAfterDuration, getNextOccurrence, toTimeOfDay } from './busy-period-times';
 import { formatLocalTime } from './format-hours';
+import { useClockValue } from './use-clock-value';
 
 const DURATIONS = [
   { label: 'For 30 minutes', minutes: 30 },
@@ -33,9 +33,9 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
   const navigation = useAppNavigation();
   const { timeZone } = useBusiness().workspace;
   const hasTeam = useHasTeam();
-  const [openedAt] = useState(() => DateTime.now().toJSDate());
+  const now = new Date(useClockValue((time) => time.startOf('minute').toMillis()));
   const [customTime, setCustomTime] = useState(() =>
-    toTimeOfDay(getEndAfterDuration(openedAt, DEFAULT_CUSTOM_DURATION_MINUTES), timeZone),
+    toTimeOfDay(getEndAfterDuration(now, DEFAULT_CUSTOM_DURATION_MINUTES), timeZone),
   );
   const [startBusyPeriod, startResult] = api.useStartBusyPeriodMutation();
   const [endBusyPeriod, endResult] = api.useEndBusyPeriodMutation();
@@ -58,8 +58,9 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
     <>
       <View style={styles.introduction}>
         <Text variant="callout" color="secondaryText">
-          {hasTeam ? 'Nobody’s phone on the team will ring.' : 'Your phone won’t ring.'} Callers
-          hear, and get by text, when you’ll be free. Afterward you get a list of who to call back.
+          {hasTeam ? 'Nobody’s phone on the team will ring.' : 'Your phone won’t ring.'} Callers are
+          told when you’ll be free, by voice and by text. Afterward you get a list of who to call
+          back.
         </Text>
         {error && <Banner tone="danger" message={getErrorMessage(error)} />}
         {isBusy && (
@@ -67,7 +68,7 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
         )}
       </View>
       {DURATIONS.map(({ label, minutes }) => {
-        const until = getEndAfterDuration(openedAt, minutes);
+        const until = getEndAfterDuration(now, minutes);
         return (
           <ListRow
             key={label}
@@ -81,7 +82,7 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
       })}
       <View style={styles.customTime}>
         <Text style={styles.customTimeLabel}>
-          {customTime > toTimeOfDay(openedAt, timeZone) ? 'Until' : 'Until tomorrow'}
+          {customTime > toTimeOfDay(now, timeZone) ? 'Until' : 'Until tomorrow'}
         </Text>
         <DateTimeField
           label="On a job until"
@@ -94,7 +95,7 @@ export function BusyPeriodOptions({ isBusy, onDone }: BusyPeriodOptionsProps): R
           variant="secondary"
           size="compact"
           isDisabled={isSaving}
-          onPress={() => setBusyUntil(getNextOccurrence(openedAt, customTime, timeZone))}
+          onPress={() => setBusyUntil(getNextOccurrence(now, customTime, timeZone))}
         />
       </View>
       <Separator />

@@ -18,13 +18,10 @@ function describeAttempt({ kind }: WaitingCustomer): string {
 }
 
 /** Lists who called or texted during the "On a job" period that has ended, until they are answered. */
-export function CallBackCard(): ReactNode {
-  const customers = api.useListWaitingCustomersQuery({}).data?.customers ?? [];
+export function CallBackCard({ customers }: { customers: WaitingCustomer[] }): ReactNode {
   const [dismissWaitingCustomers] = api.useDismissWaitingCustomersMutation();
   const awaitMutation = useAwaitMutation();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (customers.length === 0) return null;
-
   const visibleCustomers = isExpanded ? customers : customers.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <PromptCard

@@ -4,9 +4,18 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useBusiness } from '../../data';
-import { DateTimeField, FieldMessage, IconButton, ListRow, ListSection, spacing } from '../../ui';
+import {
+  DateTimeField,
+  FieldMessage,
+  IconButton,
+  ListRow,
+  ListSection,
+  MAX_BAR_FONT_SCALE,
+  spacing,
+  Text,
+} from '../../ui';
 import { EditorScreen } from '../editing/editor-screen';
-import { formatHoliday, listUpcomingHolidays, suggestHoliday } from './holidays';
+import { formatHoliday, formatWeekday, listUpcomingHolidays, suggestHoliday } from './holidays';
 import { useHoursEditor } from './use-hours-editor';
 
 const formSchema = v.pick(hoursSettingsSchema, ['holidays']);
@@ -41,6 +50,9 @@ export function HolidaysScreen(): ReactNode {
               />
               <FieldMessage error={errors?.[index]?.message} />
             </View>
+            <Text color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {formatWeekday(date)}
+            </Text>
             {editor.isEditable && (
               <IconButton
                 icon="remove-circle-outline"

@@ -23,3 +23,7 @@ export function suggestHoliday(previousDate: string | undefined, timeZone: strin
 export function formatHoliday(date: string): string {
   return DateTime.fromISO(date, { locale: 'en-US' }).toFormat('MMM d');
 }
+
+export function formatWeekday(date: string): string {
+  return DateTime.fromISO(date, { locale: 'en-US' }).toFormat('EEE');
+}

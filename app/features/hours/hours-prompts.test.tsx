@@ -9,6 +9,10 @@ import {
 } from '../../../test/stand-ins/model-builders';
 
 const OFFER_TITLE = 'Text callers you miss?';
+const ENDED_BUSY_PERIOD = {
+  busySince: '2020-10-05T20:00:00.000Z',
+  busyUntil: '2020-10-05T21:30:00.000Z',
+};
 
 async function openInboxWithCall(status: 'missed' | 'answered', business?: BusinessOverrides) {
   const backend = await startBackend({ business });
@@ -71,10 +75,15 @@ test('text-back is not offered to a teammate', async () => {
 });
 
 test('lists who to call back after a job has ended', async () => {
-  const hours = { busySince: '2020-10-05T20:00:00.000Z', busyUntil: '2020-10-05T21:30:00.000Z' };
-
-  await openInboxWithCall('missed', { hours });
+  await openInboxWithCall('missed', { hours: ENDED_BUSY_PERIOD });
 
   expect(await screen.findByRole('button', { name: 'Call back Jo Park' })).toBeOnTheScreen();
   expect(screen.getByText(/^Called · .*Oct \d, 2020 at/)).toBeOnTheScreen();
+});
+
+test('text-back is not offered while there are customers to call back', async () => {
+  await openInboxWithCall('missed', { hours: ENDED_BUSY_PERIOD });
+  await screen.findByText('While you were on a job');
+
+  expect(screen.queryByText(OFFER_TITLE)).toBeNull();
 });

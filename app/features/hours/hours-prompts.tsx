@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
-import { useBusiness, useHasMissedCall, useIsOnline, useIsOwner, useIsReadOnly } from '../../data';
+import {
+  api,
+  useBusiness,
+  useHasMissedCall,
+  useIsOnline,
+  useIsOwner,
+  useIsReadOnly,
+} from '../../data';
 import { CallBackCard } from './call-back-card';
 import { TextBackOffer } from './text-back-offer';
 import { useOpenStatus } from './use-open-status';
 
-/** The cards above the inbox. Their actions need the server, so they wait for a connection. */
+/** At most one card above the inbox. Its actions need the server, so it waits for a connection. */
 export function HoursPrompts(): ReactNode {
   const { hours } = useBusiness();
   const status = useOpenStatus();
@@ -12,13 +19,15 @@ export function HoursPrompts(): ReactNode {
   const isOnline = useIsOnline();
   const isReadOnly = useIsReadOnly();
   const hasMissedCall = useHasMissedCall();
-  if (!isOnline || isReadOnly) return null;
-
-  const isTextBackUndecided = !hours.missedCallTextEnabled && !hours.textBackOfferDismissed;
-  return (
-    <>
-      {hours.busyUntil !== null && status !== 'busy' && <CallBackCard />}
-      {isOwner && hasMissedCall && isTextBackUndecided && <TextBackOffer />}
-    </>
+  const hasBusyPeriodEnded = hours.busyUntil !== null && status !== 'busy';
+  const { currentData, isLoading } = api.useListWaitingCustomersQuery(
+    {},
+    { skip: !hasBusyPeriodEnded },
   );
+  const waitingCustomers = currentData?.customers ?? [];
+
+  if (!isOnline || isReadOnly || isLoading) return null;
+  if (waitingCustomers.length > 0) return <CallBackCard customers={waitingCustomers} />;
+  const isTextBackUndecided = !hours.missedCallTextEnabled && !hours.textBackOfferDismissed;
+  return isOwner && hasMissedCall && isTextBackUndecided && <TextBackOffer />;
 }

@@ -42,8 +42,8 @@ describe('the weekly editor', () => {
 
   test('leaves a closed day closed when copying', async () => {
     await openScreen('WeeklyHours');
-    await setSwitch('Open on Sunday', false);
     await pressButton('Set hours for Monday');
+    await setSwitch('Open on Sunday', false);
 
     await pressButton('Copy to all days');
 

@@ -42,6 +42,15 @@ test('a teammate starts a job that ends at a round time', async () => {
   expect(await screen.findByText('On a job until 2:30 PM')).toBeOnTheScreen();
 });
 
+test('the end times follow the clock while the sheet stays open', async () => {
+  await renderPill();
+  await pressButton('Status: Open');
+
+  setClock('16:00');
+
+  expect(await screen.findByText('until 4:30 PM')).toBeOnTheScreen();
+});
+
 test('a picked time that has passed today means tomorrow', async () => {
   const backend = await renderPill();
   await pressButton('Status: Open');

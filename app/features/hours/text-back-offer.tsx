@@ -25,7 +25,7 @@ export function TextBackOffer(): ReactNode {
         onPress: () => awaitMutation(updateBusinessHours({ textBackOfferDismissed: true })),
       }}
     >
-      <Text variant="callout" numberOfLines={4}>
+      <Text variant="callout" numberOfLines={3}>
         “{hours.missedCallText}”
       </Text>
       <View style={styles.actions}>
@@ -42,5 +42,5 @@ export function TextBackOffer(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -25,7 +25,7 @@ export function WeeklyHoursScreen(): ReactNode {
 
   function changeDay(dayIndex: number, changedDay: BusinessDay): void {
     setDays(days.map((day, index) => (index === dayIndex ? changedDay : day)));
-    setEditedIndex(dayIndex);
+    if (changedDay.open) setEditedIndex(dayIndex);
   }
 
   return (
