@@ -30,7 +30,10 @@ export function Avatar({
   const { colors } = useTheme();
   const initials = getInitials(name ?? '');
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}
+    >
       {initials === '' ? (
         <Icon name="person" size={size * 0.46} color="secondaryText" />
       ) : (

@@ -11,6 +11,7 @@ import {
   SubmitButton,
   useUnsavedChangesGuard,
 } from '../../ui';
+import { EditNotice } from '../editing/edit-notice';
 
 export function ChangePasswordScreen(): ReactNode {
   const [changePassword] = api.useChangePasswordMutation();
@@ -27,6 +28,7 @@ export function ChangePasswordScreen(): ReactNode {
 
   return (
     <FormScreen footer={<SubmitButton control={form.control} label="Save" onPress={submitForm} />}>
+      <EditNotice />
       <FormPasswordField
         control={form.control}
         name="currentPassword"

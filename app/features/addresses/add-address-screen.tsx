@@ -6,8 +6,8 @@ import { api } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   createSubmitHandler,
+  FormEmailField,
   FormScreen,
-  FormTextField,
   ListRow,
   ListSection,
   showToast,
@@ -35,15 +35,13 @@ export function AddAddressScreen({ route }: RootScreenProps<'AddAddress'>): Reac
     <FormScreen
       footer={<SubmitButton control={form.control} label="Add address" onPress={submitForm} />}
     >
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="localPart"
         label="Name before the @"
-        placeholder="hello"
         hint="For example hello, support or bookings."
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        normalizeText={(typed) => typed.toLowerCase()}
+        autoComplete="off"
         autoFocus
         enterKeyHint="done"
         onSubmitEditing={submitForm}

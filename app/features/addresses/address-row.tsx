@@ -48,7 +48,7 @@ export function AddressRow({ emailAddress }: { emailAddress: EmailAddress }): Re
       <ListRow
         title={address}
         subtitle={describeAddress(emailAddress, isLocked)}
-        trailing={<Icon name="ellipsis-horizontal" size={20} color="secondaryText" />}
+        trailing={<Icon name="ellipsis-horizontal" size={24} color="accent" />}
         hasChevron={false}
         onPress={() => setIsMenuVisible(true)}
       />

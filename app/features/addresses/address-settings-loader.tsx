@@ -2,7 +2,8 @@ import type { AddressSettings } from '@inbox/core/contract/addresses';
 import type { ReactNode } from 'react';
 import { api } from '../../data';
 import { ErrorState, LoadingState } from '../../ui';
-import { OfflineBanner } from '../inbox/offline-banner';
+import { EditNotice } from '../editing/edit-notice';
+import { useEditRestriction } from '../editing/use-edit-restriction';
 
 interface AddressSettingsLoaderProps {
   children: (settings: AddressSettings) => ReactNode;
@@ -10,10 +11,11 @@ interface AddressSettingsLoaderProps {
 
 export function AddressSettingsLoader({ children }: AddressSettingsLoaderProps): ReactNode {
   const { data: settings, error, refetch } = api.useGetAddressSettingsQuery({});
+  const restriction = useEditRestriction('owner');
   if (!settings) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   return (
     <>
-      <OfflineBanner message="You can change your addresses once you’re back online." />
+      <EditNotice restriction={restriction} />
       {children(settings)}
     </>
   );

@@ -3,9 +3,9 @@ import { LIMITS } from '@inbox/core/limits';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { FormScreen, ListRow, ListSection, type Action } from '../../ui';
-import { AccessNote } from './access-note';
 import { AddressRow } from './address-row';
 import { AddressSettingsLoader } from './address-settings-loader';
+import { BusinessPlanCard } from './business-plan-card';
 import { useAddressPermissions } from './use-address-permissions';
 import { VerificationBadge } from './verification-badge';
 
@@ -71,9 +71,10 @@ function AddressSections({ addresses, domains }: AddressSettings): ReactNode {
 }
 
 export function AddressesScreen(): ReactNode {
+  const { isLocked } = useAddressPermissions();
   return (
     <FormScreen>
-      <AccessNote />
+      {isLocked && <BusinessPlanCard />}
       <AddressSettingsLoader>
         {(settings) => <AddressSections {...settings} />}
       </AddressSettingsLoader>

@@ -2,6 +2,7 @@ import type { Domain, EmailAddress } from '@inbox/core/contract/addresses';
 import type { Member, Workspace } from '@inbox/core/models/business';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
 import { renderScreen, startBackend } from '../../../test/app/render-app';
 import { fillField, pressAlertButton, pressButton } from '../../../test/app/user-actions';
 import { FakeApiError } from '../../../test/stand-ins/fake-backend';
@@ -75,7 +76,7 @@ test('on Solo, adding is locked with a note to manage the plan on the web', asyn
 
 test.each<[string, Scenario, RegExp]>([
   ['a teammate', { role: 'teammate' }, /Only the owner/],
-  ['a canceled plan', { workspace: { planStatus: 'canceled' } }, /addresses can’t be changed/],
+  ['a canceled plan', { workspace: { planStatus: 'canceled' } }, /plan has ended/],
 ])('is read-only for %s', async (_, scenario, expectedNote) => {
   await renderAddresses(scenario);
 
@@ -106,6 +107,27 @@ test('a refused address stays in its field, with the reason', async () => {
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name before the @')).toHaveDisplayValue('hello');
+});
+
+test('capitals in a new address are lowered as they are typed', async () => {
+  await renderAddresses();
+  await pressButton('Add an address');
+  await fillField('Name before the @', 'Hello');
+
+  expect(screen.getByLabelText('Name before the @')).toHaveDisplayValue('hello');
+});
+
+test('shares the records as plain text', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await renderAddresses();
+  await pressButton(/acme\.com/);
+  await pressButton('Share these records');
+
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining(
+      'Type: MX\nHost: acme.com\nValue: mx.inbox.test\nPriority: 10',
+    ),
+  });
 });
 
 test('copies a record’s value', async () => {

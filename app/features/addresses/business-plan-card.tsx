@@ -10,9 +10,15 @@ export function BusinessPlanCard(): ReactNode {
         Email on your own domain
       </Text>
       <Text variant="callout" color="secondaryText">
-        Your own domain and extra addresses, like hello@ or support@, are part of the Business plan. Manage your plan on the web.
+        Your own domain and extra addresses, like hello@ or support@, are part of the Business plan.
+        Manage your plan on the web.
       </Text>
-      <Button label="Manage on the web" icon="open-outline" variant="secondary" onPress={openWebAccount} />
+      <Button
+        label="Manage on the web"
+        icon="open-outline"
+        variant="secondary"
+        onPress={openWebAccount}
+      />
     </Card>
   );
 }

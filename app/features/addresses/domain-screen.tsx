@@ -9,34 +9,20 @@ import {
   ErrorState,
   FormScreen,
   getErrorMessage,
+  ListRow,
+  ListSection,
   LoadingState,
   shareText,
   showToast,
   useSnackbar,
 } from '../../ui';
+import { EditNotice } from '../editing/edit-notice';
 import { useAwaitMutation } from '../editing/use-await-mutation';
-import { OfflineBanner } from '../inbox/offline-banner';
+import { useEditRestriction } from '../editing/use-edit-restriction';
 import { DnsRecordCard } from './dns-record-card';
 import { DomainStatusCard } from './domain-status-card';
 import { ExistingMailWarning } from './existing-mail-warning';
-import { useAddressPermissions } from './use-address-permissions';
-
-/** Plain text for whoever manages the domain for the owner. */
-function formatRecords({ name, dnsRecords, otherMailServers }: Domain): string {
-  const records = dnsRecords.map(({ type, host, value, priority, status }) =>
-    [
-      `Type: ${type}${status === 'different' ? ' (replaces the current record)' : ''}`,
-      `Host: ${host}`,
-      `Value: ${value}`,
-      ...(priority === null ? [] : [`Priority: ${priority}`]),
-    ].join('\n'),
-  );
-  const warnings =
-    otherMailServers.length > 0
-      ? [`Changing the MX record stops mail going to ${otherMailServers.join(', ')}.`]
-      : [];
-  return [`DNS records for email at ${name}`, ...records, ...warnings].join('\n\n');
-}
+import { formatDnsRecords } from './format-dns-records';
 
 function CheckButton({ domain }: { domain: Domain }): ReactNode {
   const [checkDomain, { isLoading }] = api.useCheckDomainMutation();
@@ -58,7 +44,7 @@ function CheckButton({ domain }: { domain: Domain }): ReactNode {
   );
 }
 
-function RemoveButton({ domain }: { domain: Domain }): ReactNode {
+function RemoveRow({ domain }: { domain: Domain }): ReactNode {
   const navigation = useAppNavigation();
   const [removeDomain, { isLoading }] = api.useRemoveDomainMutation();
   const awaitMutation = useAwaitMutation();
@@ -71,14 +57,16 @@ function RemoveButton({ domain }: { domain: Domain }): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    if (await awaitMutation(removeDomain({ id: domain.id }))) navigation.goBack();
+    const isRemoved = await awaitMutation(removeDomain({ id: domain.id }));
+    if (isRemoved && navigation.isFocused()) navigation.goBack();
   }
 
   return (
-    <Button
-      label="Remove domain"
-      variant="destructive"
-      isLoading={isLoading}
+    <ListRow
+      title="Remove domain"
+      icon="trash-outline"
+      color="danger"
+      isDisabled={isLoading}
       onPress={confirmRemoval}
     />
   );
@@ -90,7 +78,8 @@ export function DomainScreen({ route }: RootScreenProps<'Domain'>): ReactNode {
     error,
     refetch,
   } = api.useGetDomainQuery({ id: route.params.domainId });
-  const { canManage } = useAddressPermissions();
+  const restriction = useEditRestriction('owner');
+  const canManage = restriction === null;
   if (!domain) {
     return (
       <FormScreen>
@@ -100,19 +89,21 @@ export function DomainScreen({ route }: RootScreenProps<'Domain'>): ReactNode {
   }
   return (
     <FormScreen footer={canManage && <CheckButton domain={domain} />}>
-      <OfflineBanner message="You can check the records once you’re back online." />
+      <EditNotice restriction={restriction} />
       <DomainStatusCard domain={domain} />
       <ExistingMailWarning domain={domain} />
       {domain.dnsRecords.map((record) => (
         <DnsRecordCard key={record.purpose} record={record} />
       ))}
-      <Button
-        label="Share these records"
-        icon="share-outline"
-        variant="secondary"
-        onPress={() => shareText(formatRecords(domain))}
-      />
-      {canManage && <RemoveButton domain={domain} />}
+      <ListSection>
+        <ListRow
+          title="Share these records"
+          icon="share-outline"
+          color="accent"
+          onPress={() => shareText(formatDnsRecords(domain))}
+        />
+        {canManage && <RemoveRow domain={domain} />}
+      </ListSection>
     </FormScreen>
   );
 }

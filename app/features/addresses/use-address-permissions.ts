@@ -1,4 +1,5 @@
-import { useBusiness, useIsOwner, useIsReadOnly } from '../../data';
+import { useBusiness } from '../../data';
+import { useEditRestriction } from '../editing/use-edit-restriction';
 
 interface AddressPermissions {
   /** The plan has no custom domains or extra addresses. */
@@ -10,8 +11,6 @@ interface AddressPermissions {
 
 export function useAddressPermissions(): AddressPermissions {
   const isLocked = useBusiness().workspace.plan === 'solo';
-  const isOwner = useIsOwner();
-  const isReadOnly = useIsReadOnly();
-  const canManage = isOwner && !isReadOnly;
+  const canManage = useEditRestriction('owner') === null;
   return { isLocked, canManage, canAdd: canManage && !isLocked };
 }

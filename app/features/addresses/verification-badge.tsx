@@ -1,6 +1,6 @@
 import type { Domain } from '@inbox/core/contract/addresses';
 import type { ReactNode } from 'react';
-import { Badge, type Tone } from '../../ui';
+import { Badge, MAX_BAR_FONT_SCALE, type Tone } from '../../ui';
 
 const BADGES: Record<Domain['verification'], { label: string; tone: Tone }> = {
   pending: { label: 'Pending', tone: 'warning' },
@@ -9,5 +9,5 @@ const BADGES: Record<Domain['verification'], { label: string; tone: Tone }> = {
 };
 
 export function VerificationBadge({ domain }: { domain: Domain }): ReactNode {
-  return <Badge {...BADGES[domain.verification]} />;
+  return <Badge {...BADGES[domain.verification]} maxFontScale={MAX_BAR_FONT_SCALE} />;
 }

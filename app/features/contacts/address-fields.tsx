@@ -35,6 +35,7 @@ export function AddressFields({
             label={rowLabel}
             inputMode={inputMode}
             autoCapitalize="none"
+            autoComplete="off"
             autoCorrect={false}
             readOnly={!isEditable}
             trailing={

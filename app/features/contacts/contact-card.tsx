@@ -1,26 +1,16 @@
 import { isContactBlocked, type Contact } from '@inbox/core/models/contact';
 import { getContactName, isWithheldCaller } from '@inbox/core/rules/contact-names';
-import { formatPhoneNumber, isDialable } from '@inbox/core/rules/phone-numbers';
+import { isDialable } from '@inbox/core/rules/phone-numbers';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../../data';
 import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { useOpenConversation } from '../../navigation/use-open-conversation';
-import {
-  Avatar,
-  Badge,
-  Button,
-  copyText,
-  FormScreen,
-  IconButton,
-  ListRow,
-  ListSection,
-  spacing,
-  Text,
-} from '../../ui';
+import { Avatar, Badge, Button, FormScreen, ListRow, ListSection, spacing, Text } from '../../ui';
 import { useStartCall } from '../calls/use-start-call';
 import { EditNotice } from '../editing/edit-notice';
 import { useEditRestriction } from '../editing/use-edit-restriction';
+import { AddressSection } from './address-section';
 import { useDeleteContact } from './use-delete-contact';
 import { useSetBlocked } from './use-set-blocked';
 
@@ -35,12 +25,13 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
   const isBlocked = isContactBlocked(contact);
   const isWithheld = isWithheldCaller(contact);
   const mainPhone = contact.phones.find(isDialable);
+  const hasSeveralPhones = contact.phones.length > 1;
 
   return (
     <FormScreen>
       <EditNotice restriction={restriction} />
       <View style={styles.header}>
-        <Avatar name={contact.name} size={88} />
+        <Avatar name={contact.name} size={88} background="surface" />
         <Text role="heading" variant="title" align="center" selectable style={styles.name}>
           {getContactName(contact)}
         </Text>
@@ -69,7 +60,10 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
           texted.
         </Text>
       ) : (
-        <AddressSection contact={contact} onCall={canCall ? startCall : undefined} />
+        <AddressSection
+          contact={contact}
+          onCall={canCall && hasSeveralPhones ? startCall : undefined}
+        />
       )}
       {contact.note !== null && (
         <ListSection title="Note">
@@ -105,54 +99,6 @@ export function ContactCard({ contact }: { contact: Contact }): ReactNode {
         </ListSection>
       )}
     </FormScreen>
-  );
-}
-
-interface AddressSectionProps {
-  contact: Contact;
-  onCall: ((phone: string) => void) | undefined;
-}
-
-function AddressSection({ contact, onCall }: AddressSectionProps): ReactNode {
-  return (
-    <ListSection>
-      {contact.phones.map((phone) => (
-        <ListRow
-          key={phone}
-          title={formatPhoneNumber(phone)}
-          subtitle={
-            contact.optedOutPhones.includes(phone) ? 'Replied STOP, so can’t be texted' : undefined
-          }
-          trailing={
-            <>
-              {onCall && isDialable(phone) && (
-                <IconButton
-                  icon="call-outline"
-                  iconSize={20}
-                  label={`Call ${formatPhoneNumber(phone)}`}
-                  onPress={() => onCall(phone)}
-                />
-              )}
-              <CopyButton text={formatPhoneNumber(phone)} />
-            </>
-          }
-        />
-      ))}
-      {contact.emails.map((email) => (
-        <ListRow key={email} title={email} trailing={<CopyButton text={email} />} />
-      ))}
-    </ListSection>
-  );
-}
-
-function CopyButton({ text }: { text: string }): ReactNode {
-  return (
-    <IconButton
-      icon="copy-outline"
-      iconSize={20}
-      label={`Copy ${text}`}
-      onPress={() => copyText(text)}
-    />
   );
 }
 

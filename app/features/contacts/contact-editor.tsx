@@ -20,8 +20,12 @@ export function ContactEditor({ contact }: { contact: EditedContact }): ReactNod
         name="name"
         label="Name"
         autoCapitalize="words"
+        autoComplete="off"
         autoCorrect={false}
         autoFocus={!contact.name}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => editor.form.setFocus('phones.0.address')}
       />
       <AddressFields editor={editor} field="phones" />
       <AddressFields editor={editor} field="emails" />

@@ -12,6 +12,8 @@ const AVATAR_SIZE = 40;
 
 interface ContactListProps {
   list: ContactListState;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
   emptyState: ReactElement;
   renderTrailing?: (contact: Contact) => ReactNode;
   onSelect: (contact: Contact) => void;
@@ -38,6 +40,7 @@ function ListStatus({
 
 export function ContactList({
   list,
+  header,
   emptyState,
   renderTrailing,
   onSelect,
@@ -51,7 +54,7 @@ export function ContactList({
         <Touchable style={styles.target} onPress={() => onSelect(contact)}>
           <Avatar name={contact.name} size={AVATAR_SIZE} />
           <View style={styles.labels}>
-            <Text weight="500" numberOfLines={1}>
+            <Text weight="500" numberOfLines={2}>
               {getContactName(contact)}
             </Text>
             {subtitle !== '' && (
@@ -72,6 +75,7 @@ export function ContactList({
       keyExtractor={(contact) => contact.id}
       renderItem={renderRow}
       ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={header}
       ListFooterComponent={<ListStatus list={list} emptyState={emptyState} />}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}

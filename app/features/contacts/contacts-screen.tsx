@@ -3,7 +3,15 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsReadOnly } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Badge, EmptyState, IconButton, Screen, SearchField, spacing } from '../../ui';
+import {
+  Badge,
+  EmptyState,
+  IconButton,
+  MAX_BAR_FONT_SCALE,
+  Screen,
+  SearchField,
+  spacing,
+} from '../../ui';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { ContactList } from './contact-list';
 import { useContactList } from './use-contact-list';
@@ -57,7 +65,9 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
       <ContactList
         list={list}
         emptyState={emptyState}
-        renderTrailing={(contact) => isContactBlocked(contact) && <Badge label="Blocked" />}
+        renderTrailing={(contact) =>
+          isContactBlocked(contact) && <Badge label="Blocked" maxFontScale={MAX_BAR_FONT_SCALE} />
+        }
         onSelect={({ id }) => navigation.navigate('Contact', { contactId: id })}
       />
     </Screen>

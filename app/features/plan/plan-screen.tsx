@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 import { api, useBusiness, useIsOwner } from '../../data';
 import {
   Badge,
-  Banner,
   Button,
   Card,
   FormScreen,
@@ -28,6 +27,7 @@ function PlanCard(): ReactNode {
   const { data: subscription, error, refetch } = api.useGetSubscriptionQuery({});
   const summary = subscription && describeSubscription(subscription, timeZone);
   const { statusLabel, tone } = summary ?? STATUS_BADGES[planStatus];
+  const placeholder = error ? getErrorMessage(error) : 'Checking your plan…';
   return (
     <Card>
       <View style={styles.heading}>
@@ -36,14 +36,9 @@ function PlanCard(): ReactNode {
         </Text>
         <Badge label={statusLabel} tone={tone} />
       </View>
-      {error && !summary ? (
-        <Banner
-          tone="warning"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: refetch }}
-        />
-      ) : (
-        <Text color="secondaryText">{summary?.explanation ?? 'Checking your plan…'}</Text>
+      <Text color="secondaryText">{summary?.explanation ?? placeholder}</Text>
+      {error && !summary && (
+        <Button label="Retry" variant="secondary" size="compact" onPress={refetch} />
       )}
     </Card>
   );
@@ -54,7 +49,11 @@ export function PlanScreen(): ReactNode {
   const isOwner = useIsOwner();
   const openWebAccount = useOpenWebAccount();
   return (
-    <FormScreen>
+    <FormScreen
+      footer={
+        isOwner && <Button label="Manage on the web" icon="open-outline" onPress={openWebAccount} />
+      }
+    >
       <PlanCard />
       <ListSection title="Included">
         {PLAN_FEATURES[plan].map((feature) => (
@@ -65,7 +64,6 @@ export function PlanScreen(): ReactNode {
           />
         ))}
       </ListSection>
-      {isOwner && <Button label="Manage on the web" icon="open-outline" onPress={openWebAccount} />}
       <Text variant="caption" color="secondaryText" align="center">
         {isOwner
           ? 'Your plan, billing history and data export are in your web account.'

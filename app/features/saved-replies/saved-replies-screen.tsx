@@ -2,7 +2,14 @@ import { MAX_SAVED_REPLY_COUNT } from '@inbox/core/contract/saved-replies';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useBusiness } from '../../data';
 import type { RootScreenProps } from '../../navigation/routes';
-import { Button, EmptyState, FieldMessage, FormScreen, ListSection } from '../../ui';
+import {
+  Button,
+  EmptyState,
+  FieldMessage,
+  FormScreen,
+  ListSection,
+  MAX_BAR_FONT_SCALE,
+} from '../../ui';
 import { EditNotice } from '../editing/edit-notice';
 import { useEditRestriction } from '../editing/use-edit-restriction';
 import { ReorderList } from './reorder-list';
@@ -24,6 +31,7 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
             label={isReordering ? 'Done' : 'Reorder'}
             variant="plain"
             size="compact"
+            maxFontScale={MAX_BAR_FONT_SCALE}
             onPress={() => setIsReorderRequested(!isReordering)}
           />
         ) : null,
@@ -48,7 +56,7 @@ export function SavedRepliesScreen({ navigation }: RootScreenProps<'SavedReplies
       <EditNotice restriction={restriction} />
       {savedReplies.length === 0 && (
         <EmptyState
-          icon="flash-outline"
+          icon="chatbox-ellipses-outline"
           title="No saved replies yet"
           message="Save what you write often, like your prices or “On my way”, and add it to a text or email in two taps."
         />

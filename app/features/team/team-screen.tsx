@@ -2,15 +2,15 @@ import { LIMITS } from '@inbox/core/limits';
 import { countTeammates } from '@inbox/core/rules/team';
 import type { ReactNode } from 'react';
 import { useBusiness } from '../../data';
-import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { EmptyState, FormScreen, ListSection } from '../../ui';
 import { EditNotice } from '../editing/edit-notice';
 import { useEditRestriction } from '../editing/use-edit-restriction';
+import { useOpenWebAccount } from '../plan/use-open-web-account';
 import { InviteForm } from './invite-form';
 import { MemberRow } from './member-row';
 
 export function TeamScreen(): ReactNode {
-  const navigation = useAppNavigation();
+  const openWebAccount = useOpenWebAccount();
   const { workspace, members } = useBusiness();
   const restriction = useEditRestriction('owner');
 
@@ -18,10 +18,10 @@ export function TeamScreen(): ReactNode {
     return (
       <FormScreen background="background">
         <EmptyState
-          icon="lock-closed-outline"
+          icon="people-outline"
           title="Teammates are on the Business plan"
           message={`Up to ${LIMITS.teammateCount} people can share your inbox and answer your calls. Manage your plan on the web.`}
-          action={{ label: 'View plan', onPress: () => navigation.navigate('Plan') }}
+          action={{ label: 'Manage on the web', onPress: openWebAccount }}
         />
       </FormScreen>
     );
