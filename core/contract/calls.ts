@@ -14,7 +14,7 @@ const callPartySchema = v.object({
   conversationId: v.string(),
   address: v.string(),
   name: v.string(),
-  /** The snippet of the conversation's last text, email or voicemail. */
+  /** The snippet of the customer's last text, email or voicemail. */
   lastMessage: v.nullable(v.string()),
   canReceiveTexts: v.boolean(),
 });

@@ -1,10 +1,11 @@
 import type { Contact } from '@inbox/core/models/contact';
 import { isDialable, formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
+import { getItemSnippet } from '@inbox/core/rules/snippets';
 import type { Database } from '../../platform/db/database';
 import { createIdConflictError, createNotFoundError } from '../../platform/http/api-error';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { findConversation } from '../inbox/conversation-store';
-import { getNextOccurredAt } from '../inbox/item-store';
+import { getNextOccurredAt, ITEM_COLUMNS } from '../inbox/item-store';
 import type { Call } from './call-machine';
 
 export type NewCall = Pick<Call, 'id' | 'direction' | 'state' | 'businessNumber'> &
@@ -59,6 +60,20 @@ export async function isCallIdUsed(db: Database, callId: string): Promise<boolea
   return row !== undefined;
 }
 
+async function findLastMessage(db: Database, conversationId: string): Promise<string | null> {
+  const item = await db
+    .selectFrom('items')
+    .select(ITEM_COLUMNS)
+    .where('conversationId', '=', conversationId)
+    .where('direction', '=', 'in')
+    .where('kind', '!=', 'call')
+    .orderBy('occurredAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return item ? getItemSnippet(item) : null;
+}
+
 export async function insertCall(
   { tx, workspace, now }: WorkspaceWrite,
   { contact, address, ...fields }: NewCall,
@@ -70,8 +85,7 @@ export async function insertCall(
       conversationId: contact.id,
       address,
       name: contact.name ?? formatPhoneNumber(address),
-      lastMessage:
-        conversation && conversation.lastItemKind !== 'call' ? conversation.snippet : null,
+      lastMessage: await findLastMessage(tx, contact.id),
       canReceiveTexts: isDialable(address) && !contact.optedOutPhones.includes(address),
     },
     startedAt: getNextOccurredAt(conversation, now),

@@ -40,6 +40,18 @@ test('the ring names the caller and their last message', async () => {
   expect(party).toMatchObject({ name: 'Maria Lopez', lastMessage: 'My sink is leaking' });
 });
 
+test('the ring shows the caller’s last message after a reply and a missed call', async () => {
+  await business.receiveText('My sink is leaking');
+  await business.sendText('Please call me');
+  await (await receiveCall(server, business)).end();
+  const device = await connectCallDevice(business);
+
+  const call = await receiveCall(server, business);
+
+  const { party } = await device.waitForStatus(call, 'ringing');
+  expect(party.lastMessage).toBe('My sink is leaking');
+});
+
 test('a ring sends a high-priority alert with the call ID', async () => {
   const call = await receiveCall(server, business);
 
