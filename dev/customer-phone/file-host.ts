@@ -20,7 +20,7 @@ export function registerFileHost(http: FastifyInstance): HostFile {
       .type(file.contentType)
       .header(
         'content-security-policy',
-        "sandbox; default-src 'none'; img-src data:; style-src 'unsafe-inline'",
+        "sandbox allow-popups allow-popups-to-escape-sandbox; default-src 'none'; img-src data:; style-src 'unsafe-inline'",
       )
       .send(file.content);
   });

@@ -23,20 +23,26 @@ export function MailCard({
 }): ReactElement {
   return (
     <article className="mail">
-      <h3>{message.subject || '(No subject)'}</h3>
+      <div className="form-actions">
+        <h3>{message.subject || '(No subject)'}</h3>
+        <button className="text-button" onClick={onReply}>
+          Reply
+        </button>
+      </div>
       <p className="secondary">
         {message.fromName} &lt;{message.from}&gt; to {message.to} ·{' '}
         {new Date(message.caughtAt).toLocaleTimeString([], { timeStyle: 'short' })}
       </p>
       {message.htmlUrl ? (
-        <iframe src={message.htmlUrl} title={`Body of ${message.subject}`} sandbox="" />
+        <iframe
+          src={message.htmlUrl}
+          title={`Body of ${message.subject}`}
+          sandbox="allow-popups allow-popups-to-escape-sandbox"
+        />
       ) : (
         <div className="mail-text">{renderLinks(message.text)}</div>
       )}
       <FileLinks files={message.files} />
-      <button className="text-button" onClick={onReply}>
-        Reply
-      </button>
     </article>
   );
 }

@@ -78,7 +78,7 @@
 .mail {
   display: grid;
   gap: 4px;
-  padding: 12px 16px 0;
+  padding: 0 16px 12px;
   border: 1px solid var(--separator);
   border-radius: 12px;
   font-size: 0.9375rem;
@@ -86,7 +86,7 @@
 }
 .mail iframe {
   width: 100%;
-  height: 200px;
+  height: 320px;
   border: 0;
   border-radius: 8px;
   background: white;
@@ -95,7 +95,6 @@
   white-space: pre-wrap;
 }
 .text-button {
-  justify-self: start;
   padding: 0;
   background: none;
   color: var(--accent);
