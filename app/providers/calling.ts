@@ -42,7 +42,10 @@ export type SystemCallAction =
  * report is echoed as an action.
  */
 export interface SystemCallScreen {
-  /** The system plays the ringtone and vibrates. Rejects if the system refuses the call. */
+  /**
+   * The system plays the ringtone and vibrates. A no-op if a push has already reported the call.
+   * Rejects if the system refuses it.
+   */
   reportIncoming: (call: SystemCall) => Promise<void>;
   /** Rejects if the system refuses the call. */
   reportOutgoing: (call: SystemCall) => Promise<void>;
