@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { CALLS_LANE } from '@inbox/core/contract/calls';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { DeviceEventEmitter, Platform, Vibration } from 'react-native';
@@ -181,6 +181,29 @@ describe('an active call', () => {
     expect(queryButton('Hang up')).not.toBeOnTheScreen();
   });
 });
+
+if (Platform.OS === 'android') {
+  describe('the back button', () => {
+    const pressBack = () =>
+      fireEvent(screen.getByRole('heading', { name: 'Maria Lopez' }), 'requestClose');
+
+    test('does not dismiss a ringing call', async () => {
+      await (await renderCalls()).startRing();
+
+      pressBack();
+
+      expect(queryButton('Answer')).toBeOnTheScreen();
+    });
+
+    test('shrinks an active call to the bar', async () => {
+      await (await renderCalls()).answerCall();
+
+      pressBack();
+
+      expect(await screen.findByHintText('Returns to the call')).toBeOnTheScreen();
+    });
+  });
+}
 
 describe('the proximity sensor', () => {
   const inCallManager = jest.mocked(InCallManager);

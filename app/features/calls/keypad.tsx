@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radii, spacing, Text, Touchable } from '../../ui';
+import { createThemedStyles, MIN_TOUCH_SIZE, radii, spacing, Text, Touchable } from '../../ui';
 
 const KEY_ROWS = [
   ['1', '2', '3'],
@@ -14,19 +14,24 @@ const LETTERS_BY_DIGIT = ['+', '', 'ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'T
 const KEY_LABELS: Record<string, string> = { 0: '0', 1: '1', '*': 'Star', '#': 'Pound' };
 
 const KEY_WIDTH = 76;
-const MIN_KEY_HEIGHT = 44;
+const MIN_REGULAR_KEY_HEIGHT = 56;
 /** The height that the rest of the Dialer needs, with the gaps between five rows of keys. */
 const RESERVED_HEIGHT = 420;
 
 export const KEYPAD_WIDTH = 3 * KEY_WIDTH + 2 * spacing.xl;
 
+interface KeypadLayout {
+  keySize: { width: number; height: number };
+  rowGap: number;
+  isCompact: boolean;
+}
+
 /** Keys are round on a tall phone, and flatten on a short one so that all of them stay in view. */
-export function useKeySize(): { width: number; height: number } {
+export function useKeypadLayout(): KeypadLayout {
   const availableHeight = (useWindowDimensions().height - RESERVED_HEIGHT) / 5;
-  return {
-    width: KEY_WIDTH,
-    height: Math.max(MIN_KEY_HEIGHT, Math.min(KEY_WIDTH, availableHeight)),
-  };
+  const height = Math.max(MIN_TOUCH_SIZE, Math.min(KEY_WIDTH, availableHeight));
+  const isCompact = height < MIN_REGULAR_KEY_HEIGHT;
+  return { keySize: { width: KEY_WIDTH, height }, rowGap: isCompact ? 6 : spacing.md, isCompact };
 }
 
 interface KeypadProps {
@@ -37,7 +42,7 @@ interface KeypadProps {
 
 export function Keypad({ onPressKey, allowsPlus = false }: KeypadProps): ReactNode {
   const styles = useStyles();
-  const keySize = useKeySize();
+  const { keySize, rowGap, isCompact } = useKeypadLayout();
 
   function pressKey(key: string): void {
     void selectionAsync();
@@ -54,7 +59,7 @@ export function Keypad({ onPressKey, allowsPlus = false }: KeypadProps): ReactNo
         onLongPress={letters === '+' ? () => pressKey('+') : undefined}
         style={[styles.key, keySize]}
       >
-        <Text allowFontScaling={false} style={styles.digit}>
+        <Text allowFontScaling={false} style={isCompact ? styles.compactDigit : styles.digit}>
           {key}
         </Text>
         {letters !== undefined && (
@@ -67,7 +72,7 @@ export function Keypad({ onPressKey, allowsPlus = false }: KeypadProps): ReactNo
   }
 
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, { rowGap }]}>
       {KEY_ROWS.map((keys) => (
         <View key={keys.join('')} style={styles.row}>
           {keys.map(renderKey)}
@@ -78,7 +83,7 @@ export function Keypad({ onPressKey, allowsPlus = false }: KeypadProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  keypad: { width: KEYPAD_WIDTH, alignSelf: 'center', gap: spacing.md },
+  keypad: { width: KEYPAD_WIDTH, alignSelf: 'center' },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
   key: {
     alignItems: 'center',
@@ -87,5 +92,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.fill,
   },
   digit: { fontSize: 28, lineHeight: 30 },
+  compactDigit: { fontSize: 22, lineHeight: 24 },
   letters: { height: 12, fontSize: 10, lineHeight: 12, letterSpacing: 1.5 },
 }));

@@ -74,7 +74,7 @@ test('the Speaker button follows the system’s audio route', async () => {
 
   act(() => systemCallScreen.emitAction({ type: 'speaker', callId, isSpeakerOn: true }));
 
-  expect(await screen.findByRole('button', { name: 'Speaker off' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Speaker, on' })).toBeOnTheScreen();
 });
 
 test('a dial request places a call', async () => {
@@ -108,8 +108,8 @@ describe('a call that the system holds', () => {
     expect(app.calling.audio.setMuted).toHaveBeenLastCalledWith(false);
   });
 
-  test('stays muted after the hold if the user muted it', async () => {
-    await pressButton('Mute');
+  test('stays muted after the hold if the user muted it', () => {
+    act(() => systemCallScreen.emitAction({ type: 'mute', callId: app.callId, isMuted: true }));
 
     setOnHold(false);
 
@@ -117,7 +117,7 @@ describe('a call that the system holds', () => {
   });
 
   test('can be resumed', async () => {
-    await pressButton('Resume call');
+    await pressButton('Resume');
 
     expect(systemCallScreen.requestResume).toHaveBeenCalledWith(app.callId);
   });

@@ -3,10 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScreenList } from '../../navigation/screen-list';
 import { Avatar, EmptyState, ErrorState, LoadingState, SearchField, spacing } from '../../ui';
-import { useContactList, type ContactListState } from '../contacts/use-contact-list';
+import { useContactList } from '../contacts/use-contact-list';
 import { DialerRow } from './dialer-row';
 
-function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
+function ContactPhoneList({ query }: { query: string }): ReactNode {
+  const list = useContactList({ routeName: 'listContacts', query });
   const rows = list.contacts.flatMap((contact) =>
     contact.phones.filter(isDialable).map((phone) => ({ contact, phone })),
   );
@@ -16,8 +17,8 @@ function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
     return (
       <EmptyState
         icon="people-outline"
-        title="No contacts to call"
-        message="Search by name or number. Only contacts with a phone number show up here."
+        title={query.trim() === '' ? 'No contacts to call' : 'No matches'}
+        message="Only contacts with a phone number show up here."
       />
     );
   }
@@ -44,7 +45,6 @@ function ContactPhoneList({ list }: { list: ContactListState }): ReactNode {
 
 export function ContactSearch(): ReactNode {
   const [query, setQuery] = useState('');
-  const list = useContactList({ routeName: 'listContacts', query });
   return (
     <>
       <SearchField
@@ -53,7 +53,7 @@ export function ContactSearch(): ReactNode {
         onChangeText={setQuery}
         style={styles.search}
       />
-      <ContactPhoneList list={list} />
+      <ContactPhoneList query={query} />
     </>
   );
 }

@@ -4,14 +4,14 @@ import {
   parsePastedKeys,
   toDialKeys,
 } from '@inbox/core/rules/dial-input';
-import { isEmergencyNumber, parsePhoneNumber } from '@inbox/core/rules/phone-numbers';
+import { isEmergencyNumber } from '@inbox/core/rules/phone-numbers';
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
-import { useContactByAddress } from '../../data';
 import {
   createThemedStyles,
   Icon,
+  MAX_BAR_FONT_SCALE,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -20,8 +20,9 @@ import {
   typography,
   useTheme,
 } from '../../ui';
-import { Keypad, KEYPAD_WIDTH, useKeySize } from '../calls/keypad';
+import { Keypad, KEYPAD_WIDTH, useKeypadLayout } from '../calls/keypad';
 import { useCallsDisabledReason, useDialNumber } from '../calls/use-start-call';
+import { useDialedContact } from './use-dialed-contact';
 
 interface DialPadProps {
   keys: string;
@@ -31,10 +32,10 @@ interface DialPadProps {
 export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const keySize = useKeySize();
+  const { keySize, rowGap } = useKeypadLayout();
   const dialNumber = useDialNumber();
   const areCallsDisabled = useCallsDisabledReason() !== null;
-  const contact = useContactByAddress(parsePhoneNumber(keys) ?? keys);
+  const contact = useDialedContact(keys);
   const [errorMessage, setErrorMessage] = useState<string>();
   const canCall = isEmergencyNumber(keys) || (keys !== '' && !areCallsDisabled);
 
@@ -57,38 +58,47 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
   }
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <View style={styles.display}>
-        <TextInput
-          aria-label="Phone number"
-          placeholder="Enter a number"
-          placeholderTextColor={colors.secondaryText}
-          inputMode="none"
-          showSoftInputOnFocus={false}
-          maxFontSizeMultiplier={1.2}
-          value={formatDialKeys(keys)}
-          onChangeText={(text) => changeKeys(applyDialEdit(keys, text))}
-          onSubmitEditing={() => void placeCall()}
-          style={[styles.input, keys === '' && styles.emptyInput]}
-        />
-        <View style={styles.message}>
-          {errorMessage ? (
-            <Text role="alert" aria-live="polite" variant="callout" color="danger" align="center">
-              {errorMessage}
-            </Text>
-          ) : (
-            <Text variant="callout" color="secondaryText" numberOfLines={1}>
-              {contact?.name}
-            </Text>
-          )}
+    <>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.display}>
+          <TextInput
+            aria-label="Phone number"
+            placeholder="Enter a number"
+            placeholderTextColor={colors.secondaryText}
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            value={formatDialKeys(keys)}
+            onChangeText={(text) => changeKeys(applyDialEdit(keys, text))}
+            onSubmitEditing={() => void placeCall()}
+            style={[styles.input, keys === '' && styles.emptyInput]}
+          />
+          <View style={styles.message}>
+            {errorMessage ? (
+              <Text
+                role="alert"
+                aria-live="polite"
+                variant="callout"
+                color="danger"
+                align="center"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {errorMessage}
+              </Text>
+            ) : (
+              <Text variant="callout" color="secondaryText" numberOfLines={1}>
+                {contact?.name}
+              </Text>
+            )}
+          </View>
         </View>
-      </View>
-      <Keypad allowsPlus onPressKey={(key) => changeKeys(toDialKeys(keys + key))} />
-      <View style={styles.actions}>
+        <Keypad allowsPlus onPressKey={(key) => changeKeys(toDialKeys(keys + key))} />
+      </ScrollView>
+      <View style={[styles.actions, { marginVertical: rowGap }]}>
         <Touchable onPress={() => void pasteNumber()} style={[styles.action, keySize]}>
           <Text variant="callout" weight="600" color="accent" maxFontSizeMultiplier={1.6}>
             Paste
@@ -112,12 +122,12 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
           <Icon name="backspace-outline" size={28} color="secondaryText" />
         </Touchable>
       </View>
-    </ScrollView>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  content: { flexGrow: 1 },
   display: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
   input: {
     height: MIN_TOUCH_SIZE,
@@ -129,13 +139,12 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   emptyInput: { fontSize: typography.title.fontSize },
-  message: { minHeight: spacing.xl, alignItems: 'center', paddingHorizontal: spacing.xl },
+  message: { minHeight: spacing.xl, alignItems: 'center' },
   actions: {
     flexDirection: 'row',
     alignSelf: 'center',
     justifyContent: 'space-between',
     width: KEYPAD_WIDTH,
-    marginTop: spacing.md,
   },
   action: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   call: { backgroundColor: colors.success },

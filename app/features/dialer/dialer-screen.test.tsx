@@ -33,6 +33,17 @@ test('pastes a number and names its contact', async () => {
   expect(getNumberField()).toHaveDisplayValue('(415) 555-0123');
 });
 
+test('names a contact that is not in the cache', async () => {
+  const { backend, thread } = await renderCalls();
+  backend.handle('findContactByAddress', () => ({
+    contact: { ...thread.contact, name: 'Sam Ito' },
+  }));
+
+  await fillField('Phone number', '212 555 0188');
+
+  expect(await screen.findByText('Sam Ito')).toBeOnTheScreen();
+});
+
 test('Call joins the call with the server’s ticket', async () => {
   const { backend, calling } = await renderCalls();
 

@@ -1,3 +1,4 @@
+import { combineUnsubscribes } from '@inbox/app/providers/combine-unsubscribes';
 import type { Lane } from '@inbox/app/providers/lane';
 import * as v from 'valibot';
 import { joinResponseSchema, type JoinRequest } from '../../carrier/signalling';
@@ -33,11 +34,10 @@ export async function connectToCarrier(options: ConnectOptions): Promise<void> {
     }
 
     // The lane drops payloads while its socket is closed, so a reconnect repeats the request.
-    const subscriptions = [lane.onMessage(handleMessage), lane.onConnect(sendRequest)];
-    function stopSignalling(): void {
-      for (const unsubscribe of subscriptions.splice(0)) unsubscribe();
-    }
-
+    const stopSignalling = combineUnsubscribes([
+      lane.onMessage(handleMessage),
+      lane.onConnect(sendRequest),
+    ]);
     const timeout = setTimeout(() => fail('the connection timed out'), CONNECT_TIMEOUT_MS);
     cleanups.push(stopSignalling, () => clearTimeout(timeout));
     channel.onopen = () => resolve();
@@ -46,7 +46,5 @@ export async function connectToCarrier(options: ConnectOptions): Promise<void> {
       if (connection.connectionState === 'failed') fail('the connection failed');
     };
     sendRequest();
-  }).finally(() => {
-    for (const cleanup of cleanups) cleanup();
-  });
+  }).finally(combineUnsubscribes(cleanups));
 }

@@ -1,49 +1,33 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenConversation } from '../../../navigation/use-open-conversation';
-import { Button, IconButton, spacing, Text, typography } from '../../../ui';
+import { Button, IconButton, spacing } from '../../../ui';
 import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
-import { Keypad } from '../keypad';
 import { CallButton, CallButtonRow } from './call-button';
 import { CallScrollView } from './call-overlay';
 import { CallStatus } from './call-status';
 import { PartySummary } from './party-summary';
+import { ToneKeypad } from './tone-keypad';
 
-const MAX_VISIBLE_DIGIT_COUNT = 18;
-
-interface ActiveCallScreenProps {
+interface CallProps {
   call: CurrentCall;
   controller: CallController;
-  onMinimize: () => void;
 }
 
-interface CallControlRowProps {
-  call: CurrentCall;
-  controller: CallController;
-  onShowKeypad: () => void;
-}
-
-function ToneKeypad({ controller }: { controller: CallController }): ReactNode {
-  const [sentDigits, setSentDigits] = useState('');
-
-  function sendDigit(digit: string): void {
-    controller.sendDigits(digit);
-    setSentDigits((digits) => (digits + digit).slice(-MAX_VISIBLE_DIGIT_COUNT));
+function AudioControls({
+  call,
+  controller,
+  onShowKeypad,
+}: CallProps & { onShowKeypad: () => void }): ReactNode {
+  const { isMuted, isSpeakerOn, isOnHold } = call;
+  if (isOnHold) {
+    return (
+      <CallButtonRow>
+        <CallButton label="Resume" icon="play" variant="answer" onPress={controller.resumeCall} />
+      </CallButtonRow>
+    );
   }
-
-  return (
-    <>
-      <Text variant="title" weight="400" align="center" style={styles.sentDigits}>
-        {sentDigits}
-      </Text>
-      <Keypad onPressKey={sendDigit} />
-    </>
-  );
-}
-
-function CallControlRow({ call, controller, onShowKeypad }: CallControlRowProps): ReactNode {
-  const { isMuted, isSpeakerOn } = call;
   return (
     <CallButtonRow>
       <CallButton
@@ -54,7 +38,8 @@ function CallControlRow({ call, controller, onShowKeypad }: CallControlRowProps)
       />
       <CallButton label="Keypad" icon="keypad-outline" onPress={onShowKeypad} />
       <CallButton
-        label={isSpeakerOn ? 'Speaker off' : 'Speaker'}
+        label="Speaker"
+        accessibilityLabel={isSpeakerOn ? 'Speaker, on' : 'Speaker'}
         icon={isSpeakerOn ? 'volume-high' : 'volume-high-outline'}
         variant={isSpeakerOn ? 'selected' : 'neutral'}
         onPress={() => controller.setSpeakerOn(!isSpeakerOn)}
@@ -67,13 +52,13 @@ export function ActiveCallScreen({
   call,
   controller,
   onMinimize,
-}: ActiveCallScreenProps): ReactNode {
+}: CallProps & { onMinimize: () => void }): ReactNode {
   const openConversation = useOpenConversation();
   const [isKeypadVisible, setIsKeypadVisible] = useState(false);
-  const { party } = call;
+  if (call.isOnHold && isKeypadVisible) setIsKeypadVisible(false);
 
   function showConversation(): void {
-    const { conversationId, address } = party;
+    const { conversationId, address } = call.party;
     onMinimize();
     openConversation(conversationId ? { conversationId } : { address });
   }
@@ -91,35 +76,32 @@ export function ActiveCallScreen({
         />
       </View>
       <CallScrollView>
-        <PartySummary party={party} isCompact={isKeypadVisible}>
-          <CallStatus call={call} variant="headline" color="success" />
-          {call.isOnHold && (
-            <Button label="Resume call" style={styles.resume} onPress={controller.resumeCall} />
-          )}
+        <PartySummary party={call.party} isCompact={isKeypadVisible}>
+          <CallStatus call={call} variant="headline" />
         </PartySummary>
-        {isKeypadVisible ? (
-          <ToneKeypad controller={controller} />
-        ) : (
-          <CallControlRow
-            call={call}
-            controller={controller}
-            onShowKeypad={() => setIsKeypadVisible(true)}
-          />
-        )}
+        {isKeypadVisible && <ToneKeypad onSendDigit={controller.sendDigits} />}
       </CallScrollView>
-      <View>
-        <CallButtonRow>
-          <CallButton label="Hang up" icon="call" variant="end" onPress={controller.hangUp} />
-        </CallButtonRow>
-        {isKeypadVisible && (
-          <Button
-            label="Hide"
-            accessibilityLabel="Hide keypad"
-            variant="plain"
-            style={styles.hideKeypad}
-            onPress={() => setIsKeypadVisible(false)}
-          />
-        )}
+      {!isKeypadVisible && (
+        <AudioControls
+          call={call}
+          controller={controller}
+          onShowKeypad={() => setIsKeypadVisible(true)}
+        />
+      )}
+      <View style={styles.footer}>
+        <View style={styles.footerSide} />
+        <CallButton label="Hang up" icon="call" variant="end" onPress={controller.hangUp} />
+        <View style={styles.footerSide}>
+          {isKeypadVisible && (
+            <CallButton
+              label="Hide"
+              accessibilityLabel="Hide keypad"
+              icon="keypad"
+              variant="selected"
+              onPress={() => setIsKeypadVisible(false)}
+            />
+          )}
+        </View>
       </View>
     </>
   );
@@ -127,8 +109,6 @@ export function ActiveCallScreen({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  resume: { marginTop: spacing.sm },
-  sentDigits: { minHeight: typography.title.lineHeight },
-  // Beside Hang up, which stays in the middle whether or not the keypad is shown.
-  hideKeypad: { position: 'absolute', top: 21, end: '8%' },
+  footer: { flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.sm },
+  footerSide: { flex: 1 },
 });

@@ -34,7 +34,7 @@ export function CallBar({ call, controller, onExpand }: CallBarProps): ReactNode
           call={call}
           variant="caption"
           weight="600"
-          color="success"
+          align="auto"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       </Touchable>

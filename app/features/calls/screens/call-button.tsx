@@ -1,15 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Icon,
-  radii,
-  spacing,
-  Text,
-  Touchable,
-  useTheme,
-  type Action,
-  type IconName,
-} from '../../../ui';
+import { Icon, radii, spacing, Touchable, useTheme, type Action, type IconName } from '../../../ui';
+import { CallText } from './call-text';
 
 const VARIANTS = {
   neutral: { background: 'fill', foreground: 'text' },
@@ -24,18 +16,20 @@ export const HANG_UP_ICON_STYLE = { transform: [{ rotate: '135deg' }] };
 interface CallButtonProps extends Action {
   icon: IconName;
   variant?: keyof typeof VARIANTS;
+  accessibilityLabel?: string;
 }
 
 export function CallButton({
   icon,
   label,
   variant = 'neutral',
+  accessibilityLabel = label,
   onPress,
 }: CallButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
       <View style={[styles.circle, { backgroundColor: colors[background] }]}>
         <Icon
           name={icon}
@@ -44,9 +38,7 @@ export function CallButton({
           style={variant === 'end' && HANG_UP_ICON_STYLE}
         />
       </View>
-      <Text variant="callout" align="center" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      <CallText variant="callout">{label}</CallText>
     </Touchable>
   );
 }

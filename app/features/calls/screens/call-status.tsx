@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, type TextProps } from '../../../ui';
+import type { TextProps } from '../../../ui';
 import type { CurrentCall } from '../current-call';
 import { formatDuration } from '../format-duration';
+import { CallText } from './call-text';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -20,17 +21,27 @@ function CallTimer({ connectedAt, ...textProps }: TextProps & { connectedAt: num
     return () => clearInterval(timer);
   }, [connectedAt]);
   return (
-    <Text role="timer" style={styles.timer} {...textProps}>
+    <CallText role="timer" color="success" style={styles.timer} {...textProps}>
       {formatDuration(elapsedSec)}
-    </Text>
+    </CallText>
   );
 }
 
 /** The timer of a connected call, or else what the call is waiting for. */
 export function CallStatus({ call, ...textProps }: TextProps & { call: CurrentCall }): ReactNode {
-  if (call.isOnHold) return <Text {...textProps}>On hold</Text>;
+  if (call.isOnHold) {
+    return (
+      <CallText color="warning" {...textProps}>
+        On hold
+      </CallText>
+    );
+  }
   if (call.connectedAt !== null) return <CallTimer connectedAt={call.connectedAt} {...textProps} />;
-  return <Text {...textProps}>{call.status === 'dialing' ? 'Calling…' : 'Connecting…'}</Text>;
+  return (
+    <CallText color="success" {...textProps}>
+      {call.status === 'dialing' ? 'Calling…' : 'Connecting…'}
+    </CallText>
+  );
 }
 
 const styles = StyleSheet.create({ timer: { fontVariant: ['tabular-nums'] } });

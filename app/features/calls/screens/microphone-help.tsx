@@ -17,12 +17,9 @@ export function MicrophoneSheet(props: { isVisible: boolean; onClose: () => void
 
 export function MicrophoneBanner(): ReactNode {
   return (
-    <Banner
-      tone="danger"
-      icon="mic-off-outline"
-      title={TITLE}
-      message={EXPLANATION}
-      action={OPEN_SETTINGS}
-    />
+    <>
+      <Banner tone="danger" icon="mic-off-outline" title={TITLE} message="Allow it to answer." />
+      <Button variant="secondary" {...OPEN_SETTINGS} />
+    </>
   );
 }

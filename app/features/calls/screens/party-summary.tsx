@@ -1,11 +1,11 @@
 import { formatPhoneNumber } from '@inbox/core/rules/phone-numbers';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Avatar, Card, spacing, Text } from '../../../ui';
+import { Avatar, Card, spacing } from '../../../ui';
 import type { Party } from '../current-call';
+import { CallText, MAX_CALL_FONT_SCALE } from './call-text';
 
 const MIN_WINDOW_HEIGHT_FOR_AVATAR = 700;
-/** In a shorter window, the last message would push Hang up off the screen. */
 const MIN_WINDOW_HEIGHT_FOR_MESSAGE = 540;
 
 interface PartySummaryProps extends PropsWithChildren {
@@ -17,7 +17,7 @@ interface PartySummaryProps extends PropsWithChildren {
 /** Who is on the call. `children` is the status line under their name. */
 export function PartySummary({ party, isCompact, children }: PartySummaryProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const scaledHeight = height / fontScale;
+  const scaledHeight = height / Math.min(fontScale, MAX_CALL_FONT_SCALE);
   const isLarge = !isCompact && scaledHeight >= MIN_WINDOW_HEIGHT_FOR_AVATAR;
   const canShowMessage = !isCompact && scaledHeight >= MIN_WINDOW_HEIGHT_FOR_MESSAGE;
   const number = formatPhoneNumber(party.address);
@@ -29,25 +29,23 @@ export function PartySummary({ party, isCompact, children }: PartySummaryProps):
           <Avatar name={hasName ? party.name : null} size={96} />
         </View>
       )}
-      <Text
+      <CallText
         role="heading"
         variant={isLarge ? 'largeTitle' : 'title'}
-        align="center"
         numberOfLines={isCompact ? 1 : 2}
-        maxFontSizeMultiplier={1.4}
       >
         {party.name}
-      </Text>
-      {!isCompact && hasName && <Text color="secondaryText">{number}</Text>}
+      </CallText>
+      {!isCompact && hasName && <CallText color="secondaryText">{number}</CallText>}
       {children}
       {canShowMessage && party.lastMessage !== null && (
         <Card accessible style={styles.lastMessage}>
-          <Text variant="caption" color="secondaryText">
+          <CallText variant="caption" align="auto" color="secondaryText">
             Last message
-          </Text>
-          <Text variant="callout" numberOfLines={isLarge ? 3 : 2}>
+          </CallText>
+          <CallText variant="callout" align="auto" numberOfLines={isLarge ? 3 : 2}>
             {party.lastMessage}
-          </Text>
+          </CallText>
         </Card>
       )}
     </View>

@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useBusiness } from '../../../data';
-import { Button, Text } from '../../../ui';
+import { Button } from '../../../ui';
 import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
 import { startRinger } from '../ringer/start-ringer';
 import { CallButton, CallButtonRow } from './call-button';
 import { CallScrollView } from './call-overlay';
+import { CallText } from './call-text';
 import { DeclineTexts } from './decline-texts';
 import { MicrophoneBanner } from './microphone-help';
 import { PartySummary } from './party-summary';
@@ -20,6 +21,7 @@ export function RingScreen({ call, controller }: RingScreenProps): ReactNode {
   const { workspace } = useBusiness();
   const [isChoosingText, setIsChoosingText] = useState(false);
   const { party, needsRingtone, isMicrophoneDenied } = call;
+  const isCompact = isChoosingText || isMicrophoneDenied;
 
   useEffect(() => (needsRingtone ? startRinger() : undefined), [needsRingtone]);
   useEffect(() => {
@@ -29,10 +31,10 @@ export function RingScreen({ call, controller }: RingScreenProps): ReactNode {
   return (
     <>
       <CallScrollView>
-        <PartySummary party={party} isCompact={isChoosingText || isMicrophoneDenied}>
-          <Text color="secondaryText" align="center" numberOfLines={2}>
+        <PartySummary party={party} isCompact={isCompact}>
+          <CallText color="secondaryText" numberOfLines={isCompact ? 1 : 2}>
             Calling {workspace.name}
-          </Text>
+          </CallText>
         </PartySummary>
         {isMicrophoneDenied && <MicrophoneBanner />}
         {isChoosingText && <DeclineTexts onSelect={controller.declineCall} />}
