@@ -1,15 +1,14 @@
 import * as v from 'valibot';
 import { localPartSchema } from '../fields/addresses';
 import { emptySchema, idSchema, textSchema } from '../fields/common';
-import { removeInvisibleCharacters } from '../rules/phone-numbers';
+import { normalizeTypedText } from '../rules/typed-text';
 import type { RouteTable } from './route';
 
 export const INVALID_DOMAIN_MESSAGE = 'Enter a domain like acmeplumbing.com.';
 
 /** Extracts the host from a pasted URL or email address, without a leading "www.". */
 function extractDomainName(typed: string): string {
-  return removeInvisibleCharacters(typed)
-    .trim()
+  return normalizeTypedText(typed)
     .toLowerCase()
     .replace(/^[a-z]+:\/\//, '')
     .replace(/[/?#].*$/, '')

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { phoneNumberSchema } from '../fields/addresses';
-import { normalizeUnicode } from '../rules/normalize-unicode';
+import { normalizeTypedText } from '../rules/typed-text';
 import type { RouteTable } from './route';
 
 export const numberTypeSchema = v.picklist(['local', 'toll_free'], 'Choose local or toll_free.');
@@ -10,7 +10,7 @@ export type NumberType = v.InferOutput<typeof numberTypeSchema>;
 export const areaCodeSchema = v.pipe(
   v.string(),
   v.transform((typed) =>
-    normalizeUnicode(typed, 'NFKC')
+    normalizeTypedText(typed)
       .replace(/[\s()+.-]/g, '')
       .replace(/^1(?=\d{3}$)/, ''),
   ),

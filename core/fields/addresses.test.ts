@@ -4,14 +4,33 @@ import { emailAddressSchema, localPartSchema } from './addresses';
 test.each([
   ' Jo@Example.com ',
   'Jo Lee <jo@example.com>',
+  '"Lee, Jo (Acme)" <jo@example.com>;',
+  'Jo Lee (jo@example.com)',
+  'Jo Lee [mailto:jo@example.com]',
   'mailto:jo@example.com',
+  'mailto:jo%40example.com?subject=Quote',
+  'E-mail: jo@example.com',
+  '“jo@example.com”',
+  "'jo@example.com'",
+  'ｊｏ＠ｅｘａｍｐｌｅ．ｃｏｍ',
   '\u200Ejo@example.com,',
 ])('emailAddressSchema normalizes %j', (typed) => {
   expect(v.parse(emailAddressSchema, typed)).toBe('jo@example.com');
 });
 
 test.each([
+  ['o’brien@example.com', "o'brien@example.com"],
+  ['mailto:jo%2Bjobs@example.com', 'jo+jobs@example.com'],
+  ['jo%2bjobs@example.com', 'jo%2bjobs@example.com'],
+])('emailAddressSchema reads %j as %j', (typed, expected) => {
+  expect(v.parse(emailAddressSchema, typed)).toBe(expected);
+});
+
+test.each([
   'jo',
+  'jo lee@example.com',
+  'Al <a@example.com>, Bo <b@example.com>',
+  'mailto:jo@example.com%0D%0ABcc:x@example.com',
   'jo@example',
   'jo..lee@example.com',
   'a@example.com, b@example.com',
@@ -20,9 +39,12 @@ test.each([
   expect(v.is(emailAddressSchema, typed)).toBe(false);
 });
 
-test('localPartSchema lowers capitals', () => {
-  expect(v.parse(localPartSchema, ' Acme-Plumbing')).toBe('acme-plumbing');
-});
+test.each([' Acme-Plumbing', '\u202Aacme-plumbing\u202C'])(
+  'localPartSchema normalizes %j',
+  (typed) => {
+    expect(v.parse(localPartSchema, typed)).toBe('acme-plumbing');
+  },
+);
 
 test.each([
   ['ab', /at least 3/],

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { parsePhoneNumber, removeInvisibleCharacters } from '../rules/phone-numbers';
+import { parsePhoneNumber } from '../rules/phone-numbers';
+import { decodePercentEscapes, normalizeTypedText } from '../rules/typed-text';
 
 const INVALID_EMAIL = 'Enter an email address like name@example.com.';
 
@@ -10,15 +11,21 @@ export const phoneNumberSchema = v.pipe(
   v.string('Enter one full phone number with its area code, like (415) 555-0123.'),
 );
 
-/** Extracts the address from pasted forms such as `Jo <jo@example.com>` and `mailto:` links. */
+// "Jo <jo@example.com>", "Jo (jo@example.com)", "Jo [mailto:jo@example.com]".
+const BRACKETED_ADDRESS = /^[^<>]*[<([]([^<>()[\]]*)[>)\]]$/;
+const QUOTED_ADDRESS = /^["'“‘](.*)["'”’]$/;
+const MAILTO_LINK = /^mailto:([^?]*).*$/i;
+const FIELD_LABEL = /^[a-z -]+: /i;
+
 function unwrapEmailAddress(typed: string): string {
-  const text = removeInvisibleCharacters(typed).trim();
-  const address = /^[^<>]*<([^<>]*)>[,;]?$/.exec(text)?.[1] ?? text;
-  return address
-    .replace(/^mailto:/i, '')
+  const address = normalizeTypedText(typed)
     .replace(/[.,;]$/, '')
-    .trim()
-    .toLowerCase();
+    .replace(BRACKETED_ADDRESS, '$1')
+    .replace(QUOTED_ADDRESS, '$1')
+    .replace(MAILTO_LINK, (_, target: string) => decodePercentEscapes(target))
+    .replace(FIELD_LABEL, '');
+  // Smart punctuation curls the apostrophe of "o'brien@".
+  return address.replaceAll('’', "'").trim().toLowerCase();
 }
 
 /** Accepts an address as typed or pasted and outputs it in lower case. */
@@ -32,7 +39,7 @@ export const emailAddressSchema = v.pipe(
 
 export const localPartSchema = v.pipe(
   v.string('Choose an address.'),
-  v.trim(),
+  v.transform(normalizeTypedText),
   v.toLowerCase(),
   v.regex(/^[a-z0-9.-]*$/, 'Use only letters, numbers, dots and hyphens.'),
   v.minLength(3, 'Use at least 3 characters.'),

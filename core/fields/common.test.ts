@@ -21,3 +21,13 @@ test.each(['2026-11-02', '2026-11-02T13:30:00', '2026-02-31T13:30:00Z', '9999-01
 test('a business name becomes one line', () => {
   expect(v.parse(businessNameSchema, 'Acme\r\n\x1BPlumbing')).toBe('Acme Plumbing');
 });
+
+test.each(['  ', '\u200B', '\uFFFC '])('the business name %j counts as empty', (name) => {
+  expect(() => v.parse(businessNameSchema, name)).toThrow('Enter your business name.');
+});
+
+test('a business name keeps the zero-width joiner of an emoji', () => {
+  const name = 'Acme 👩\u200D🔧';
+
+  expect(v.parse(businessNameSchema, name)).toBe(name);
+});

@@ -1,6 +1,7 @@
 import { DateTime, IANAZone } from 'luxon';
 import * as v from 'valibot';
 import { toSingleLine, toStorableText } from '../rules/storable-text';
+import { isBlank } from '../rules/typed-text';
 
 export const idSchema = v.pipe(v.string(), v.uuid('That isn’t a valid ID.'), v.toLowerCase());
 
@@ -22,10 +23,14 @@ export const emptySchema = v.object({});
 /** The base of every free-text input. */
 export const textSchema = v.pipe(v.string('This must be text.'), v.transform(toStorableText));
 
-/** Trimmed text of at most `maxLength` characters. `label` starts the error sentence. */
+/** Trimmed text of at most `maxLength` characters, or '' if blank. `label` starts the error. */
 export function createTextSchema(label: string, maxLength: number): v.GenericSchema<string> {
   const message = `${label} can be up to ${maxLength.toLocaleString('en-US')} characters.`;
-  return v.pipe(textSchema, v.trim(), v.maxLength(maxLength, message));
+  return v.pipe(
+    textSchema,
+    v.transform((text) => (isBlank(text) ? '' : text.trim())),
+    v.maxLength(maxLength, message),
+  );
 }
 
 /** `createTextSchema` for a value that is shown, spoken or mailed as one line. */

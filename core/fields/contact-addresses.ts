@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import { isEmailAddress } from '../rules/contact-names';
+import { normalizeTypedText } from '../rules/typed-text';
 import { emailAddressSchema, phoneNumberSchema } from './addresses';
 
 export type AddressField = 'phones' | 'emails';
 
-const shortCodeSchema = v.pipe(v.string(), v.trim(), v.regex(/^\d{5,6}$/));
+const shortCodeSchema = v.pipe(v.string(), v.transform(normalizeTypedText), v.regex(/^\d{5,6}$/));
 
 /**
  * Parses one entry of a contact's `field`. `storedAddresses` pass unchanged, because inbound items

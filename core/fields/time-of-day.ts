@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { normalizeUnicode } from '../rules/normalize-unicode';
-import { removeInvisibleCharacters } from '../rules/phone-numbers';
+import { normalizeTypedText } from '../rules/typed-text';
 
 const INVALID_TIME = 'Enter a time like 9:00 AM or 17:30.';
 const NAMED_TIMES = new Map([
@@ -12,7 +11,7 @@ const TIME_PATTERN = /^(\d{1,2})(?:[:.]?([0-5]\d)(?::00)?)? ?(?:([ap])\.?(?:m\.?
 
 /** Returns "HH:mm", or null for an invalid time and for a bare hour, which could be AM or PM. */
 function parseTimeOfDay(typed: string): string | null {
-  const text = normalizeUnicode(removeInvisibleCharacters(typed), 'NFKC').trim().toLowerCase();
+  const text = normalizeTypedText(typed).toLowerCase();
   const namedTime = NAMED_TIMES.get(text);
   if (namedTime) return namedTime;
 

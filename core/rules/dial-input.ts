@@ -1,13 +1,13 @@
 import { formatIncompletePhoneNumber } from 'libphonenumber-js/max';
 import { formatPhoneNumber, parsePhoneNumber } from './phone-numbers';
+import { normalizeTypedText } from './typed-text';
 
 /** Longer than any phone number, so that too many digits are refused and not silently cut. */
 const MAX_KEY_COUNT = 24;
 
 /** Returns the characters of `text` that are on a phone's keypad. */
 export function toDialKeys(text: string): string {
-  return text
-    .normalize('NFKC')
+  return normalizeTypedText(text)
     .replace(/[^\d+*#]/g, '')
     .slice(0, MAX_KEY_COUNT);
 }

@@ -1,26 +1,15 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { memoize } from '../memoize';
-import { normalizeUnicode } from './normalize-unicode';
+import { decodePercentEscapes, normalizeTypedText } from './typed-text';
 
 const DEFAULT_REGION = 'US';
 const E164_FORMAT = /^\+\d{1,15}$/;
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+// Used on business cards and in mail signatures, and unknown to libphonenumber-js.
+const DECORATIVE_SEPARATORS = /[·•∙]/g;
 const WITHHELD_SENDER = /^(|anonymous|private|restricted|unavailable|unknown|withheld)$/i;
 
 /** The address under which all calls without caller ID are stored. */
 export const WITHHELD_ADDRESS = 'anonymous';
-
-/** Removes the zero-width and direction marks that contact apps add to copied text. */
-export function removeInvisibleCharacters(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '');
-}
-
-/** Decodes ASCII escapes only, so that malformed input cannot throw. */
-export function decodePercentEscapes(text: string): string {
-  return text.replace(/%([0-7][0-9a-f])/gi, (_, hex: string) =>
-    String.fromCharCode(parseInt(hex, 16)),
-  );
-}
 
 function parseValidNumber(text: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_REGION);
@@ -33,7 +22,8 @@ const parseE164Number = memoize(parseValidNumber);
 /** Returns the E.164 form of a typed or pasted number, or null unless it is exactly one number. */
 export function parsePhoneNumber(typed: string): string | null {
   if (E164_FORMAT.test(typed)) return parseE164Number(typed);
-  return parseValidNumber(decodePercentEscapes(removeInvisibleCharacters(typed)));
+  const text = decodePercentEscapes(normalizeTypedText(typed));
+  return parseValidNumber(text.replace(DECORATIVE_SEPARATORS, ' '));
 }
 
 /** Returns the stored form of a carrier's sender: E.164, a short code, a name or WITHHELD_ADDRESS. */
@@ -58,7 +48,7 @@ export function formatPhoneNumber(address: string): string {
 }
 
 export function isEmergencyNumber(typed: string): boolean {
-  return /^1?(911|988)$/.test(normalizeUnicode(typed, 'NFKC').replace(/\D/g, ''));
+  return /^1?(911|988)$/.test(normalizeTypedText(typed).replace(/\D/g, ''));
 }
 
 /** Returns the user-facing reason why `e164` may not be called or texted, or null if it may. */

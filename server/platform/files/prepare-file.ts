@@ -1,5 +1,5 @@
 import { LIMITS } from '@inbox/core/limits';
-import { removeInvisibleCharacters } from '@inbox/core/rules/phone-numbers';
+import { removeInvisibleCharacters } from '@inbox/core/rules/typed-text';
 import { toSingleLine, toStorableText } from '@inbox/core/rules/storable-text';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Sharp } from 'sharp';

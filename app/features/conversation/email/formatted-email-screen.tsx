@@ -1,5 +1,5 @@
 import { parseContactAddress } from '@inbox/core/fields/contact-addresses';
-import { decodePercentEscapes } from '@inbox/core/rules/phone-numbers';
+import { decodePercentEscapes } from '@inbox/core/rules/typed-text';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { api, useItem } from '../../../data';
