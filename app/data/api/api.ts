@@ -12,6 +12,9 @@ import type { HttpClient } from './create-http-client';
 /** The only cache tag. Invalidating it refetches every query that a mounted screen uses. */
 export const SERVER_STATE_TAG = 'ServerState';
 
+/** Options for a mutation that no hook owns, whose result would otherwise stay in the store. */
+export const UNTRACKED = { track: false };
+
 /** No write changes the response of these routes. */
 const IMMUTABLE_ROUTES: Route[] = [apiContract.getEmailHtml, apiContract.getFileLink];
 

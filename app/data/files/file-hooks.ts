@@ -1,7 +1,7 @@
-import { apiContract } from '@inbox/core/contract/api-contract';
 import { getFileId } from '@inbox/core/models/file-urls';
 import type { Attachment } from '@inbox/core/models/item';
 import { useCallback, useEffect, useState } from 'react';
+import { api } from '../api/api';
 import { useAppSelector, useRuntime } from '../data-provider';
 import type { ImageSource } from './image-source';
 import {
@@ -38,15 +38,18 @@ export function useImageSource(fileUrl: string | null | undefined): ImageSource 
 
 /** The function resolves to an absolute signed URL, or to the URI of a local attachment. */
 export function useGetFileLink(): (fileUrl: string) => Promise<string> {
-  const { apiUrl, store, platform, httpClient } = useRuntime();
+  const { apiUrl, store, platform } = useRuntime();
   return useCallback(
     async (fileUrl) => {
       const id = getFileId(fileUrl);
       if (selectLocalFileIds(store.getState()).has(id)) return platform.fileStore.getFileUri(id);
-      const link = await httpClient.callRoute(apiContract.getFileLink, { id });
+      const options = { subscribe: false, forceRefetch: true };
+      const link = await store
+        .dispatch(api.endpoints.getFileLink.initiate({ id }, options))
+        .unwrap();
       return apiUrl + link.url;
     },
-    [apiUrl, store, platform, httpClient],
+    [apiUrl, store, platform],
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Attachment } from '@inbox/core/models/item';
-import { api } from '../api/api';
+import { api, UNTRACKED } from '../api/api';
 import { toApiError } from '../api/api-error';
 import { importAttachment, type PickedFile } from '../files/local-files';
 import type { RuntimeContext } from '../runtime-context';
@@ -34,8 +34,8 @@ export function createOutboxActions(
   ): Promise<boolean> {
     const request =
       routeName === 'retryItem'
-        ? store.dispatch(api.endpoints.retryItem.initiate({ id }, { track: false }))
-        : store.dispatch(api.endpoints.cancelItem.initiate({ id }, { track: false }));
+        ? store.dispatch(api.endpoints.retryItem.initiate({ id }, UNTRACKED))
+        : store.dispatch(api.endpoints.cancelItem.initiate({ id }, UNTRACKED));
     const { error } = await request;
     if (!error) return true;
     platform.showToast({

@@ -1,5 +1,3 @@
-import { apiContract } from '@inbox/core/contract/api-contract';
-import type { Item } from '@inbox/core/models/item';
 import { combineUnsubscribes } from '../../providers/combine-unsubscribes';
 import type { Unsubscribe } from '../../providers/lane';
 import { OFFLINE_ERROR, toApiError, type ApiError } from '../api/api-error';
@@ -8,12 +6,12 @@ import type { AppState } from '../create-store';
 import { deleteFilesIfUnused, uploadAttachment } from '../files/local-files';
 import { observeState } from '../observe-state';
 import { rowsReceived } from '../replica/replica-slice';
-import { resolveContactId } from '../replica/replica-state';
 import type { RuntimeContext } from '../runtime-context';
 import { selectSessionStatus } from '../session/session-selectors';
 import { createSerialTask } from '../sync/create-serial-task';
 import { getAttachments, selectOutboxEntry } from './outbox-selectors';
 import { entryFailed, entryRemoved, type OutboxEntry } from './outbox-slice';
+import { submitEntry } from './submit-entry';
 
 /** After this many 5xx responses an entry fails, so that it cannot block the queue for good. */
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -33,18 +31,6 @@ function selectOldestQueuedEntry({ session, outbox }: AppState): OutboxEntry | u
 function selectNextEntry(state: AppState): OutboxEntry | undefined {
   const canSend = state.device.isOnline && selectSessionStatus(state) === 'signedIn';
   return canSend ? selectOldestQueuedEntry(state) : undefined;
-}
-
-function submitEntry({ store, httpClient }: RuntimeContext, entry: OutboxEntry): Promise<Item> {
-  const { id, message } = entry;
-  if (message.kind === 'note') {
-    const conversationId = resolveContactId(store.getState().replica, message.conversationId);
-    return httpClient.callRoute(apiContract.addNote, { id, conversationId, body: message.body });
-  }
-  const { kind, attachments = [], ...fields } = message;
-  const route = kind === 'sms' ? apiContract.sendText : apiContract.sendEmail;
-  const attachmentIds = attachments.map((attachment) => attachment.id);
-  return httpClient.callRoute(route, { id, ...fields, attachmentIds });
 }
 
 /** Sends the outbox's entries one at a time, oldest first, whenever the server is reachable. */
@@ -73,9 +59,8 @@ export function createOutboxSender(
 
     submittingEntryId = entry.id;
     const { generation } = store.getState().replica;
-    const item = await submitEntry(context, entry);
-    // The feed brings the item together with its conversation, which may be new.
-    await pullChanges();
+    const item = await submitEntry(store, entry);
+    // The pull that follows a mutation can fail, and the entry is about to be removed.
     store.dispatch(rowsReceived({ generation, rows: { items: [item] } }));
   }
 

@@ -3,7 +3,7 @@ import type { Conversation, InboxFilter } from '@inbox/core/models/conversation'
 import type { Item } from '@inbox/core/models/item';
 import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
-import { api } from '../api/api';
+import { api, UNTRACKED } from '../api/api';
 import { useAppSelector, useRuntime } from '../data-provider';
 import { selectOutboxItems } from '../outbox/outbox-selectors';
 import type { ConversationUpdate } from './pending-updates-slice';
@@ -73,7 +73,7 @@ export function useUpdateConversation(): (update: ConversationUpdate) => Promise
   const { store } = useRuntime();
   return useCallback(
     (update) =>
-      store.dispatch(api.endpoints.updateConversation.initiate(update, { track: false })).unwrap(),
+      store.dispatch(api.endpoints.updateConversation.initiate(update, UNTRACKED)).unwrap(),
     [store],
   );
 }

@@ -1,6 +1,6 @@
 import type { Conversation } from '@inbox/core/models/conversation';
 import { useEffect, useRef } from 'react';
-import { api } from '../api/api';
+import { api, UNTRACKED } from '../api/api';
 import type { AppState } from '../create-store';
 import { useAppSelector, useRuntime } from '../data-provider';
 import { conversationHidden, conversationShown } from '../session/device-slice';
@@ -43,7 +43,7 @@ export function useVisibleConversation(conversationId: string | null | undefined
     handledKeyRef.current = seenKey;
     if (seenKey === null || !conversation?.unreadCount) return;
     const request = { id: conversation.id, sequence: conversation.sequence };
-    void store.dispatch(api.endpoints.markConversationRead.initiate(request, { track: false }));
+    void store.dispatch(api.endpoints.markConversationRead.initiate(request, UNTRACKED));
   }, [store, seenKey, conversation]);
 }
 
