@@ -3,10 +3,13 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-// Exports the iOS and Android bundles, and checks that the production ones hold no stand-in.
+// Exports the iOS and Android bundles, and checks that the production ones hold no stand-in and
+// no library twice.
 
 const PLATFORMS = ['ios', 'android'];
 const STAND_IN_PATH = /^(\.\.\/|\/)*(dev|test)\/|@inbox\/dev/;
+/** Each has one ES module build and one CommonJS build. */
+const SINGLE_FILE_PACKAGES = ['react-hook-form', 'valibot'];
 
 /** Returns the paths in each platform's source map, relative to the repository root. */
 function exportSourcePaths(projectDirectory: string): Record<string, string[]> {
@@ -54,16 +57,25 @@ const failures: string[] = [];
 
 for (const [platform, sourcePaths] of Object.entries(exportSourcePaths('app'))) {
   const standInPaths = sourcePaths.filter((path) => STAND_IN_PATH.test(path));
-  if (standInPaths.length > 0)
+  if (standInPaths.length > 0) {
     failures.push(`The ${platform} production bundle holds ${standInPaths.join(', ')}`);
+  }
+  for (const packageName of SINGLE_FILE_PACKAGES) {
+    const paths = sourcePaths.filter((path) => path.includes(`node_modules/${packageName}/`));
+    if (paths.length !== 1) {
+      failures.push(`The ${platform} bundle holds ${paths.length} builds of ${packageName}`);
+    }
+  }
 }
 
 // The development bundles do hold stand-ins, which shows that STAND_IN_PATH can match.
 for (const [platform, sourcePaths] of Object.entries(exportSourcePaths('dev/app'))) {
-  if (!sourcePaths.some((path) => STAND_IN_PATH.test(path)))
+  if (!sourcePaths.some((path) => STAND_IN_PATH.test(path))) {
     failures.push(`STAND_IN_PATH matches nothing in the ${platform} development bundle`);
+  }
 }
 
+const checkCount = PLATFORMS.length * (2 + SINGLE_FILE_PACKAGES.length);
 for (const failure of failures) console.error(failure);
-console.log(`${2 * PLATFORMS.length - failures.length} passed, ${failures.length} failed`);
+console.log(`${checkCount - failures.length} passed, ${failures.length} failed`);
 process.exitCode = failures.length > 0 ? 1 : 0;
