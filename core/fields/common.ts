@@ -8,12 +8,20 @@ export const idSchema = v.pipe(v.string(), v.uuid('That isn’t a valid ID.'), v
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
 const INVALID_TIMESTAMP = 'Enter a date and time like 2026-10-02T17:04:11Z.';
 
+/** Returns NaN for an invalid date or time. */
+function parseEpochMs(text: string): number {
+  // Date.parse is much faster than luxon but accepts February 31, so its result must round-trip.
+  const epochMs = Date.parse(text);
+  const isExact = epochMs > 0 && new Date(epochMs).toISOString().startsWith(text.replace('Z', ''));
+  return isExact ? epochMs : DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toMillis();
+}
+
 /** Accepts any UTC offset and outputs the canonical form, in which timestamps compare as text. */
 export const timestampSchema = v.pipe(
   v.string(),
   // A time without an offset is ambiguous.
   v.regex(/^[\d-]{10}[T ][\d:.]{5,18}(Z|[+-][\d:]{2,5})$/, INVALID_TIMESTAMP),
-  v.transform((text) => DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toMillis()),
+  v.transform(parseEpochMs),
   v.check((epochMs) => epochMs >= 0 && epochMs < MAX_TIMESTAMP_MS, INVALID_TIMESTAMP),
   v.transform((epochMs) => new Date(epochMs).toISOString()),
 );

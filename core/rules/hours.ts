@@ -8,7 +8,7 @@ export interface Schedule extends Pick<BusinessHours, 'days' | 'holidays'> {
 const MAX_LOOKAHEAD_DAYS = 400;
 
 function getBusinessDay(schedule: Schedule, date: DateTime): BusinessDay | undefined {
-  const isHoliday = schedule.holidays.includes(date.toFormat('yyyy-MM-dd'));
+  const isHoliday = schedule.holidays.includes(date.toISODate() ?? '');
   return isHoliday ? undefined : schedule.days[date.weekday - 1];
 }
 
@@ -19,7 +19,7 @@ function getOpeningWindows(schedule: Schedule, date: DateTime): OpeningWindow[] 
 }
 
 function toLocalTime(schedule: Schedule, instant: Date): DateTime {
-  return DateTime.fromJSDate(instant, { zone: schedule.timeZone }).setLocale('en-US');
+  return DateTime.fromJSDate(instant, { zone: schedule.timeZone });
 }
 
 export function isAllDay({ start, end }: OpeningWindow): boolean {
@@ -46,7 +46,7 @@ export function isOpenAt(schedule: Schedule, instant: Date): boolean {
   if (isAlwaysOpen(schedule)) return true;
 
   const localTime = toLocalTime(schedule, instant);
-  const time = localTime.toFormat('HH:mm');
+  const time = localTime.toISOTime({ precision: 'minute', includeOffset: false }) ?? '';
   const windows = getOpeningWindows(schedule, localTime);
   if (windows.length === 0) return false;
 

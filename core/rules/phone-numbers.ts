@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/max';
 import { memoize } from '../memoize';
 import { decodePercentEscapes, normalizeTypedText } from './typed-text';
 
@@ -11,9 +11,9 @@ const WITHHELD_SENDER = /^(|anonymous|private|restricted|unavailable|unknown|wit
 /** The address under which all calls without caller ID are stored. */
 export const WITHHELD_ADDRESS = 'anonymous';
 
-function parseValidNumber(text: string): string | null {
+function parseValidNumber(text: string): PhoneNumber | null {
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_REGION);
-  return phoneNumber?.isValid() ? phoneNumber.number : null;
+  return phoneNumber?.isValid() ? phoneNumber : null;
 }
 
 // Several rules check the same stored number. Other input is not cached, since it can be any length.
@@ -21,9 +21,9 @@ const parseE164Number = memoize(parseValidNumber);
 
 /** Returns the E.164 form of a typed or pasted number, or null unless it is exactly one number. */
 export function parsePhoneNumber(typed: string): string | null {
-  if (E164_FORMAT.test(typed)) return parseE164Number(typed);
+  if (E164_FORMAT.test(typed)) return parseE164Number(typed)?.number ?? null;
   const text = decodePercentEscapes(normalizeTypedText(typed));
-  return parseValidNumber(text.replace(DECORATIVE_SEPARATORS, ' '));
+  return parseValidNumber(text.replace(DECORATIVE_SEPARATORS, ' '))?.number ?? null;
 }
 
 /** Returns the stored form of a carrier's sender: E.164, a short code, a name or WITHHELD_ADDRESS. */
@@ -40,7 +40,8 @@ export function isDialable(address: string): boolean {
 
 export function formatPhoneNumber(address: string): string {
   if (address === WITHHELD_ADDRESS) return 'No caller ID';
-  const phoneNumber = parsePhoneNumberFromString(address, { extract: false });
+  const validNumber = E164_FORMAT.test(address) ? parseE164Number(address) : null;
+  const phoneNumber = validNumber ?? parsePhoneNumberFromString(address, { extract: false });
   if (!phoneNumber) return address;
   return phoneNumber.countryCallingCode === '1'
     ? phoneNumber.formatNational()

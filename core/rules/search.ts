@@ -3,11 +3,16 @@ import type { Item } from '../models/item';
 import { normalizeUnicode } from './normalize-unicode';
 import { parsePhoneNumber, WITHHELD_ADDRESS, formatPhoneNumber } from './phone-numbers';
 
-const OVERLONG_TOKEN = /^(.{40}).+/u;
+const MAX_TOKEN_LENGTH = 40;
 const DIACRITICS_AND_APOSTROPHES = /[\u0300-\u036F]|['’]/g;
 // Chinese and Japanese have no spaces between words, so each character is one token.
 const UNSPACED_CHARACTER = /[\u3041-\u3096\u30A1-\u30FF\u3400-\u9FFF]/g;
 const WORD = /[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu;
+
+function truncateToken(word: string): string {
+  if (word.length <= MAX_TOKEN_LENGTH) return word;
+  return Array.from(word).slice(0, MAX_TOKEN_LENGTH).join('');
+}
 
 /** Splits text into lower-case words without diacritics. Tokens never hold a search operator. */
 export function tokenizeText(text: string): string[] {
@@ -16,7 +21,7 @@ export function tokenizeText(text: string): string[] {
     .replace(DIACRITICS_AND_APOSTROPHES, '')
     .replace(UNSPACED_CHARACTER, ' $& ')
     .match(WORD);
-  return words?.map((word) => word.replace(OVERLONG_TOKEN, '$1')) ?? [];
+  return words?.map(truncateToken) ?? [];
 }
 
 /** An item matches if it holds every token of the query, the last one as a prefix. */
