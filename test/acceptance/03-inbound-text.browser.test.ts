@@ -1,19 +1,25 @@
 import type { Page } from 'playwright-core';
 import { getButton, getField, waitForText } from '../browser/app-actions';
 import { setUpBrowserTest } from '../browser/set-up-browser-test';
-import { OTHER_CUSTOMER_PHONE } from '../support/test-business';
+import { OTHER_CUSTOMER_PHONE, type TestBusiness } from '../support/test-business';
 import { waitUntil } from '../support/wait-until';
 
 const harness = setUpBrowserTest();
 
-const waitForPushToken = () =>
-  waitUntil(() =>
+/** Resolves once the app has registered its push token. */
+async function openAppWithPush(business: TestBusiness) {
+  const app = await harness.openApp(business);
+  await waitUntil(() =>
     harness.context.db
       .selectFrom('sessions')
-      .select('id')
+      .innerJoin('members', 'members.userId', 'sessions.userId')
+      .select('sessions.id')
+      .where('members.id', '=', business.memberId)
       .where('pushToken', 'is not', null)
       .executeTakeFirstOrThrow(),
   );
+  return app;
+}
 
 /** Returns the accessibility labels of the inbox's rows, from top to bottom. */
 const listRowLabels = (app: Page) =>
@@ -28,8 +34,7 @@ const listRowLabels = (app: Page) =>
 test('Acceptance check 3: an inbound text appears at the top, unread, with a push alert', async () => {
   const business = await harness.createBusiness();
   await business.receiveText('An older text', { from: OTHER_CUSTOMER_PHONE });
-  const app = await harness.openApp(business);
-  await waitForPushToken();
+  const app = await openAppWithPush(business);
 
   await business.receiveText('Are you open Saturday?');
 
@@ -43,8 +48,14 @@ test('Acceptance check 3: an inbound text appears at the top, unread, with a pus
     expect.stringMatching(/^Unread, \(415\) 555-0123, .*Are you open Saturday\?.*, Text$/),
     expect.stringContaining('An older text'),
   ]);
+});
 
-  await alert.click();
+test('tapping the push alert opens the conversation', async () => {
+  const business = await harness.createBusiness();
+  const app = await openAppWithPush(business);
+  await business.receiveText('Are you open Saturday?');
+
+  await getButton(app, 'Push alert').click();
 
   await getField(app, 'Message').waitFor();
   await waitUntil(async () => expect((await business.getNewestConversation()).unreadCount).toBe(0));

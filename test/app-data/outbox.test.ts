@@ -93,6 +93,18 @@ it('retries by itself after a 500', async () => {
   await waitUntil(() => expect(listStoredBodies(backend)).toEqual(['On my way']));
 });
 
+it('fails a message after five 500s', async () => {
+  const { backend, runtime } = await startSignedInRuntime();
+  backend.handle('sendText', () => {
+    throw new Error('Database is unavailable');
+  });
+
+  runtime.outbox.sendMessage(buildText('On my way'));
+
+  await waitUntil(() => expect(runtime.getState().outbox[0]!.failureReason).not.toBeNull());
+  expect(backend.listRequests('sendText')).toHaveLength(5);
+});
+
 it('never sends a message that was cancelled while offline', async () => {
   const { backend, runtime, setOnline } = await startSignedInRuntime();
   setOnline(false);
