@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema, emptySchema, idSchema } from '../fields/common';
+import { createTextSchema, emptySchema, idSchema, searchQuerySchema } from '../fields/common';
 import { contactSchema } from '../models/contact';
 import { toSingleLine } from '../rules/storable-text';
 import type { RouteTable } from './route';
@@ -56,7 +56,7 @@ export const contactRoutes = {
     summary: 'List or search contacts in alphabetical order, those with a name first',
     access: 'member',
     input: v.object({
-      q: v.optional(createTextSchema('A search', 200)),
+      q: v.optional(searchQuerySchema),
       cursor: v.optional(v.string()),
     }),
     output: contactPageSchema,

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import * as v from 'valibot';
-import { createTextSchema, timestampSchema } from '../fields/common';
+import { createTextSchema, emptySchema, timestampSchema } from '../fields/common';
 import { timeOfDaySchema } from '../fields/time-of-day';
 import { businessHoursSchema } from '../models/business-hours';
 import { itemKindSchema } from '../models/item';
@@ -88,7 +88,7 @@ export const hoursRoutes = {
     path: '/v1/business-hours',
     summary: 'Get the business hours, automatic replies and greetings',
     access: 'member',
-    input: v.object({}),
+    input: emptySchema,
     output: businessHoursSchema,
   },
   updateBusinessHours: {
@@ -115,7 +115,7 @@ export const hoursRoutes = {
     path: '/v1/busy-period',
     summary: 'End the current "On a job" period early',
     access: 'member',
-    input: v.object({}),
+    input: emptySchema,
     output: businessHoursSchema,
   },
   listWaitingCustomers: {
@@ -123,7 +123,7 @@ export const hoursRoutes = {
     path: '/v1/busy-period/waiting-customers',
     summary: 'List who called or texted during the last "On a job" period and still needs a reply',
     access: 'member',
-    input: v.object({}),
+    input: emptySchema,
     output: v.object({ customers: v.array(waitingCustomerSchema) }),
   },
   dismissWaitingCustomers: {
@@ -131,7 +131,7 @@ export const hoursRoutes = {
     path: '/v1/busy-period/waiting-customers',
     summary: 'Dismiss the list of an "On a job" period that has ended',
     access: 'member',
-    input: v.object({}),
+    input: emptySchema,
     output: businessHoursSchema,
   },
 } as const satisfies RouteTable;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createTextSchema, emptySchema, idSchema } from '../fields/common';
+import { emptySchema, idSchema, searchQuerySchema } from '../fields/common';
 import { contactSchema } from '../models/contact';
 import { conversationSchema, inboxFilterSchema } from '../models/conversation';
 import { itemSchema } from '../models/item';
@@ -33,7 +33,7 @@ export const inboxRoutes = {
     access: 'member',
     input: v.object({
       filter: v.optional(inboxFilterSchema, 'all'),
-      q: v.optional(createTextSchema('A search', 200)),
+      q: v.optional(searchQuerySchema),
       cursor: v.optional(v.string()),
     }),
     output: conversationPageSchema,

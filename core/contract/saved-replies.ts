@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createLineSchema, createTextSchema, idSchema } from '../fields/common';
+import { createLineSchema, createTextSchema, emptySchema, idSchema } from '../fields/common';
 import { LIMITS } from '../limits';
 import { savedReplySchema } from '../models/business';
 import type { RouteTable } from './route';
@@ -28,7 +28,7 @@ export const savedReplyRoutes = {
     path: '/v1/saved-replies',
     summary: 'List the saved replies in order',
     access: 'member',
-    input: v.object({}),
+    input: emptySchema,
     output: savedReplyListSchema,
   },
   putSavedReply: {

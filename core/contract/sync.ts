@@ -1,11 +1,14 @@
 import * as v from 'valibot';
 import { businessSchema } from '../models/business';
 import { contactSchema } from '../models/contact';
-import { conversationSchema } from '../models/conversation';
+import { conversationSchema, type InboxFilter } from '../models/conversation';
 import { itemSchema } from '../models/item';
 import type { RouteTable } from './route';
 
-/** A snapshot holds this many conversations of each main filter, and this many newest items. */
+/** "unread" and "needs_reply" are included so that the app's badges count old conversations too. */
+export const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snoozed'];
+
+/** A snapshot holds this many conversations of each of those filters, and this many newest items. */
 export const SNAPSHOT_CONVERSATION_COUNT = 100;
 export const SNAPSHOT_ITEM_COUNT = 500;
 

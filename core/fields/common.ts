@@ -49,6 +49,8 @@ export function createLineSchema(label: string, maxLength: number): v.GenericSch
   );
 }
 
+export const searchQuerySchema = createTextSchema('A search', 200);
+
 export const businessNameSchema = v.pipe(
   createLineSchema('A business name', 80),
   v.nonEmpty('Enter your business name.'),

@@ -12,7 +12,7 @@ export const attachmentSchema = v.object({
   image: v.nullable(v.object({ width: v.number(), height: v.number(), thumbnailId: v.string() })),
 });
 
-export const emailDetailsSchema = v.object({
+const emailDetailsSchema = v.object({
   fromName: v.nullable(v.string()),
   replyTo: v.nullable(v.string()),
   to: v.array(v.string()),

@@ -5,7 +5,7 @@ import type { Attachment } from '../models/item';
 const SMALLEST_PHOTO_BYTES = 150_000;
 
 export const TEXT_TOO_LARGE_MESSAGE = `A text can hold up to ${LIMITS.textAttachmentBytes / MEGABYTE} MB of files. Send them by email instead.`;
-export const EMAIL_TOO_LARGE_MESSAGE = `An email can hold up to ${LIMITS.emailAttachmentBytes / MEGABYTE} MB of files.`;
+const EMAIL_TOO_LARGE_MESSAGE = `An email can hold up to ${LIMITS.emailAttachmentBytes / MEGABYTE} MB of files.`;
 
 type SizedFile = Pick<Attachment, 'size' | 'image'>;
 

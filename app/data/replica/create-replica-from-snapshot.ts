@@ -1,7 +1,11 @@
-import { SNAPSHOT_CONVERSATION_COUNT, type Changes } from '@inbox/core/contract/sync';
+import {
+  SNAPSHOT_CONVERSATION_COUNT,
+  SNAPSHOT_FILTERS,
+  type Changes,
+} from '@inbox/core/contract/sync';
 import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
 import { getPrefixCoverage, sortNewestFirst } from './coverage';
-import { createEmptyReplica, SNAPSHOT_FILTERS, type Replica } from './replica-state';
+import { createEmptyReplica, type Replica } from './replica-state';
 import { storeRows } from './store-rows';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';

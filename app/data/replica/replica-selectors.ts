@@ -1,6 +1,7 @@
 import type { Contact } from '@inbox/core/models/contact';
 import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
 import type { Item } from '@inbox/core/models/item';
+import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
 import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
 import { createSelector } from '@reduxjs/toolkit';
 import type { AppState } from '../create-store';
@@ -34,9 +35,7 @@ export const selectContactsByAddress = createSelector(
   (contacts): Map<string, Contact> => {
     const contactsByAddress = new Map<string, Contact>();
     for (const contact of Object.values(contacts)) {
-      for (const address of [...contact.phones, ...contact.emails]) {
-        contactsByAddress.set(address, contact);
-      }
+      for (const address of listContactAddresses(contact)) contactsByAddress.set(address, contact);
     }
     return contactsByAddress;
   },

@@ -28,9 +28,6 @@ export const replicaSchema = v.object({
 
 export type Replica = v.InferOutput<typeof replicaSchema>;
 
-/** The lists of which a snapshot, and so the saved cache, holds the newest conversations. */
-export const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snoozed'];
-
 export function createEmptyReplica(generation = 0): Replica {
   return {
     cursor: null,

@@ -1,4 +1,8 @@
-import { SNAPSHOT_CONVERSATION_COUNT, SNAPSHOT_ITEM_COUNT } from '@inbox/core/contract/sync';
+import {
+  SNAPSHOT_CONVERSATION_COUNT,
+  SNAPSHOT_FILTERS,
+  SNAPSHOT_ITEM_COUNT,
+} from '@inbox/core/contract/sync';
 import { PAGE_SIZE } from '@inbox/core/limits';
 import type { Item } from '@inbox/core/models/item';
 import { matchesInboxFilter } from '@inbox/core/rules/inbox-filters';
@@ -9,12 +13,7 @@ import {
   listConversationsNewestFirst,
   sortNewestFirst,
 } from './coverage';
-import {
-  createEmptyReplica,
-  getListCoverage,
-  SNAPSHOT_FILTERS,
-  type Replica,
-} from './replica-state';
+import { createEmptyReplica, getListCoverage, type Replica } from './replica-state';
 
 const MAX_TOTAL_TEXT_LENGTH = 1_000_000;
 

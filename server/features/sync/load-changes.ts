@@ -1,9 +1,10 @@
 import {
   SNAPSHOT_CONVERSATION_COUNT,
+  SNAPSHOT_FILTERS,
   SNAPSHOT_ITEM_COUNT,
   type Changes,
 } from '@inbox/core/contract/sync';
-import type { Conversation, InboxFilter } from '@inbox/core/models/conversation';
+import type { Conversation } from '@inbox/core/models/conversation';
 import type { Database, DatabasePool, Row } from '../../platform/db/database';
 import { findContacts } from '../contacts/contact-store';
 import { CONVERSATION_COLUMNS } from '../inbox/conversation-store';
@@ -13,9 +14,6 @@ import { getWorkspace } from '../workspaces/workspaces';
 import { findChangedRows } from './find-changed-rows';
 import { getHistoryId } from './get-history-id';
 import { loadBusiness } from './load-business';
-
-// "unread" and "needs_reply" are included so that the app's badges count old conversations too.
-const SNAPSHOT_FILTERS: InboxFilter[] = ['all', 'unread', 'needs_reply', 'snoozed'];
 
 async function loadSnapshot(
   tx: Database,
