@@ -17,6 +17,9 @@ export function getSearchExcerpt(item: Item, queryToken: string): string {
   const words = getItemText(item).split(/\s+/);
   const matchIndex = words.findIndex((word) => matchesQueryToken(word, queryToken));
   const startIndex = Math.max(0, matchIndex - LEADING_WORD_COUNT);
-  const excerpt = words.slice(startIndex, startIndex + SNIPPET_LENGTH).join(' ');
+  const excerpt = words
+    .slice(startIndex, startIndex + SNIPPET_LENGTH)
+    .join(' ')
+    .slice(0, SNIPPET_LENGTH);
   return toSingleLine(startIndex > 0 ? `…${excerpt}` : excerpt, SNIPPET_LENGTH);
 }
