@@ -39,7 +39,7 @@ export interface RootRoutes {
   Conversation: ConversationTarget;
   NewMessage: undefined;
   Contacts: undefined;
-  Contact: { contactId?: string; phone?: string; email?: string };
+  Contact: { contactId: string };
   Blocked: undefined;
   BusinessDetails: undefined;
   DisplayName: undefined;

@@ -29,7 +29,7 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
             icon="add"
             iconSize={28}
             label="Add contact"
-            onPress={() => navigation.navigate('Contact', {})}
+            onPress={() => navigation.navigate('NewContact', {})}
           />
         ),
     });
@@ -37,7 +37,7 @@ export function ContactsScreen({ navigation }: RootScreenProps<'Contacts'>): Rea
 
   const addAction = {
     label: 'Add your first contact',
-    onPress: () => navigation.navigate('Contact', {}),
+    onPress: () => navigation.navigate('NewContact', {}),
   };
   const emptyState = query ? (
     <EmptyState

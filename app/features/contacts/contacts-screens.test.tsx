@@ -63,7 +63,7 @@ describe('the list', () => {
 
 describe('a new contact', () => {
   beforeEach(async () => {
-    await renderScreen(backend, 'Contact', { phone: CUSTOMER_PHONE });
+    await renderScreen(backend, 'NewContact', { phone: CUSTOMER_PHONE });
     await fillField('Name', 'Ana Cruz');
     await pressButton('Add another phone');
   });
@@ -100,9 +100,11 @@ describe('adding an address that another contact holds', () => {
     await pressButton('Save');
   });
 
-  test('merges after a confirmation', async () => {
+  test('offers a merge with that contact', async () => {
     expect((await findAlert()).title).toBe('Merge with Sam Lee?');
+  });
 
+  test('merges after a confirmation', async () => {
     await pressAlertButton('Merge');
 
     await findTab('Inbox');

@@ -39,8 +39,9 @@ export function ConversationView({
   );
 
   const openContact = useLatestCallback(() => {
-    const newContact = { phone: customer?.phones[0], email: customer?.emails[0] };
-    navigation.navigate('Contact', contact ? { contactId: contact.id } : newContact);
+    if (contact) navigation.navigate('Contact', { contactId: contact.id });
+    else
+      navigation.navigate('NewContact', { phone: customer?.phones[0], email: customer?.emails[0] });
   });
   const editContact = useLatestCallback(() => {
     if (contact) navigation.navigate('EditContact', { contactId: contact.id });
