@@ -107,7 +107,7 @@ describe('DeleteAccountScreen', () => {
       );
     });
 
-    test('returns to the sign-in screen', async () => {
+    test('returns to the welcome screen', async () => {
       renderApp(backend);
       await openTab('Settings');
       await pressButton('Delete account');

@@ -7,11 +7,11 @@ export function BusinessPlanCard(): ReactNode {
   return (
     <Card>
       <Text role="heading" variant="headline">
-        Email on your own domain
+        Part of the Business plan
       </Text>
       <Text variant="callout" color="secondaryText">
-        Your own domain and extra addresses, like hello@ or support@, are part of the Business plan.
-        Manage your plan on the web.
+        Your own domain and extra addresses, like hello@ or support@, are locked on Solo. Manage
+        your plan on the web.
       </Text>
       <Button
         label="Manage on the web"

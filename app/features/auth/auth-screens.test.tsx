@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Linking } from 'react-native';
 import { renderApp, startBackend } from '../../../test/app/render-app';
 import { fillField, findTab, pressButton } from '../../../test/app/user-actions';
@@ -14,19 +14,41 @@ beforeEach(async () => {
 
 const renderSignedOutApp = () => renderApp(backend, { platform: createFakePlatform() });
 
-async function submitSignIn(email: string) {
+async function fillSignIn(email: string) {
   await pressButton('Sign in');
   await fillField('Email', email);
   await fillField('Password', PASSWORD);
+}
+
+async function submitSignIn(email: string) {
+  await fillSignIn(email);
   await pressButton('Sign in');
 }
 
 describe('sign in', () => {
   test('opens the inbox', async () => {
     renderSignedOutApp();
-    await submitSignIn(' Rosa@Example.com ');
+    await submitSignIn('rosa@example.com');
 
     expect(await findTab('Inbox')).toBeOnTheScreen();
+  });
+
+  test('sends one request when the return key is pressed twice', async () => {
+    renderSignedOutApp();
+    await fillSignIn('rosa@example.com');
+    const passwordField = screen.getByLabelText('Password');
+    await act(async () => fireEvent(passwordField, 'submitEditing'));
+    await act(async () => fireEvent(passwordField, 'submitEditing'));
+
+    await findTab('Inbox');
+    expect(backend.listRequests('signIn')).toHaveLength(1);
+  });
+
+  test('ignores capitals and surrounding spaces in the email', async () => {
+    renderSignedOutApp();
+    await submitSignIn(' Rosa@Example.com ');
+
+    await findTab('Inbox');
     expect(backend.listRequests('signIn')).toEqual([
       { email: 'rosa@example.com', password: PASSWORD },
     ]);

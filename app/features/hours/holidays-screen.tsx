@@ -10,7 +10,6 @@ import {
   IconButton,
   ListRow,
   ListSection,
-  MAX_BAR_FONT_SCALE,
   spacing,
   Text,
 } from '../../ui';
@@ -48,11 +47,9 @@ export function HolidaysScreen(): ReactNode {
                 isDisabled={!editor.isEditable}
                 onChange={(changedDate) => changeDate(index, changedDate)}
               />
+              <Text color="secondaryText">{formatWeekday(date)}</Text>
               <FieldMessage error={errors?.[index]?.message} />
             </View>
-            <Text color="secondaryText" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {formatWeekday(date)}
-            </Text>
             {editor.isEditable && (
               <IconButton
                 icon="remove-circle-outline"
@@ -86,5 +83,11 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingStart: spacing.lg,
   },
-  field: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
 });

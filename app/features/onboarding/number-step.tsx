@@ -42,13 +42,13 @@ export function NumberStep({ draft, updateDraft }: StepProps): ReactNode {
     { skip: !canSearch, refetchOnMountOrArgChange: true },
   );
   const numbers = result?.numbers.map(({ e164 }) => e164) ?? [];
-  const hasResult = result !== undefined;
+  const hasResponse = result !== undefined || error !== undefined;
   const hasNumbers = numbers.length > 0;
 
-  // The number pad has no key that closes it, and would cover the result.
+  // The number pad has no key that closes it, and would cover the response.
   useEffect(() => {
-    if (hasResult) Keyboard.dismiss();
-  }, [hasResult]);
+    if (hasResponse) Keyboard.dismiss();
+  }, [hasResponse]);
 
   async function reserveSelectedNumber(): Promise<void> {
     try {

@@ -46,7 +46,7 @@ export function TimeZoneStep({ draft, updateDraft }: StepProps): ReactNode {
     >
       <EntryHeading
         title="Does this look right?"
-        message="Check your details, and you’re ready for customers."
+        message="Your free trial starts when you open your inbox. No card is needed."
       />
       <ListSection isOutlined>
         <ListRow

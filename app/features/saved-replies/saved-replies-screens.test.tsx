@@ -90,17 +90,26 @@ describe('reordering without a gesture', () => {
   });
 });
 
-test('the picker searches and picks without a connection', async () => {
+describe('the picker, without a connection,', () => {
   const onPick = jest.fn();
-  await renderComponent(
-    backend,
-    <SavedReplyPicker isVisible onPick={onPick} onClose={jest.fn()} />,
-  );
-  backend.setReachable(false);
 
-  await fillField('Search saved replies', 'CAFE');
-  await pressButton(/^Prices/);
+  beforeEach(async () => {
+    await renderComponent(
+      backend,
+      <SavedReplyPicker isVisible onPick={onPick} onClose={jest.fn()} />,
+    );
+    backend.setReachable(false);
+  });
 
-  expect(listTitles()).toEqual(['Prices']);
-  expect(onPick).toHaveBeenCalledWith('A café visit is $85.');
+  test('searches without regard to case or accents', async () => {
+    await fillField('Search saved replies', 'CAFE');
+
+    expect(listTitles()).toEqual(['Prices']);
+  });
+
+  test('reports the body of the picked reply', async () => {
+    await pressButton(/^Prices/);
+
+    expect(onPick).toHaveBeenCalledWith('A café visit is $85.');
+  });
 });
