@@ -3,13 +3,15 @@ import type { Conversation } from '@inbox/core/models/conversation';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConversation, useIsReadOnly } from '../../data';
-import { Badge, Banner, Separator, spacing } from '../../ui';
+import { Badge, Banner, MAX_BAR_FONT_SCALE, Separator, spacing } from '../../ui';
 import { SamePersonBanner } from '../contacts/same-person-banner';
 import { useSetBlocked } from '../contacts/use-set-blocked';
 import { formatFutureTime } from '../inbox/format-times';
 import { OfflineBanner } from '../inbox/offline-banner';
 import { useCurrentTime } from '../inbox/use-current-time';
 import { useActiveMembers } from './team-hooks';
+
+const BADGE_PROPS = { maxFontScale: MAX_BAR_FONT_SCALE };
 
 function StatusBadges({ conversation }: { conversation: Conversation }): ReactNode {
   const { isUrgent, assigneeId, snoozedUntil } = conversation;
@@ -19,10 +21,10 @@ function StatusBadges({ conversation }: { conversation: Conversation }): ReactNo
   return (
     <>
       <View style={styles.badges}>
-        {isUrgent && <Badge tone="danger" label="Urgent" />}
-        {assignee && <Badge tone="neutral" label={`Assigned to ${assignee.displayName}`} />}
+        {isUrgent && <Badge {...BADGE_PROPS} tone="danger" label="Urgent" />}
+        {assignee && <Badge {...BADGE_PROPS} label={`Assigned to ${assignee.displayName}`} />}
         {snoozedUntil !== null && (
-          <Badge tone="neutral" label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
+          <Badge {...BADGE_PROPS} label={`Snoozed until ${formatFutureTime(snoozedUntil, now)}`} />
         )}
       </View>
       <Separator />

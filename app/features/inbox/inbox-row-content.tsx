@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   lines: {
     justifyContent: 'center',
     minHeight: ROW_HEIGHT,
-    paddingVertical: spacing.sm,
+    paddingVertical: 6,
     paddingEnd: spacing.lg,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,
