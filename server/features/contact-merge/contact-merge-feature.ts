@@ -25,14 +25,14 @@ async function saveWithMerge(
   const editedContact = id ? await getContact(tx, workspace.id, id) : undefined;
   const otherContacts: Contact[] = [];
   for (const otherId of new Set(otherContactIds)) {
-    otherContacts.push(await getContact(tx, workspace.id, otherId));
+    if (otherId !== id) otherContacts.push(await getContact(tx, workspace.id, otherId));
   }
 
-  let survivor = editedContact ?? otherContacts[0];
-  if (!survivor) throw createNotFoundError('contact');
+  let survivor = editedContact;
   for (const other of otherContacts) {
-    if (other.id !== survivor.id) survivor = await mergeContacts(write, survivor, other);
+    survivor = survivor ? await mergeContacts(write, survivor, other) : other;
   }
+  if (!survivor) throw createNotFoundError('contact');
   const editedDetails = { ...editedContact, ...details };
   return updateContact(write, survivor, combineDetails([editedDetails, ...otherContacts]));
 }

@@ -53,13 +53,13 @@ function listNumberCandidates(digitRun: string): string[] {
   return candidates;
 }
 
-function findPhoneNumbers(text: string): string[] {
+function findPhoneCandidates(text: string): string[] {
   const digitRuns = replaceNumberWords(text).match(DIGIT_RUN) ?? [];
   return digitRuns.flatMap(listNumberCandidates);
 }
 
 /** Also finds spoken addresses, such as "jo at example dot com". */
-function findEmailAddresses(text: string): string[] {
+function findEmailCandidates(text: string): string[] {
   const textWithSymbols = text.replaceAll(' dot ', '.').replace(SPOKEN_AT_SIGN, '@');
   return [text, textWithSymbols].flatMap((variant) => variant.match(EMAIL_ADDRESS) ?? []);
 }
@@ -74,5 +74,5 @@ export function findMentionedAddresses(text: string): string[] {
       ? [text.slice(0, SCANNED_EDGE_LENGTH), text.slice(-SCANNED_EDGE_LENGTH)]
       : [text];
   const scannedText = edges.join('\n').toLowerCase();
-  return [...new Set([...findPhoneNumbers(scannedText), ...findEmailAddresses(scannedText)])];
+  return [...new Set([...findPhoneCandidates(scannedText), ...findEmailCandidates(scannedText)])];
 }

@@ -5,6 +5,7 @@ import {
   type TestBusiness,
 } from '../../../test/support/test-business';
 import { CLOSED_WEEK } from '../../../test/support/test-hours';
+import { insertInboundItems } from '../../../test/support/test-items';
 import { setUpTestServer } from '../../../test/support/test-server';
 
 const server = setUpTestServer();
@@ -14,21 +15,21 @@ beforeEach(async () => {
   business = await server.createBusiness();
 });
 
-const receiveSourceText = (body: string) =>
+const receiveSecondaryText = (body: string) =>
   business.receiveText(body, { from: OTHER_CUSTOMER_PHONE });
 
-/** Merges the contact of OTHER_CUSTOMER_PHONE (the source) into that of CUSTOMER_PHONE. */
+/** Merges the contact of CUSTOMER_PHONE (the primary) with that of OTHER_CUSTOMER_PHONE. */
 async function mergeCustomers() {
   const { api } = business;
-  const target = await api.createContact({ phones: [CUSTOMER_PHONE] });
-  const source = await api.createContact({ phones: [OTHER_CUSTOMER_PHONE] });
-  const contact = await api.mergeContacts({ id: target.id, otherContactIds: [source.id] });
-  return { contact, source };
+  const primary = await api.createContact({ phones: [CUSTOMER_PHONE] });
+  const secondary = await api.createContact({ phones: [OTHER_CUSTOMER_PHONE] });
+  const contact = await api.mergeContacts({ id: primary.id, otherContactIds: [secondary.id] });
+  return { contact, secondary };
 }
 
 test('joins the timelines in order of arrival', async () => {
   await business.receiveText('first');
-  await receiveSourceText('second');
+  await receiveSecondaryText('second');
   await business.receiveText('third');
 
   await mergeCustomers();
@@ -39,7 +40,7 @@ test('joins the timelines in order of arrival', async () => {
 
 test('leaves one conversation with the combined summary', async () => {
   await business.receiveText('older', { received_at: '2026-10-01T10:00:00Z' });
-  await receiveSourceText('newer');
+  await receiveSecondaryText('newer');
 
   const { contact } = await mergeCustomers();
 
@@ -49,12 +50,13 @@ test('leaves one conversation with the combined summary', async () => {
 });
 
 test('publishes tombstones that name the survivor, and the moved items', async () => {
-  await receiveSourceText('Hello');
+  await business.receiveText('Hi');
+  await receiveSecondaryText('Hello');
 
-  const { contact, source } = await mergeCustomers();
+  const { contact, secondary } = await mergeCustomers();
 
-  const changes = await business.api.getChanges({ since: source.sequence });
-  const tombstone = { id: source.id, replacedById: contact.id };
+  const changes = await business.api.getChanges({ since: secondary.sequence });
+  const tombstone = { id: secondary.id, replacedById: contact.id };
   expect(changes).toMatchObject({
     tombstones: [tombstone, tombstone],
     conversations: [{ id: contact.id, snippet: 'Hello' }],
@@ -62,23 +64,59 @@ test('publishes tombstones that name the survivor, and the moved items', async (
   });
 });
 
+test('rewrites only the items of the shorter timeline', async () => {
+  await business.receiveText('short');
+  await receiveSecondaryText('long 1');
+  await receiveSecondaryText('long 2');
+
+  const { secondary } = await mergeCustomers();
+
+  const { items } = await business.api.getChanges({ since: secondary.sequence });
+  expect(items).toMatchObject([{ body: 'short', conversationId: secondary.id }]);
+});
+
+test('keeps the edited contact’s name when the other has the longer timeline', async () => {
+  const { api } = business;
+  const edited = await api.createContact({ name: 'Jo Park', phones: [CUSTOMER_PHONE] });
+  const other = await api.createContact({ name: 'Jo (work)', phones: [OTHER_CUSTOMER_PHONE] });
+  await receiveSecondaryText('Hello');
+
+  const contact = await api.mergeContacts({ id: edited.id, otherContactIds: [other.id] });
+
+  expect(contact).toMatchObject({ id: other.id, name: 'Jo Park' });
+});
+
+test('joins three contacts, whichever has the longest timeline', async () => {
+  await insertInboundItems(server, business, [
+    { fromAddr: CUSTOMER_PHONE },
+    { fromAddr: OTHER_CUSTOMER_PHONE },
+    { fromAddr: OTHER_CUSTOMER_PHONE },
+    { fromAddr: 'jo@example.com' },
+  ]);
+  const contactIds = (await business.api.listConversations()).conversations.map(({ id }) => id);
+
+  await business.api.mergeContacts({ id: contactIds[0], otherContactIds: contactIds });
+
+  expect(await business.listNewestItems()).toHaveLength(4);
+});
+
 test('a later text from the merged number joins the conversation', async () => {
   const { contact } = await mergeCustomers();
 
-  await receiveSourceText('Hello');
+  await receiveSecondaryText('Hello');
 
   expect(await business.getNewestConversation()).toMatchObject({ id: contact.id });
 });
 
-test('keeps the source’s opt-out', async () => {
-  await receiveSourceText('STOP');
+test('keeps the secondary’s opt-out', async () => {
+  await receiveSecondaryText('STOP');
 
   const { contact } = await mergeCustomers();
 
   expect(contact.optedOutPhones).toEqual([OTHER_CUSTOMER_PHONE]);
 });
 
-test('keeps the source’s block', async () => {
+test('keeps the secondary’s block', async () => {
   await business.receiveText('Hello');
   await business.api.blockAddress({ address: OTHER_CUSTOMER_PHONE });
 
@@ -88,9 +126,9 @@ test('keeps the source’s block', async () => {
   expect(conversations).toMatchObject([{ id: contact.id }]);
 });
 
-test('keeps the source’s auto-reply slot', async () => {
+test('keeps the secondary’s auto-reply slot', async () => {
   await business.api.updateBusinessHours({ days: CLOSED_WEEK });
-  await receiveSourceText('Hello');
+  await receiveSecondaryText('Hello');
   await mergeCustomers();
 
   await business.receiveText('Hello again');
@@ -99,7 +137,7 @@ test('keeps the source’s auto-reply slot', async () => {
 });
 
 test('a snoozed conversation does not hide the one merged into it', async () => {
-  await receiveSourceText('Needs a reply');
+  await receiveSecondaryText('Needs a reply');
   await business.receiveText('Snoozed');
   const { id } = await business.getNewestConversation();
   await business.api.updateConversation({ id, snoozedUntil: '2099-01-01T00:00:00Z' });
@@ -170,7 +208,7 @@ test('"No caller ID" cannot be merged', async () => {
   await expect(request).rejects.toMatchObject({ code: 'withheld_contact' });
 });
 
-// A merge deletes the source contact, which would cascade to the rows of any table that it skips.
+// A merge deletes the secondary contact, which would cascade to the rows of any table that it skips.
 test('only the tables that mergeContacts moves refer to a contact or a conversation', async () => {
   const { rows } = await sql<{ name: string }>`
     select distinct conrelid::regclass::text as name from pg_constraint

@@ -7,7 +7,7 @@ import { copySlots } from '../auto-replies/reply-slots';
 import { assertContactEditable, updateContact } from '../contacts/edit-contact';
 import { findConversation, saveConversation } from '../inbox/conversation-store';
 import { insertDismissedAddresses, listDismissedAddresses } from './dismissed-suggestions';
-import { mergeConversationRows } from './merge-conversation-rows';
+import { mergeTimelines } from './merge-timelines';
 
 /** Keeps the first name, and every note and address. */
 export function combineDetails(contacts: ContactDetails[]): ContactDetails {
@@ -18,25 +18,6 @@ export function combineDetails(contacts: ContactDetails[]): ContactDetails {
     phones: contacts.flatMap((contact) => contact.phones ?? []),
     emails: contacts.flatMap((contact) => contact.emails ?? []),
   };
-}
-
-async function moveTimeline(
-  write: WorkspaceWrite,
-  targetId: string,
-  sourceId: string,
-): Promise<void> {
-  const { tx, workspace, sequence } = write;
-  const source = await findConversation(tx, workspace.id, sourceId);
-  if (!source) return;
-  const target = await findConversation(tx, workspace.id, targetId);
-  const summary = target ? mergeConversationRows(target, source) : source;
-  await saveConversation(write, { ...summary, id: targetId, contactId: targetId });
-  await tx
-    .updateTable('items')
-    .set({ conversationId: targetId, sequence })
-    .where('conversationId', '=', sourceId)
-    .execute();
-  await insertTombstone(write, { entity: 'conversation', id: sourceId, replacedById: targetId });
 }
 
 /** Updates the conversation fields that depend on the addresses of the merged `contact`. */
@@ -53,28 +34,33 @@ async function reconcileConversation(write: WorkspaceWrite, contact: Contact): P
   });
 }
 
-/** Moves everything that belongs to `source` to `target`, and deletes `source`. */
+/**
+ * Joins two contacts. `primary` wins where their details conflict, but the result may have the ID
+ * of either.
+ */
 export async function mergeContacts(
   write: WorkspaceWrite,
-  target: Contact,
-  source: Contact,
+  primary: Contact,
+  secondary: Contact,
 ): Promise<Contact> {
   const { tx } = write;
-  assertContactEditable(source);
+  assertContactEditable(primary);
+  assertContactEditable(secondary);
   // The result must stay within a contact's limits, or it could not be edited afterwards.
-  const details = parseInput(contactDetailsSchema, combineDetails([target, source]));
+  const details = parseInput(contactDetailsSchema, combineDetails([primary, secondary]));
 
-  await moveTimeline(write, target.id, source.id);
-  await copySlots(tx, target.id, source.id);
-  await insertDismissedAddresses(tx, target.id, await listDismissedAddresses(tx, source.id));
-  await tx.deleteFrom('contacts').where('id', '=', source.id).execute();
-  await insertTombstone(write, { entity: 'contact', id: source.id, replacedById: target.id });
+  const { survivorId, absorbedId } = await mergeTimelines(write, primary.id, secondary.id);
+  await copySlots(tx, survivorId, absorbedId);
+  await insertDismissedAddresses(tx, survivorId, await listDismissedAddresses(tx, absorbedId));
+  await tx.deleteFrom('contacts').where('id', '=', absorbedId).execute();
+  await insertTombstone(write, { entity: 'contact', id: absorbedId, replacedById: survivorId });
 
   const combinedContact: Contact = {
-    ...target,
+    ...primary,
     ...details,
-    optedOutPhones: [...target.optedOutPhones, ...source.optedOutPhones],
-    blockedAddresses: [...target.blockedAddresses, ...source.blockedAddresses],
+    id: survivorId,
+    optedOutPhones: [...primary.optedOutPhones, ...secondary.optedOutPhones],
+    blockedAddresses: [...primary.blockedAddresses, ...secondary.blockedAddresses],
   };
   const contact = await updateContact(write, combinedContact, details);
   await reconcileConversation(write, contact);
