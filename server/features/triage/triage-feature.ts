@@ -6,44 +6,17 @@ import type { ServerContext } from '../../platform/context';
 import type { Feature } from '../../platform/feature';
 import { createFieldError } from '../../platform/http/api-error';
 import { bindRoutes } from '../../platform/http/bind-routes';
-import { bindJob, defineJob, enqueueJob } from '../../platform/jobs/jobs';
+import { bindJob, enqueueJob } from '../../platform/jobs/jobs';
 import { writeAsMember } from '../../platform/member-write';
 import type { Lane } from '../../platform/socket/lane';
 import { writeWorkspace, type WorkspaceWrite } from '../../platform/workspace-write';
 import { getContact } from '../contacts/contact-store';
 import { findRepeatedItem } from '../inbox/accept-send';
 import { getConversation, saveConversation } from '../inbox/conversation-store';
-import { FILTER_PREDICATES } from '../inbox/filter-predicates';
 import { insertItem } from '../inbox/item-store';
 import { listMembers } from '../team/members';
 import { sendAssignmentAlert } from './assignment-alert';
-
-// Keyed by workspace and time, not by conversation, so that it still applies after a merge.
-const endSnoozesJob = defineJob({
-  name: 'end-snoozes',
-  pool: 'deadlines',
-  payloadSchema: v.object({ workspaceId: v.string(), dueAt: v.string() }),
-});
-
-async function endSnoozes(
-  { tx, workspace, sequence }: WorkspaceWrite,
-  dueAt: string,
-): Promise<void> {
-  // The conversation returns unread and at the top, where the reminder will be seen.
-  await tx
-    .updateTable('conversations')
-    .set((eb) => ({
-      sequence,
-      snoozedUntil: null,
-      unreadSequence: sequence,
-      unreadCount: eb.fn('greatest', ['unreadCount', eb.lit(1)]),
-      lastActivityAt: eb.fn('greatest', ['lastActivityAt', 'snoozedUntil']),
-    }))
-    .where('workspaceId', '=', workspace.id)
-    .where(FILTER_PREDICATES.snoozed)
-    .where('snoozedUntil', '<=', dueAt)
-    .execute();
-}
+import { endSnoozes, endSnoozesJob } from './end-snoozes';
 
 async function updateConversation(
   write: WorkspaceWrite,
@@ -61,7 +34,12 @@ async function updateConversation(
     const dueAt = changes.snoozedUntil;
     await enqueueJob(tx, endSnoozesJob, { workspaceId: workspace.id, dueAt }, { runAt: dueAt });
   }
-  return saveConversation(write, { ...conversation, ...changes });
+  return saveConversation(write, {
+    ...conversation,
+    ...changes,
+    // endSnoozes skips a blocked conversation, so its snooze would never end.
+    ...(conversation.isBlocked && { snoozedUntil: null }),
+  });
 }
 
 function relayTypingEvents(lane: Lane): void {

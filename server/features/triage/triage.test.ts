@@ -7,7 +7,9 @@ import { setUpTestServer } from '../../../test/support/test-server';
 import { addTeammate } from '../../../test/support/test-teammate';
 import { waitUntil } from '../../../test/support/wait-until';
 import { enqueueJob } from '../../platform/jobs/jobs';
+import { writeWorkspace } from '../../platform/workspace-write';
 import { releaseScheduledItemJob } from '../inbox/send-queue';
+import { endSnoozes } from './end-snoozes';
 
 const FIRST_TEXT_TIME = '2026-10-02T17:04:11.000Z';
 const FAR_FUTURE = '2999-01-01T00:00:00.000Z';
@@ -142,6 +144,15 @@ describe('a snoozed conversation', () => {
     await waitUntil(async () => expect(await listConversations('unread')).toMatchObject([{ id }]));
   });
 
+  test('stays snoozed when an earlier snooze comes due', async () => {
+    const { workspaceId } = business;
+    await business.api.updateConversation({ id, snoozedUntil: FAR_FUTURE });
+
+    await writeWorkspace(server.context, workspaceId, (write) => endSnoozes(write, FIRST_TEXT_TIME));
+
+    expect(await listConversations('snoozed')).toMatchObject([{ id }]);
+  });
+
   test('returns when the customer writes again', async () => {
     await business.api.updateConversation({ id, snoozedUntil: FAR_FUTURE });
 
@@ -149,6 +160,15 @@ describe('a snoozed conversation', () => {
 
     expect(await listConversations('all')).toMatchObject([{ id }]);
   });
+});
+
+test('a snooze that arrives after a block does not outlast the block', async () => {
+  await business.api.setContactBlocked({ id, isBlocked: true });
+  await business.api.updateConversation({ id, snoozedUntil: FAR_FUTURE });
+
+  await business.api.setContactBlocked({ id, isBlocked: false });
+
+  expect(await listConversations('all')).toMatchObject([{ id }]);
 });
 
 test('a conversation cannot be assigned to a member of another business', async () => {
