@@ -4,6 +4,7 @@ import { appProjects } from './test/app/jest-projects.mjs';
 const ESM_ONLY_PACKAGES = [
   '@borewit',
   '@tokenizer',
+  'client-zip',
   'dom-serializer',
   'domelementtype',
   'domhandler',

@@ -6,7 +6,7 @@ const MAX_NAME_CODE_POINTS = 48;
 
 export interface ArchivedFile {
   path: string;
-  /** Null for the .eml file of an email, which the email feature produces. */
+  /** Null for an outbound email, which has no stored file and is composed again. */
   fileId: string | null;
 }
 
@@ -21,7 +21,9 @@ export function listArchivedFiles(item: ExportedItem): ArchivedFile[] {
   const { kind, recordingUrl, recordingName, attachments } = item;
   const prefix = `${item.localTime.toFormat('yyyy-MM-dd')}_${item.id}`;
   const files: ArchivedFile[] = [];
-  if (kind === 'email') files.push({ path: `emails/${prefix}.eml`, fileId: null });
+  if (kind === 'email') {
+    files.push({ path: `emails/${prefix}.eml`, fileId: item.email?.rawFileId ?? null });
+  }
   if (recordingUrl && recordingName) {
     const path = `voicemails/${prefix}_${toSafeFileName(recordingName)}`;
     files.push({ path, fileId: getFileId(recordingUrl) });

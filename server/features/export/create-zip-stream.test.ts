@@ -5,8 +5,6 @@ import { readZip } from '../../../test/support/read-zip';
 import { waitUntil } from '../../../test/support/wait-until';
 import { createZipStream } from './create-zip-stream';
 
-const BATCH_SIZE = 20;
-
 /** Generates `entryCount` entries on demand, and records how far it has been read. */
 function createEntrySource(entryCount: number, getContent: (index: number) => Buffer | string) {
   const progress = { startedCount: 0, isClosed: false };
@@ -14,21 +12,16 @@ function createEntrySource(entryCount: number, getContent: (index: number) => Bu
     progress.startedCount += 1;
     yield getContent(index);
   }
-  async function* generateEntryBatches() {
+  async function* generateEntries() {
     try {
-      for (let start = 0; start < entryCount; start += BATCH_SIZE) {
-        yield Array.from({ length: Math.min(BATCH_SIZE, entryCount - start) }, (_, offset) => ({
-          path: `${start + offset}.bin`,
-          modifiedAt: new Date(),
-          shouldCompress: false,
-          content: generateContent(start + offset),
-        }));
+      for (let index = 0; index < entryCount; index += 1) {
+        yield { name: `${index}.bin`, lastModified: new Date(), input: generateContent(index) };
       }
     } finally {
       progress.isClosed = true;
     }
   }
-  return { progress, entries: generateEntryBatches() };
+  return { progress, entries: generateEntries() };
 }
 
 test('writes every entry, empty ones included', async () => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MEGABYTE } from '@inbox/core/limits';
 import PostalMime from 'postal-mime';
 import { readZip } from '../../../test/support/read-zip';
 import { CUSTOMER_PHONE, type TestBusiness } from '../../../test/support/test-business';
@@ -72,6 +73,19 @@ describe('with more rows than one batch', () => {
   });
 });
 
+test('contacts.vcf omits a deleted contact', async () => {
+  await business.receiveText('Hello');
+  await business.api.deleteContact(await business.getNewestConversation());
+
+  expect(await downloadFiles('contacts.vcf')).toMatchObject([{ text: '' }]);
+});
+
+test('contacts.vcf omits "No caller ID"', async () => {
+  await business.receiveText('Hello', { from: 'anonymous' });
+
+  expect(await downloadFiles('contacts.vcf')).toMatchObject([{ text: '' }]);
+});
+
 test('exports attachments with equal names as separate files', async () => {
   const attachments = [
     await uploadFile('quote.txt', 'First'),
@@ -83,6 +97,15 @@ test('exports attachments with equal names as separate files', async () => {
     { path: expect.stringMatching(/_1_quote\.txt$/), text: 'First' },
     { path: expect.stringMatching(/_2_quote\.txt$/), text: 'Second' },
   ]);
+});
+
+test('exports an attachment that is read in several chunks', async () => {
+  const text = 'abc'.repeat(MEGABYTE);
+  await insertInboundItems(server, business, [{ attachments: [await uploadFile('log.txt', text)] }]);
+
+  const [attachment] = await downloadFiles('attachments/');
+
+  expect(attachment!.text).toBe(text);
 });
 
 test('exports a recording under the path that its history record gives', async () => {

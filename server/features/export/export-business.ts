@@ -1,53 +1,39 @@
 import type { Readable } from 'node:stream';
 import type { Workspace } from '@inbox/core/models/business';
+import { isWithheldCaller } from '@inbox/core/rules/contact-names';
 import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import { streamFile } from '../../platform/files/file-store';
-import { streamEmailFile } from '../email/stream-email-file';
 import { getWorkspace } from '../workspaces/workspaces';
-import { listArchivedFiles, toSafeFileName } from './archive-paths';
+import { toSafeFileName } from './archive-paths';
 import { createZipStream, type ZipEntry } from './create-zip-stream';
 import { formatVcard } from './format-vcard';
 import { generateHistoryCsv } from './history-csv';
-import { readContactBatches, readItemBatches, type ExportedItem } from './read-batches';
+import { listFileEntries } from './list-file-entries';
+import { readContactBatches, readItemBatches } from './read-batches';
 
-const hasFiles = sql<boolean>`(kind = 'email' or recording_url is not null or attachments != '[]')`;
+const HAS_FILES = sql<boolean>`(kind = 'email' or recording_url is not null or attachments != '[]')`;
 
 async function* generateVcards(db: Database, workspaceId: string): AsyncGenerator<string> {
   for await (const contacts of readContactBatches(db, workspaceId)) {
-    yield contacts.map(formatVcard).join('');
+    yield* contacts.filter((contact) => !isWithheldCaller(contact)).map(formatVcard);
   }
 }
 
-/** No content is read until the archive reaches the entry. */
-function listItemEntries(db: Database, workspaceId: string, item: ExportedItem): ZipEntry[] {
-  return listArchivedFiles(item).map(({ path, fileId }) => ({
-    path,
-    modifiedAt: new Date(item.occurredAt),
-    // Pictures, PDFs and audio gain too little from compression to be worth the CPU time.
-    shouldCompress: fileId === null,
-    content: fileId ? streamFile(db, fileId) : streamEmailFile(db, workspaceId, item),
-  }));
-}
-
-async function* generateEntryBatches(
+async function* generateEntries(
   db: Database,
   workspace: Workspace,
   now: Date,
-): AsyncGenerator<ZipEntry[]> {
-  const textEntry = { modifiedAt: now, shouldCompress: true };
-  yield [
-    { ...textEntry, path: 'contacts.vcf', content: generateVcards(db, workspace.id) },
-    {
-      ...textEntry,
-      path: 'history.csv',
-      content: generateHistoryCsv(readItemBatches(db, workspace)),
-    },
-  ];
-  for await (const items of readItemBatches(db, workspace, hasFiles)) {
-    yield items.flatMap((item) => listItemEntries(db, workspace.id, item));
+): AsyncGenerator<ZipEntry> {
+  yield { name: 'contacts.vcf', lastModified: now, input: generateVcards(db, workspace.id) };
+  yield {
+    name: 'history.csv',
+    lastModified: now,
+    input: generateHistoryCsv(readItemBatches(db, workspace)),
+  };
+  for await (const items of readItemBatches(db, workspace, HAS_FILES)) {
+    yield* await listFileEntries(db, workspace.id, items);
   }
 }
 
@@ -60,6 +46,6 @@ export async function exportBusiness(
   const localDate = DateTime.fromJSDate(now, { zone: workspace.timeZone }).toFormat('yyyy-MM-dd');
   return {
     fileName: `${toSafeFileName(workspace.name)}_${localDate}.zip`,
-    content: createZipStream(generateEntryBatches(db, workspace, now)),
+    content: createZipStream(generateEntries(db, workspace, now)),
   };
 }

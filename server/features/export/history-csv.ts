@@ -1,3 +1,4 @@
+import { memoize } from '@inbox/core/memoize';
 import type { ItemKind } from '@inbox/core/models/item';
 import { formatAddress } from '@inbox/core/rules/contact-names';
 import { stringify } from 'csv-stringify/sync';
@@ -15,6 +16,9 @@ const KIND_NAMES: Record<ItemKind, string> = {
   note: 'Note',
 };
 
+// Parsing a phone number is slow, and a history repeats the same ones.
+const formatCachedAddress = memoize(formatAddress);
+
 type Cell = string | number | null;
 
 const COLUMNS: Record<string, (item: ExportedItem) => Cell> = {
@@ -24,8 +28,8 @@ const COLUMNS: Record<string, (item: ExportedItem) => Cell> = {
   Direction: (item) => item.direction,
   Status: (item) => item.status,
   Contact: (item) => item.contactName,
-  From: (item) => formatAddress(item.fromAddr),
-  To: (item) => formatAddress(item.toAddr),
+  From: (item) => formatCachedAddress(item.fromAddr),
+  To: (item) => formatCachedAddress(item.toAddr),
   Subject: (item) => item.subject,
   Message: (item) => item.body ?? item.transcript,
   Seconds: (item) => item.durationSec,

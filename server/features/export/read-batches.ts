@@ -37,6 +37,7 @@ export function readContactBatches(db: Database, workspaceId: string): AsyncGene
     .selectFrom('contacts')
     .select(CONTACT_COLUMNS)
     .where('workspaceId', '=', workspaceId)
+    .where('isDeleted', '=', false)
     .orderBy('id');
   return readBatches(query, ({ id }) => sql`id > ${id}`);
 }
@@ -79,7 +80,7 @@ export async function* readItemBatches(
   for await (const rows of batches) {
     yield rows.map((row) => ({
       ...row,
-      localTime: DateTime.fromISO(row.occurredAt, { zone: workspace.timeZone }),
+      localTime: DateTime.fromJSDate(new Date(row.occurredAt), { zone: workspace.timeZone }),
     }));
   }
 }
