@@ -7,7 +7,8 @@ import { findContacts } from '../contacts/contact-store';
 import { CONVERSATION_COLUMNS } from './conversation-store';
 import { ITEM_COLUMNS } from './item-store';
 import { toPage } from './paging';
-import { findMatches, type SearchQuery } from './search-matches';
+import { findMatches } from './search-matches';
+import type { SearchQuery } from './search-query';
 
 const EMPTY_PAGE: ConversationPage = {
   conversations: [],

@@ -12,20 +12,16 @@ const PARTITION_KEY_LENGTH = 8;
 // Keeps the vector below PostgreSQL's 1 MB limit even if every token has its maximum length.
 const MAX_SEARCH_TOKEN_COUNT = 5000;
 
-export function getMonth(timestamp: string): string {
-  return timestamp.slice(0, 'yyyy-MM'.length);
-}
-
-/** `timestamp` is any instant of the month, as an ISO 8601 string in UTC. */
-function getPartitionKey(workspaceId: string, timestamp: string): string {
-  return computeSha256(workspaceId + getMonth(timestamp))
+/** `month` is "yyyy-MM" in UTC. */
+function getPartitionKey(workspaceId: string, month: string): string {
+  return computeSha256(workspaceId + month)
     .toString('base64url')
     .slice(0, PARTITION_KEY_LENGTH);
 }
 
 /** Returns a tsvector in text form. Tokens are alphanumeric, so they need no escaping. */
 export function buildSearchVector(workspaceId: string, item: Item): string {
-  const partitionKey = getPartitionKey(workspaceId, item.occurredAt);
+  const partitionKey = getPartitionKey(workspaceId, item.occurredAt.slice(0, 'yyyy-MM'.length));
   return getItemSearchTokens(item)
     .slice(0, MAX_SEARCH_TOKEN_COUNT)
     .map((token) => partitionKey + token)
