@@ -82,7 +82,9 @@ test('finds a snoozed conversation without a filter', async () => {
   const { id } = await business.getNewestConversation();
   await business.api.updateConversation({ id, snoozedUntil: '2099-01-01T00:00:00Z' });
 
-  expect((await business.api.listConversations({ q: 'leak' })).conversations).toMatchObject([{ id }]);
+  expect((await business.api.listConversations({ q: 'leak' })).conversations).toMatchObject([
+    { id },
+  ]);
 });
 
 test('omits a blocked conversation without a filter', async () => {
@@ -93,66 +95,66 @@ test('omits a blocked conversation without a filter', async () => {
   expect((await business.api.listConversations({ q: 'leak' })).conversations).toEqual([]);
 });
 
-  test('pages through more matches than one page holds', async () => {
-    const business = await server.createBusiness();
-    const count = PAGE_SIZE + 5;
-    await insertInboundItems(
-      server,
-      business,
-      Array.from({ length: count }, (_, index) => ({
-        fromAddr: `+1415555${1000 + index}`,
-        body: 'leak',
-      })),
-    );
-
-    const firstPage = await business.api.listConversations({ q: 'leak' });
-    const secondPage = await business.api.listConversations({
-      q: 'leak',
-      cursor: firstPage.nextCursor!,
-    });
-
-    expect(
-      new Set([...firstPage.conversations, ...secondPage.conversations].map(({ id }) => id)).size,
-    ).toBe(count);
-  });
-
-  test('finds a word that only an item of a much earlier month holds', async () => {
-    const business = await server.createBusiness();
-    await business.receiveText('The sump pump stopped', { received_at: '2020-01-01T00:00:00Z' });
-    await business.receiveText('Thanks');
-
-    const { excerpts } = await business.api.listConversations({ q: 'sump' });
-
-    expect(Object.values(excerpts)).toEqual(['The sump pump stopped']);
-  });
-
-  test('orders conversations by their newest match across a month boundary', async () => {
-    const business = await server.createBusiness();
-    await insertInboundItems(server, business, [
-      { fromAddr: '+14155551001', body: 'leak', occurredAt: '2020-01-31T23:59:59.999Z' },
-      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-01-15T00:00:00.000Z' },
-      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-02-01T00:00:00.000Z' },
-      { fromAddr: '+14155551001', body: 'thanks', occurredAt: '2020-03-01T00:00:00.000Z' },
-    ]);
-
-    const { conversations } = await business.api.listConversations({ q: 'leak' });
-
-    expect(conversations.map(({ snippet }) => snippet)).toEqual(['leak', 'thanks']);
-  });
-
-  test('looks past a conversation that matches in more months than two pages hold', async () => {
-    const business = await server.createBusiness();
-    const monthlyItems = Array.from({ length: 3 * PAGE_SIZE }, (_, monthIndex) => ({
-      fromAddr: '+14155551001',
+test('pages through more matches than one page holds', async () => {
+  const business = await server.createBusiness();
+  const count = PAGE_SIZE + 5;
+  await insertInboundItems(
+    server,
+    business,
+    Array.from({ length: count }, (_, index) => ({
+      fromAddr: `+1415555${1000 + index}`,
       body: 'leak',
-      occurredAt: new Date(Date.UTC(2010, monthIndex)).toISOString(),
-    }));
-    await insertInboundItems(server, business, [
-      { fromAddr: '+14155551002', body: 'leak', occurredAt: '2009-01-01T00:00:00.000Z' },
-      ...monthlyItems,
-    ]);
+    })),
+  );
 
-    const { conversations } = await business.api.listConversations({ q: 'leak' });
-
-    expect(conversations).toHaveLength(2);
+  const firstPage = await business.api.listConversations({ q: 'leak' });
+  const secondPage = await business.api.listConversations({
+    q: 'leak',
+    cursor: firstPage.nextCursor!,
   });
+
+  expect(
+    new Set([...firstPage.conversations, ...secondPage.conversations].map(({ id }) => id)).size,
+  ).toBe(count);
+});
+
+test('finds a word that only an item of a much earlier month holds', async () => {
+  const business = await server.createBusiness();
+  await business.receiveText('The sump pump stopped', { received_at: '2020-01-01T00:00:00Z' });
+  await business.receiveText('Thanks');
+
+  const { excerpts } = await business.api.listConversations({ q: 'sump' });
+
+  expect(Object.values(excerpts)).toEqual(['The sump pump stopped']);
+});
+
+test('orders conversations by their newest match across a month boundary', async () => {
+  const business = await server.createBusiness();
+  await insertInboundItems(server, business, [
+    { fromAddr: '+14155551001', body: 'leak', occurredAt: '2020-01-31T23:59:59.999Z' },
+    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-01-15T00:00:00.000Z' },
+    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2020-02-01T00:00:00.000Z' },
+    { fromAddr: '+14155551001', body: 'thanks', occurredAt: '2020-03-01T00:00:00.000Z' },
+  ]);
+
+  const { conversations } = await business.api.listConversations({ q: 'leak' });
+
+  expect(conversations.map(({ snippet }) => snippet)).toEqual(['leak', 'thanks']);
+});
+
+test('looks past a conversation that matches in more months than two pages hold', async () => {
+  const business = await server.createBusiness();
+  const monthlyItems = Array.from({ length: 3 * PAGE_SIZE }, (_, monthIndex) => ({
+    fromAddr: '+14155551001',
+    body: 'leak',
+    occurredAt: new Date(Date.UTC(2010, monthIndex)).toISOString(),
+  }));
+  await insertInboundItems(server, business, [
+    { fromAddr: '+14155551002', body: 'leak', occurredAt: '2009-01-01T00:00:00.000Z' },
+    ...monthlyItems,
+  ]);
+
+  const { conversations } = await business.api.listConversations({ q: 'leak' });
+
+  expect(conversations).toHaveLength(2);
+});

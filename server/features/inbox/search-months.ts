@@ -27,7 +27,10 @@ export async function listMonthQueries(
     select to_char(instant, 'YYYY-MM') as month from months
     where instant is not null order by instant desc`.execute(db);
   const tokens = tokenizeText(text);
-  return rows.map(({ month }) => ({ month, tsquery: buildSearchQuery(workspaceId, month, tokens) }));
+  return rows.map(({ month }) => ({
+    month,
+    tsquery: buildSearchQuery(workspaceId, month, tokens),
+  }));
 }
 
 /** Returns a table with the columns `month_query` and `month_index`, which counts from 1. */

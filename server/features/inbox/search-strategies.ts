@@ -38,14 +38,19 @@ async function findMonthlyMatches(
 
 /** Reads every match of each month that it needs, through the GIN index. */
 export function findMatchesByMonth(db: Database, search: ItemSearch): Promise<Match[]> {
-  return findMonthlyMatches(db, search, sql`select * from items where search_vector @@ month_query`);
+  return findMonthlyMatches(
+    db,
+    search,
+    sql`select * from items where search_vector @@ month_query`,
+  );
 }
 
 /** Reads only the newest items, so it may return fewer than `limit` matches although more exist. */
 export function findRecentMatches(db: Database, search: ItemSearch): Promise<Match[]> {
+  // The subquery hides the workspace's size, for which PostgreSQL would plan each search anew.
   const buildScan = (itemCount: number): RawBuilder<unknown> => sql`
     select * from (
-      select * from items where workspace_id = ${search.workspaceId}
+      select * from items where workspace_id = (select ${search.workspaceId}::uuid)
       order by occurred_at desc fetch first ${sql.lit(itemCount)} rows with ties
     ) as recent_items where search_vector @@ month_query`;
   // A word that is not in the sample is too rare to be worth the full scan.
@@ -77,4 +82,3 @@ export async function findMatchesByConversation(
     order by matched_at desc, id desc limit ${sql.lit(search.limit)}`.execute(db);
   return rows;
 }
-
