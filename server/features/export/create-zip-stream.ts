@@ -14,5 +14,5 @@ export interface ZipEntry {
  * pictures are most of the bytes and gain too little.
  */
 export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
-  return Readable.fromWeb(makeZip(entries));
+  return Readable.from(makeZip(entries), { objectMode: false });
 }

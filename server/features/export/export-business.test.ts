@@ -101,7 +101,9 @@ test('exports attachments with equal names as separate files', async () => {
 
 test('exports an attachment that is read in several chunks', async () => {
   const text = 'abc'.repeat(MEGABYTE);
-  await insertInboundItems(server, business, [{ attachments: [await uploadFile('log.txt', text)] }]);
+  await insertInboundItems(server, business, [
+    { attachments: [await uploadFile('log.txt', text)] },
+  ]);
 
   const [attachment] = await downloadFiles('attachments/');
 
