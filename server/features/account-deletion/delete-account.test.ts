@@ -123,10 +123,15 @@ describe('deletion by the owner', () => {
     );
   });
 
-  test('releases the number, which then rests', async () => {
-    await deleteBusiness();
+  test('releases the number at once', async () => {
+    await business.api.deleteAccount({ password });
 
     await expect(business.receiveText('Hello')).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('keeps the released number from other businesses', async () => {
+    await deleteBusiness();
+
     await expect(server.createBusiness({ number: business.number })).rejects.toMatchObject({
       code: 'number_taken',
     });

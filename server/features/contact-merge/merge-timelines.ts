@@ -64,6 +64,10 @@ export async function mergeTimelines(
     .set({ conversationId: survivorId, sequence })
     .where('conversationId', '=', absorbedId)
     .execute();
-  await insertTombstone(write, { entity: 'conversation', id: absorbedId, replacedById: survivorId });
+  await insertTombstone(write, {
+    entity: 'conversation',
+    id: absorbedId,
+    replacedById: survivorId,
+  });
   return { survivorId, absorbedId };
 }

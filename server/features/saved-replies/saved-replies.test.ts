@@ -79,11 +79,20 @@ test.each([
   await expect(request).rejects.toMatchObject({ status: 400, field });
 });
 
-test('the count limit rejects a new reply and allows an edit', async () => {
-  const replies = await createReplies(Array<string>(MAX_SAVED_REPLY_COUNT).fill('A'));
+describe('at the count limit', () => {
+  const fillList = () => createReplies(Array<string>(MAX_SAVED_REPLY_COUNT).fill('A'));
 
-  await expect(createReplies(['B'])).rejects.toMatchObject({ code: 'saved_reply_limit' });
-  expect(await business.api.putSavedReply(replies.at(-1))).toEqual({ savedReplies: replies });
+  test('a new reply is rejected', async () => {
+    await fillList();
+
+    await expect(createReplies(['B'])).rejects.toMatchObject({ code: 'saved_reply_limit' });
+  });
+
+  test('a reply can still be saved again', async () => {
+    const replies = await fillList();
+
+    expect(await business.api.putSavedReply(replies.at(-1))).toEqual({ savedReplies: replies });
+  });
 });
 
 test('another workspace cannot overwrite a reply', async () => {

@@ -29,4 +29,3 @@ export async function endSnoozes(
     .where('snoozedUntil', '<=', dueAt)
     .execute();
 }
-
