@@ -43,6 +43,16 @@ test('reads only a few entries ahead of the consumer', async () => {
   }
 });
 
+test('lets the event loop run while it writes data that needs no I/O', async () => {
+  const { entries, progress } = createEntrySource(2000, () => 'content');
+  const archive = buffer(createZipStream(entries));
+
+  await new Promise(setImmediate);
+
+  expect(progress.startedCount).toBeLessThan(2000);
+  await archive;
+});
+
 test('stops reading entries when the consumer disconnects', async () => {
   const { entries, progress } = createEntrySource(Infinity, () => Buffer.alloc(MEGABYTE));
   const zip = createZipStream(entries);
@@ -58,4 +68,18 @@ test('fails instead of ending when an entry fails', async () => {
   });
 
   await expect(buffer(createZipStream(entries))).rejects.toThrow('Connection terminated');
+});
+
+test('states a count above 65,535 entries in the Zip64 record that the locator points to', async () => {
+  async function* generateEntries() {
+    for (let index = 0; index < 65_536; index += 1) {
+      yield { name: String(index), lastModified: new Date(), input: Buffer.from('content') };
+    }
+  }
+
+  const archive = await buffer(createZipStream(generateEntries()));
+
+  const locator = archive.subarray(archive.lastIndexOf('PK\x06\x07'));
+  const record = archive.subarray(locator.readUInt32LE(8));
+  expect(record.readUInt32LE(32)).toBe(65_536);
 });
