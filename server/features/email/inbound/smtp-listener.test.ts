@@ -2,10 +2,12 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { MEGABYTE } from '@inbox/core/limits';
 import { sql } from 'kysely';
+import { holdLock } from '../../../../test/support/hold-lock';
 import { connectSmtpClient, type SmtpClient } from '../../../../test/support/smtp-client';
 import type { TestBusiness } from '../../../../test/support/test-business';
 import { receiveEmail } from '../../../../test/support/test-mail';
 import { setUpTestServer } from '../../../../test/support/test-server';
+import { waitUntil } from '../../../../test/support/wait-until';
 
 const server = setUpTestServer({ POSTMASTER_ADDRESS: 'operator@inbox.test' });
 let business: TestBusiness;
@@ -91,4 +93,17 @@ test('stores nothing from a connection that ends during DATA', async () => {
   await receiveEmail(server, { to: business.address, subject: 'Complete' });
 
   expect(await business.listNewestItems()).toMatchObject([{ subject: 'Complete' }]);
+});
+
+test('defers new mail until the messages of 200 disconnected senders are stored', async () => {
+  const startTransaction = () => client.sendCommands('RSET', 'MAIL FROM:<jo@example.org>');
+  const lock = await holdLock(server.databaseUrl, 'lock table files');
+  for (let count = 0; count < 200; count++) {
+    const { socket, sendCommands } = await connectSmtpClient(server.smtpPort);
+    await sendCommands('MAIL FROM:<jo@example.org>', `RCPT TO:<${business.address}>`, 'DATA');
+    await once(socket.end('\r\nHi\r\n.\r\n'), 'close');
+  }
+
+  expect(await startTransaction().finally(lock.commit)).toMatch(/^451 /);
+  await waitUntil(async () => expect(await startTransaction()).toMatch(/^250 /));
 });

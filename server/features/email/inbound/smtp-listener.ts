@@ -92,6 +92,11 @@ export function createSmtpListener(context: ServerContext, workers: MailWorkers)
     socketTimeout: IDLE_TIMEOUT_MS,
     closeTimeout: CLOSE_TIMEOUT_MS,
     ...createConnectionLimit(settings.smtpConnectionsPerClient),
+    onMailFrom(_address, _session, callback) {
+      // A sender that disconnects frees its connection, but its message stays in memory.
+      const isOverloaded = pendingReplies.size >= MAX_CLIENT_COUNT;
+      callback(isOverloaded ? new SmtpError(451, 'Too busy, try again later') : null);
+    },
     onRcptTo: (address, _session, callback) => sendReply(acceptRecipient(address), callback),
     onData: (stream, session, callback) => sendReply(acceptMessage(stream, session), callback),
   });
