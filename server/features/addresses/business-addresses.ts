@@ -1,7 +1,7 @@
 import type { EmailAddress } from '@inbox/core/contract/addresses';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import { createNotFoundError } from '../../platform/http/api-error';
 
 /** An extra address works only on the Business plan, and on a custom domain only while verified. */
@@ -51,13 +51,13 @@ export async function listSenderAddresses(
   return [freeAddress, ...extraAddresses];
 }
 
-const selectAddressOwner = defineQuery((db, { address }: { address: string }) =>
+const selectAddressOwner = defineBatchedSelect({ address: 'text' }, (db, { address }) =>
   db
     .selectFrom('emailAddresses')
     .innerJoin('workspaces', 'workspaces.id', 'emailAddresses.workspaceId')
     .leftJoin('domains', 'domains.id', 'emailAddresses.domainId')
     .select('workspaces.id')
-    .where('address', '=', address)
+    .where('emailAddresses.address', '=', address)
     .where(isActiveAddress),
 );
 

@@ -2,16 +2,15 @@ import { LIMITS } from '@inbox/core/limits';
 import type { Attachment } from '@inbox/core/models/item';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
+import { isUniqueViolation } from '../../platform/db/unique-violation';
 import { findFiles, retainFiles, storeFile } from '../../platform/files/file-store';
 import { isDecodableImageType, prepareFile } from '../../platform/files/prepare-file';
 import { ApiError, createFieldError, createIdConflictError } from '../../platform/http/api-error';
 import { consumeQuota } from '../../platform/quotas';
-import { getErrorCode } from '../../platform/startup-error';
 import { addMilliseconds, DAY_MS } from '../../platform/time';
 
 const UNCLAIMED_UPLOAD_LIFETIME_MS = 2 * DAY_MS;
 const DAILY_UPLOAD_LIMIT = 2000;
-const UNIQUE_VIOLATION = '23505';
 
 interface Upload {
   id: string;
@@ -46,7 +45,7 @@ export async function storeUpload(
       .transaction()
       .execute((tx) => storeFile(tx, workspaceId, file, { id: upload.id, expiresAt }));
   } catch (error) {
-    if (getErrorCode(error) !== UNIQUE_VIOLATION) throw error;
+    if (!isUniqueViolation(error)) throw error;
     const [existing] = await findFiles(db, workspaceId, [upload.id]);
     if (!existing) throw createIdConflictError();
     return existing;

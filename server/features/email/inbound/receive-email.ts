@@ -45,8 +45,9 @@ async function readInboundEmail(
 
 /** A message to several addresses of one workspace makes one item, under the first of them. */
 function removeDuplicateRecipients(recipients: Recipient[]): Recipient[] {
-  const keys = recipients.map(({ workspaceId, sentItem }) => sentItem?.id ?? workspaceId);
-  return recipients.filter((_, index) => keys.indexOf(keys[index] ?? '') === index);
+  const getKey = ({ workspaceId, sentItem }: Recipient): string => sentItem?.id ?? workspaceId;
+  const keys = recipients.map(getKey);
+  return recipients.filter((recipient, index) => keys.indexOf(getKey(recipient)) === index);
 }
 
 /**

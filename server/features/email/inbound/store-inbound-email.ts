@@ -18,15 +18,11 @@ import { appendItem } from '../../inbox/item-store';
 import { createTimeline, findTimeline, type Timeline } from '../../inbox/timelines';
 import { writeArrival } from '../../inbox/write-arrival';
 import { queueAutoReplyEmail } from '../outbound/auto-reply-email';
-import type { ParsedMail } from '../parsing/parse-mail';
+import type { CheckedMail } from '../parsing/read-mail';
 import type { Recipient } from './recipients';
 
-export interface InboundEmail extends Omit<ParsedMail, 'attachments'> {
+export interface InboundEmail extends Omit<CheckedMail, 'attachments'> {
   raw: Buffer;
-  /** The From address, else the envelope sender. */
-  fromAddr: string;
-  isAutomatic: boolean;
-  mayBeForged: boolean;
   files: (PreparedFile & { contentId: string | null })[];
 }
 
