@@ -37,7 +37,8 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
   const areCallsDisabled = useCallsDisabledReason() !== null;
   const contact = useDialedContact(keys);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const canCall = isEmergencyNumber(keys) || (keys !== '' && !areCallsDisabled);
+  const isEmergency = isEmergencyNumber(keys);
+  const canCall = isEmergency || (keys !== '' && !areCallsDisabled);
 
   function changeKeys(newKeys: string): void {
     setErrorMessage(undefined);
@@ -72,7 +73,7 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
             inputMode="none"
             showSoftInputOnFocus={false}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            value={formatDialKeys(keys)}
+            value={isEmergency ? keys : formatDialKeys(keys)}
             onChangeText={(text) => changeKeys(applyDialEdit(keys, text))}
             onSubmitEditing={() => void placeCall()}
             style={[styles.input, keys === '' && styles.emptyInput]}
@@ -91,7 +92,7 @@ export function DialPad({ keys, onChangeKeys }: DialPadProps): ReactNode {
               </Text>
             ) : (
               <Text variant="callout" color="secondaryText" numberOfLines={1}>
-                {contact?.name}
+                {isEmergency ? 'Opens your phone’s dialer' : contact?.name}
               </Text>
             )}
           </View>

@@ -97,6 +97,14 @@ test.each(['911', '988'])('%s opens the phone’s dialer, offline and canceled',
   expect(Linking.openURL).toHaveBeenCalledWith(`tel:${number}`);
 });
 
+test('911 is not formatted as an area code', async () => {
+  await renderCalls();
+
+  await fillField('Phone number', '911');
+
+  expect(getNumberField()).toHaveDisplayValue('911');
+});
+
 test('offline, a banner says that calls are off and Call is disabled', async () => {
   const { backend } = await renderCalls();
   await fillField('Phone number', '415 555 0123');

@@ -2,7 +2,6 @@ import type { NotificationPrefs } from '@inbox/core/contract/notifications';
 import { useState, type ReactNode } from 'react';
 import { api, useIsOnline } from '../../data';
 import {
-  Banner,
   ErrorState,
   FormScreen,
   ListSection,
@@ -10,6 +9,7 @@ import {
   SwitchRow,
   type IconName,
 } from '../../ui';
+import { EditNotice } from '../editing/edit-notice';
 import { useAwaitMutation } from '../editing/use-await-mutation';
 import { PermissionBanner } from './permission-banner';
 
@@ -52,7 +52,7 @@ function Toggles({ savedPrefs }: { savedPrefs: NotificationPrefs }): ReactNode {
 
   return (
     <>
-      {!isOnline && <Banner tone="warning" message="You’re offline. Reconnect to change these." />}
+      <EditNotice />
       <ListSection title="Alert me about" footer={FOOTER}>
         {TOGGLES.map(({ topic, ...labels }) => (
           <SwitchRow

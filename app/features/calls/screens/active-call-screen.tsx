@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenConversation } from '../../../navigation/use-open-conversation';
-import { Button, IconButton, spacing } from '../../../ui';
+import { Button, IconButton, MAX_BAR_FONT_SCALE, spacing } from '../../../ui';
 import type { CallController } from '../create-call-controller';
 import type { CurrentCall } from '../current-call';
 import { CallButton, CallButtonRow } from './call-button';
@@ -72,6 +72,7 @@ export function ActiveCallScreen({
           icon="chatbubbles-outline"
           variant="plain"
           size="compact"
+          maxFontScale={MAX_BAR_FONT_SCALE}
           onPress={showConversation}
         />
       </View>

@@ -7,7 +7,7 @@ import type { CurrentCall } from '../current-call';
 import { startRinger } from '../ringer/start-ringer';
 import { CallButton, CallButtonRow } from './call-button';
 import { CallScrollView } from './call-overlay';
-import { CallText } from './call-text';
+import { CallText, MAX_CALL_FONT_SCALE } from './call-text';
 import { DeclineTexts } from './decline-texts';
 import { MicrophoneBanner } from './microphone-help';
 import { PartySummary } from './party-summary';
@@ -44,6 +44,7 @@ export function RingScreen({ call, controller }: RingScreenProps): ReactNode {
           label="Decline with a text"
           icon="chatbubble-outline"
           variant="plain"
+          maxFontScale={MAX_CALL_FONT_SCALE}
           onPress={() => setIsChoosingText(true)}
         />
       )}
