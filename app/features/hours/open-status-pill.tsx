@@ -2,6 +2,7 @@ import type { Business } from '@inbox/core/models/business';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBusiness, useIsReadOnly } from '../../data';
+import { useIsCompactLayout } from '../../navigation/use-is-compact-layout';
 import {
   Icon,
   MAX_BAR_FONT_SCALE,
@@ -31,6 +32,8 @@ export function OpenStatusPill(): ReactNode {
   const { colors } = useTheme();
   const status = useOpenStatus();
   const label = describeStatus(status, useBusiness());
+  const isBusy = status === 'busy';
+  const isCompactLayout = useIsCompactLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
   const { foreground, background } = STATUS_TONES[status];
@@ -53,13 +56,18 @@ export function OpenStatusPill(): ReactNode {
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.label}
           >
-            {label}
+            {isBusy && isCompactLayout ? 'On a job' : label}
           </Text>
           <Icon name="chevron-down" size={12} color={foreground} />
         </View>
       </Touchable>
-      <Sheet title="On a job?" isVisible={isSheetVisible} isPadded={false} onClose={closeSheet}>
-        <BusyPeriodOptions isBusy={status === 'busy'} onDone={closeSheet} />
+      <Sheet
+        title={isBusy ? label : 'On a job?'}
+        isVisible={isSheetVisible}
+        isPadded={false}
+        onClose={closeSheet}
+      >
+        <BusyPeriodOptions isBusy={isBusy} onDone={closeSheet} />
       </Sheet>
     </>
   );
