@@ -1,5 +1,6 @@
 import type { Changes } from '@inbox/core/contract/sync';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { sortNewestFirst } from '../../app/data/replica/coverage';
 import {
   changesReceived,
   itemPageReceived,
@@ -9,7 +10,7 @@ import {
 import { createEmptyReplica, resolveContactId } from '../../app/data/replica/replica-state';
 import { searchReplica } from '../../app/data/replica/search-replica';
 import { trimReplica } from '../../app/data/replica/trim-replica';
-import { buildBusiness, buildThread } from '../stand-ins/model-builders';
+import { buildBusiness, buildItem, buildThread } from '../stand-ins/model-builders';
 
 type Thread = ReturnType<typeof buildThread>;
 
@@ -123,6 +124,16 @@ describe('reducer', () => {
 
     expect(replica.conversations).toEqual({});
   });
+});
+
+it('sorts items by occurredAt, with ties broken by ID', () => {
+  const items = [
+    buildItem({ id: 'c', occurredAt: '2026-10-02T09:00:00.000Z' }),
+    buildItem({ id: 'a', occurredAt: '2026-10-02T10:00:00.000Z' }),
+    buildItem({ id: 'b', occurredAt: '2026-10-02T10:00:00.000Z' }),
+  ];
+
+  expect(sortNewestFirst(items).map(({ id }) => id)).toEqual(['b', 'a', 'c']);
 });
 
 describe('trimReplica', () => {
