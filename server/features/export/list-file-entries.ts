@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../platform/db/database';
 import { streamFile } from '../../platform/files/file-store';
-import { streamEmailFile } from '../email/stream-email-file';
+import { streamSentEmail } from '../email/outbound/stream-sent-email';
 import { listArchivedFiles } from './archive-paths';
 import type { ZipEntry } from './create-zip-stream';
 import type { ExportedItem } from './read-batches';
@@ -36,6 +36,6 @@ export async function listFileEntries(
     lastModified: new Date(item.occurredAt),
     input: fileId
       ? (smallFilesById.get(fileId) ?? streamFile(db, fileId))
-      : streamEmailFile(db, workspaceId, item),
+      : streamSentEmail(db, workspaceId, item),
   }));
 }
