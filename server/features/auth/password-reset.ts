@@ -3,6 +3,7 @@ import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { defineJob, enqueueJob } from '../../platform/jobs/jobs';
+import { renderSystemMail } from '../../platform/mail/render-system-mail';
 import { computeSha256, generateToken } from '../../platform/secrets';
 import { addMilliseconds, HOUR_MS } from '../../platform/time';
 import { hashNewPassword } from './passwords';
@@ -58,15 +59,16 @@ export async function sendResetLink(
     .insertInto('passwordResets')
     .values({ tokenHash: computeSha256(token), userId: user.id, expiresAt })
     .execute();
-  await mailer.sendSystemMail({
-    to: user.email,
+  const mail = renderSystemMail({
     subject: 'Reset your password',
-    text: [
-      'Open this link to choose a new password for Business Phone Inbox:',
-      `${settings.publicUrl}${RESET_PAGE_PATH}?token=${token}`,
-      'It works once, for an hour. If you didn’t ask for it, you can ignore this email.',
-    ].join('\n\n'),
+    message: `Someone asked to reset the Business Phone Inbox password for ${user.email}.`,
+    action: {
+      label: 'Choose a new password',
+      url: `${settings.publicUrl}${RESET_PAGE_PATH}?token=${token}`,
+    },
+    footnote: 'The link works once, for an hour. If it wasn’t you, you can ignore this email.',
   });
+  await mailer.sendSystemMail({ to: user.email, ...mail });
 }
 
 export async function isResetTokenValid(

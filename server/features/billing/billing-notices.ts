@@ -3,15 +3,16 @@ import { describeSubscription } from '@inbox/core/rules/plans';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import { defineJob, enqueueJob } from '../../platform/jobs/jobs';
+import { renderSystemMail } from '../../platform/mail/render-system-mail';
 import type { WorkspaceWrite } from '../../platform/workspace-write';
 import { listMembers } from '../team/members';
 import { getWorkspace } from '../workspaces/workspaces';
 import { getSubscription } from './subscriptions';
 
-const SUBJECTS_BY_STATUS = {
-  trialing: 'Your free trial ends soon',
-  past_due: 'Your payment didn’t go through',
-  canceled: 'Your plan has ended',
+const NOTICES_BY_STATUS = {
+  trialing: { subject: 'Your free trial ends soon', actionLabel: 'Choose a plan' },
+  past_due: { subject: 'Your plan is past due', actionLabel: 'Pay now' },
+  canceled: { subject: 'Your plan has ended', actionLabel: 'Restart your plan' },
 };
 
 export const sendBillingNoticeJob = defineJob({
@@ -33,13 +34,12 @@ export async function sendBillingNotice(
   const subscription = await getSubscription(db, workspaceId);
   const owner = (await listMembers(db, workspaceId)).find((member) => member.role === 'owner');
   if (subscription.status === 'active' || owner?.status !== 'active') return;
-  await mailer.sendSystemMail({
-    to: owner.email,
-    subject: SUBJECTS_BY_STATUS[subscription.status],
-    text: [
-      describeSubscription(subscription, workspace.timeZone).explanation,
-      `Manage the plan for ${workspace.name} in your web account:`,
-      settings.publicUrl + WEB_ACCOUNT_PATH,
-    ].join('\n\n'),
+  const { subject, actionLabel } = NOTICES_BY_STATUS[subscription.status];
+  const mail = renderSystemMail({
+    subject,
+    message: describeSubscription(subscription, workspace.timeZone).explanation,
+    action: { label: actionLabel, url: settings.publicUrl + WEB_ACCOUNT_PATH },
+    footnote: `This is about the plan for ${workspace.name}. Sign in with the email and password you use in the app.`,
   });
+  await mailer.sendSystemMail({ to: owner.email, ...mail });
 }

@@ -3,6 +3,7 @@ import { INVITE_LIFETIME_DAYS } from '@inbox/core/rules/team';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
 import { defineJob } from '../../platform/jobs/jobs';
+import { renderSystemMail } from '../../platform/mail/render-system-mail';
 import { createInviteCode, formatInviteCode } from './invite-codes';
 
 export const sendInviteJob = defineJob({
@@ -25,16 +26,12 @@ export async function sendInvite(
     .executeTakeFirst();
   if (!invite) return;
   const code = formatInviteCode(await createInviteCode(db, memberId));
-  await mailer.sendSystemMail({
-    to: invite.email,
+  const mail = renderSystemMail({
     subject: `Join ${invite.businessName} on Business Phone Inbox`,
-    text: [
-      `${invite.businessName} invited you to answer its calls, texts and email in Business Phone Inbox.`,
-      'Open this link on your phone:',
-      `${settings.publicUrl}/${JOIN_TEAM_PATH}?code=${code}`,
-      'Or open the app, tap “Join a team” and enter this code:',
-      code,
-      `It works once, for ${INVITE_LIFETIME_DAYS} days. If you weren’t expecting it, you can ignore this email.`,
-    ].join('\n\n'),
+    message: `${invite.businessName} invited you to answer its calls, texts and email. Open this on the phone you’ll use.`,
+    action: { label: 'Join the team', url: `${settings.publicUrl}/${JOIN_TEAM_PATH}?code=${code}` },
+    code: { instruction: 'Or open the app, tap “Join a team” and enter this code:', value: code },
+    footnote: `The invite works once, for ${INVITE_LIFETIME_DAYS} days. If you weren’t expecting it, you can ignore this email.`,
   });
+  await mailer.sendSystemMail({ to: invite.email, ...mail });
 }

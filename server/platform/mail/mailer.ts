@@ -13,6 +13,7 @@ export interface SystemMail {
   to: string;
   subject: string;
   text: string;
+  html?: string;
 }
 
 export interface SigningDomain {
