@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { CONNECT_TIMEOUT_MS, toConnectionError } from '@inbox/server/platform/db/database';
-import { getErrorCode, StartupError } from '@inbox/server/platform/startup-error';
+import { getErrorCode } from '@inbox/server/platform/error-code';
+import { StartupError } from '@inbox/server/platform/startup-error';
 import pg from 'pg';
 
 const DEV_DATABASE_NAME = 'business_phone_inbox_dev';

@@ -2,7 +2,8 @@ import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { getErrorCode, toListenError } from '@inbox/server/platform/startup-error';
+import { getErrorCode } from '@inbox/server/platform/error-code';
+import { toListenError } from '@inbox/server/platform/startup-error';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

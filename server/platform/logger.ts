@@ -1,5 +1,5 @@
 import { destination, pino, type Logger } from 'pino';
-import { getErrorCode } from './startup-error';
+import { getErrorCode } from './error-code';
 
 // PostgreSQL and SMTP errors carry row values and message text in other properties.
 function serializeError(error: Error): object {

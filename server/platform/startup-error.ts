@@ -1,10 +1,7 @@
+import { getErrorCode } from './error-code';
+
 /** A failure that the operator must fix. Entry points print `message` as one line, with no stack. */
 export class StartupError extends Error {}
-
-export function getErrorCode(error: unknown): string | undefined {
-  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
-  return hasCode ? String(error.code) : undefined;
-}
 
 interface ListenTarget {
   host: string;

@@ -1,7 +1,7 @@
 import { memoize } from '@inbox/core/memoize';
 import type pg from 'pg';
 import { computeSha256 } from '../secrets';
-import { getErrorCode } from '../startup-error';
+import { getErrorCode } from '../error-code';
 import { toCamelCase } from './identifier-case';
 
 // The best plan for LIKE depends on the pattern, and each length of an IN list is another statement.

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { getErrorCode } from '../startup-error';
+import { getErrorCode } from '../error-code';
 
 const RETRY_DELAYS_MS = [100, 400, 1000, 1500];
 

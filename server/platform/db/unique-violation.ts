@@ -1,4 +1,4 @@
-import { getErrorCode } from '../startup-error';
+import { getErrorCode } from '../error-code';
 
 export function isUniqueViolation(error: unknown): boolean {
   return getErrorCode(error) === '23505';

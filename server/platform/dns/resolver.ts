@@ -1,5 +1,6 @@
 import { Resolver } from 'node:dns/promises';
-import { getErrorCode, StartupError } from '../startup-error';
+import { getErrorCode } from '../error-code';
+import { StartupError } from '../startup-error';
 
 const QUERY_TIMEOUT_MS = 2000;
 const QUERY_TRY_COUNT = 2;

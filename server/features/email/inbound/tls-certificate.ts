@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createSecureContext } from 'node:tls';
-import { getErrorCode, StartupError } from '../../../platform/startup-error';
+import { getErrorCode } from '../../../platform/error-code';
+import { StartupError } from '../../../platform/startup-error';
 import type { Settings } from '../../../settings';
 
 /** Returns null if STARTTLS is not configured. Throws a StartupError for unusable files. */
