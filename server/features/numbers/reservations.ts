@@ -87,11 +87,9 @@ export async function findReservation(
   return row?.heldUntil ? { e164: row.e164, expiresAt: row.heldUntil } : null;
 }
 
-export async function releaseExpiredReservations({
-  db,
-  clock,
-  providers,
-}: ServerContext): Promise<void> {
+/** A number that fails to release does not delay the others, and a later run selects it again. */
+export async function releaseExpiredReservations(context: ServerContext): Promise<void> {
+  const { db, clock, providers, logger } = context;
   const now = clock.now();
   // Extending the hold keeps users from reserving a number while the carrier releases it.
   const expiredNumbers = await db
@@ -102,7 +100,12 @@ export async function releaseExpiredReservations({
     .returning(['e164', 'providerRef'])
     .execute();
   for (const { e164, providerRef } of expiredNumbers) {
-    if (providerRef) await providers.telephony.release({ e164, providerRef });
+    try {
+      if (providerRef) await providers.telephony.release({ e164, providerRef });
+    } catch (error) {
+      logger.warn({ err: error, providerRef }, 'Number release failed');
+      continue;
+    }
     await db
       .updateTable('phoneNumbers')
       .set({ status: 'available', providerRef: null, heldUntil: null })
