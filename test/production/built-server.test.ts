@@ -4,15 +4,13 @@ import { join } from 'node:path';
 import type { OnboardedBusiness } from '@inbox/dev/client/onboard-business';
 import { findFreePort, LOOPBACK_HOST } from '@inbox/dev/server/ports';
 import pg from 'pg';
+import { holdLock } from '../support/hold-lock';
 import { connectRecordingSocket, CUSTOMER_PHONE } from '../support/test-business';
 import { CUSTOMER_EMAIL, receiveEmail } from '../support/test-mail';
 import { waitUntil } from '../support/wait-until';
 import { signInToWebAccount } from '../support/web-account-client';
 import { createDeployment, type Deployment } from './create-deployment';
 import type { ServerProcess } from './spawn-server';
-
-const SELECT_BLOCKED_LOCKS =
-  'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
 
 let deployment: Deployment;
 let database: pg.Client;
@@ -161,20 +159,19 @@ describe('stopping', () => {
     const serverProcess = await deployment.startProcess();
     business = await deployment.createBusiness();
     const { workspaceId } = (await business.api.getAccount()).membership!;
-    const countRows = async (query: string, values?: string[]) =>
-      (await database.query(query, values)).rowCount;
 
     // The lock holds the erasure job halfway, after the items and before the files.
-    await database.query('begin; lock table files');
+    const lock = await holdLock(deployment.databaseUrl, 'lock table files');
     await business.api.deleteAccount({ password: business.password });
-    await waitUntil(async () => expect(await countRows(SELECT_BLOCKED_LOCKS)).toBeGreaterThan(0));
+    await lock.waitForWaiter();
     await serverProcess.stop('SIGKILL');
-    await database.query('rollback');
+    await lock.commit();
 
     const restartedProcess = await deployment.startProcess();
-    await waitUntil(async () =>
-      expect(await countRows('select from workspaces where id = $1', [workspaceId])).toBe(0),
-    );
+    await waitUntil(async () => {
+      const { rows } = await database.query('select from workspaces where id = $1', [workspaceId]);
+      expect(rows).toEqual([]);
+    });
     await restartedProcess.stop();
   });
 });

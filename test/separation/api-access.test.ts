@@ -139,39 +139,39 @@ describe('a removed member', () => {
 });
 
 describe('another business', () => {
-  let intruder: PopulatedBusiness;
+  let otherBusiness: PopulatedBusiness;
 
   beforeEach(async () => {
-    intruder = await createPopulatedBusiness(server);
+    otherBusiness = await createPopulatedBusiness(server);
   });
 
-  /** Each request is valid for the intruder except for one ID, which is the first business's. */
+  /** Each request is valid for `otherBusiness` except for one ID, which is the first business's. */
   async function callWithForeignIds() {
     const inputTables = [
       ...Object.entries(business.ids).map(([name, id]) =>
-        createRouteInputs({ ...intruder, ids: { ...intruder.ids, [name]: id } }),
+        createRouteInputs({ ...otherBusiness, ids: { ...otherBusiness.ids, [name]: id } }),
       ),
-      createRouteInputs(intruder, () => business.ids.scheduledText),
+      createRouteInputs(otherBusiness, () => business.ids.scheduledText),
     ];
     const foreignId = new RegExp(Object.values(business.ids).join('|'));
     const responses = [];
     for (const inputs of inputTables) {
       for (const route of listApiRoutes()) {
         if (!foreignId.test(JSON.stringify(inputs[route] ?? {}))) continue;
-        responses.push({ route, ...(await callRoute(intruder.api, route, inputs[route])) });
+        responses.push({ route, ...(await callRoute(otherBusiness.api, route, inputs[route])) });
       }
     }
     return responses;
   }
 
   async function callWithOwnIds() {
-    const inputs = createRouteInputs(intruder);
+    const inputs = createRouteInputs(otherBusiness);
     const responses = [];
     for (const route of listApiRoutes()) {
       // Without an input, a search route lists every row instead.
       if (route.startsWith('GET'))
-        responses.push({ route, ...(await callRoute(intruder.api, route)) });
-      responses.push({ route, ...(await callRoute(intruder.api, route, inputs[route])) });
+        responses.push({ route, ...(await callRoute(otherBusiness.api, route)) });
+      responses.push({ route, ...(await callRoute(otherBusiness.api, route, inputs[route])) });
     }
     return responses;
   }

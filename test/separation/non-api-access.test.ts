@@ -26,11 +26,11 @@ import {
 
 const server = setUpTestServer(LONG_RING_ENVIRONMENT);
 let business: PopulatedBusiness;
-let intruder: PopulatedBusiness;
+let otherBusiness: PopulatedBusiness;
 
 beforeAll(async () => {
   business = await createPopulatedBusiness(server);
-  intruder = await createPopulatedBusiness(server);
+  otherBusiness = await createPopulatedBusiness(server);
 });
 
 const listPages = (...roles: string[]) =>
@@ -47,14 +47,14 @@ function requestPage(client: WebAccountClient, route: string) {
 describe('the web account', () => {
   let teammateClient: WebAccountClient;
   let removedClient: WebAccountClient;
-  let intruderClient: WebAccountClient;
+  let otherOwnerClient: WebAccountClient;
 
   beforeAll(async () => {
     const removedMember = await addTeammate(server, business);
     removedClient = await signInToWebAccount(server.origin, removedMember);
     await business.api.removeMember({ id: removedMember.memberId });
     teammateClient = await signInToWebAccount(server.origin, business.teammate);
-    intruderClient = await signInToWebAccount(server.origin, intruder);
+    otherOwnerClient = await signInToWebAccount(server.origin, otherBusiness);
   });
 
   test.each(listPages('user', 'owner'))('%s sends a visitor to sign in', async (route) => {
@@ -78,18 +78,18 @@ describe('the web account', () => {
   });
 
   test('does not confirm another business’s payment', async () => {
-    const { status } = await requestPage(intruderClient, 'GET /account/checkouts/:chargeId');
+    const { status } = await requestPage(otherOwnerClient, 'GET /account/checkouts/:chargeId');
 
     expect(status).toBe(404);
   });
 
   test('exports only the owner’s business', async () => {
-    const response = await intruderClient.fetchPath('/account/export');
+    const response = await otherOwnerClient.fetchPath('/account/export');
 
     const entries = readZip(Buffer.from(await response.arrayBuffer()));
     const exportedText = entries.map(({ content }) => content).join();
     expect(new Set(exportedText.match(/secret[0-9a-f]{8}/g))).toEqual(
-      new Set([intruder.secretWord]),
+      new Set([otherBusiness.secretWord]),
     );
   });
 
@@ -97,18 +97,18 @@ describe('the web account', () => {
     const rowsBefore = await listBusinessRows(server.context.db, business);
 
     for (const route of listPages('user', 'owner'))
-      await (await requestPage(intruderClient, route)).text();
+      await (await requestPage(otherOwnerClient, route)).text();
 
     expect(await listBusinessRows(server.context.db, business)).toEqual(rowsBefore);
   });
 });
 
 test('a file link cannot be pointed at another business', async () => {
-  const { url } = await intruder.api.getFileLink({ id: intruder.ids.file });
+  const { url } = await otherBusiness.api.getFileLink({ id: otherBusiness.ids.file });
 
   const alteredUrl = url
-    .replace(intruder.ids.file, business.ids.file)
-    .replace(intruder.workspaceId, business.workspaceId);
+    .replace(otherBusiness.ids.file, business.ids.file)
+    .replace(otherBusiness.workspaceId, business.workspaceId);
 
   expect((await server.api.fetchPath(alteredUrl)).status).toBe(403);
 });
@@ -162,7 +162,7 @@ describe('the socket', () => {
   });
 
   test('carries no event of one business to another, on any lane', async () => {
-    const socket = await intruder.connectSocket();
+    const socket = await otherBusiness.connectSocket();
     await waitForReplies(socket);
     socket.messages.length = 0;
 
@@ -174,7 +174,7 @@ describe('the socket', () => {
     }
     await waitForReplies(socket);
 
-    const echo = { lane: TYPING_LANE, payload: { memberId: intruder.memberId } };
+    const echo = { lane: TYPING_LANE, payload: { memberId: otherBusiness.memberId } };
     expect(socket.messages.filter(({ type }) => type === 'lane')).toMatchObject([echo, echo]);
   });
 
@@ -188,7 +188,7 @@ describe('the socket', () => {
         workspaceId,
         deviceId,
       };
-      const socket = await intruder.connectSocket();
+      const socket = await otherBusiness.connectSocket();
       for (const lane of listLanes()) socket.sendOnLane(lane, payload);
       await waitForReplies(socket);
       return socket;
@@ -206,7 +206,7 @@ describe('the socket', () => {
       await sendForeignIds();
       await waitForReplies(socket);
 
-      expect(JSON.stringify(socket.messages)).not.toContain(intruder.memberId);
+      expect(JSON.stringify(socket.messages)).not.toContain(otherBusiness.memberId);
     });
 
     test('changes nothing of the first', async () => {

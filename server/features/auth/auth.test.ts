@@ -2,6 +2,7 @@ import { UNAUTHORIZED_CLOSE_CODE } from '@inbox/core/contract/socket';
 import { createApiClient } from '@inbox/dev/client/api-client';
 import type { TestBusiness } from '../../../test/support/test-business';
 import { setUpTestServer } from '../../../test/support/test-server';
+import { computeSha256 } from '../../platform/secrets';
 import { DAY_MS, MINUTE_MS } from '../../platform/time';
 
 const server = setUpTestServer();
@@ -82,6 +83,16 @@ describe('sign-in', () => {
 });
 
 describe('a session', () => {
+  test('is stored as the hash of its token', async () => {
+    const { tokenHash } = await server.context.db
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('id', '=', business.deviceId)
+      .executeTakeFirstOrThrow();
+
+    expect(tokenHash).toEqual(computeSha256(business.token));
+  });
+
   test('expires 90 days after its last use', async () => {
     server.clock.advanceBy(91 * DAY_MS);
 
