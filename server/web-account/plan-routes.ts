@@ -25,6 +25,9 @@ import { PATHS } from './paths';
 import { requireOwnedWorkspaceId, requireWebUser } from './web-sessions';
 
 const planParamsSchema = v.pick(workspaceSchema, ['plan']);
+const planFormSchema = v.object({
+  quotedCents: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number)), '0'),
+});
 const checkoutParamsSchema = v.object({ chargeId: idSchema });
 
 function getRequestedPlan({ params }: FastifyRequest): Plan {
@@ -54,7 +57,8 @@ export function registerPlanRoutes(scope: FastifyInstance, context: ServerContex
 
   scope.post(`${PATHS.plans}/:plan`, async (request, reply) => {
     const workspaceId = await requireOwnedWorkspaceId(context, request);
-    const result = await changePlan(context, workspaceId, getRequestedPlan(request));
+    const { quotedCents } = parseInput(planFormSchema, request.body);
+    const result = await changePlan(context, workspaceId, getRequestedPlan(request), quotedCents);
     return result.status === 'checkout_required'
       ? reply.redirect(result.checkoutUrl, 303)
       : redirectToOverview(reply, result.status);

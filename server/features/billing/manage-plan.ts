@@ -34,14 +34,23 @@ function assertActive({ status }: SubscriptionRow): void {
   }
 }
 
+/** The saved card is never charged more than `quotedCents`, the price that the owner was shown. */
 export async function changePlan(
   context: ServerContext,
   workspaceId: string,
   plan: Plan,
+  quotedCents = Infinity,
 ): Promise<PlanChangeResult> {
   await reconcileSubscription(context, workspaceId, { shouldCloseCheckout: true });
   const charge = await writeSubscription(context, workspaceId, async (write, subscription) => {
     const quote = quotePlanChange(subscription, plan, context.settings, write.now);
+    if (quote?.kind === 'upgrade' && quote.amountCents > quotedCents) {
+      throw new ApiError(409, {
+        code: 'price_changed',
+        message:
+          'The price has changed since you opened that page, so your plan is unchanged. Choose it again to see the new price.',
+      });
+    }
     if (quote) return insertPendingCharge(write, subscription, quote);
     await updateSubscription(context, write, { plan });
     return null;
@@ -74,9 +83,11 @@ export async function cancelPlan(context: ServerContext, workspaceId: string): P
   const pendingCharge = await findPendingCharge(context.db, workspaceId);
   if (pendingCharge) await settleCharge(context, pendingCharge, { shouldCloseCheckout: true });
   await writeSubscription(context, workspaceId, async (write, { status, periodEndsAt }) => {
-    if (new Date(periodEndsAt) <= write.now) await endSubscription(context, write);
-    else if (status === 'active')
+    if (new Date(periodEndsAt) <= write.now) {
+      await endSubscription(context, write);
+    } else if (status === 'active') {
       await updateSubscription(context, write, { cancelAtPeriodEnd: true });
+    }
   });
 }
 

@@ -85,9 +85,11 @@ export async function settleCharge(
 
   await writeWorkspace(context, charge.workspaceId, async (write) => {
     if (!(await updatePendingCharge(write.tx, charge.id, { status: result.status }))) return;
-    if (result.status === 'paid')
+    if (result.status === 'paid') {
       await applyPayment(context, write, charge, result.subscriptionRef);
-    else if (charge.kind === 'renewal') await applyDeclinedRenewal(context, write);
+    } else if (charge.kind === 'renewal') {
+      await applyDeclinedRenewal(context, write);
+    }
   });
   return result.status;
 }

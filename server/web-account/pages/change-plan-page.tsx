@@ -86,6 +86,8 @@ export async function sendChangePlanPage(
     business.workspace.timeZone,
   );
   const { note, buttonLabel } = describePayment(quote);
+  const quotedCents = quote?.amountCents ?? 0;
+  const keepsTrialDays = subscription.status === 'trialing' && plan === 'solo';
   const isDowngrade = subscription.plan === 'business' && plan === 'solo';
   return sendConfirmationPage(
     reply,
@@ -99,16 +101,18 @@ export async function sendChangePlanPage(
       <hr />
       <div>
         <p className="price">
-          {formatPrice(quote?.amountCents ?? 0)} <span>today</span>
+          {formatPrice(quotedCents)} <span>today</span>
         </p>
         <p>
           {subscription.cancelAtPeriodEnd
             ? `Your plan still ends on ${periodEndDate}.`
             : `Then ${formatPrice(getPriceCents(settings, plan))} a month from ${periodEndDate}.`}
+          {keepsTrialDays && ' You keep the rest of your free trial.'}
         </p>
       </div>
       <p className="secondary small">{note}</p>
       <Form action={`${PATHS.plans}/${plan}`} csrfToken={generateCsrfToken(reply)}>
+        <input type="hidden" name="quotedCents" value={quotedCents} />
         <button>{buttonLabel}</button>
       </Form>
     </>,
