@@ -1,10 +1,11 @@
 import { WEB_ACCOUNT_PATH } from '@inbox/core/contract/billing';
+import { FORGOT_PASSWORD_PATH } from '../features/auth/password-reset';
 
 export const PATHS = {
   overview: WEB_ACCOUNT_PATH,
   signIn: `${WEB_ACCOUNT_PATH}/sign-in`,
   signOut: `${WEB_ACCOUNT_PATH}/sign-out`,
-  forgotPassword: `${WEB_ACCOUNT_PATH}/forgot-password`,
+  forgotPassword: FORGOT_PASSWORD_PATH,
   plans: `${WEB_ACCOUNT_PATH}/plans`,
   changeCard: `${WEB_ACCOUNT_PATH}/card`,
   cancel: `${WEB_ACCOUNT_PATH}/cancel`,

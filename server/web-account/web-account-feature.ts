@@ -6,7 +6,7 @@ import { createNotFoundError } from '../platform/http/api-error';
 import { createRecurringJob } from '../platform/jobs/jobs';
 import { registerCsrfProtection } from './csrf';
 import { registerDataRoutes } from './data-routes';
-import { handlePageError } from './pages/error-page';
+import { handlePageError } from './handle-page-error';
 import { PATHS } from './paths';
 import { registerPlanRoutes } from './plan-routes';
 import { registerSignInRoutes } from './sign-in-routes';

@@ -1,35 +1,43 @@
 import { buffer } from 'node:stream/consumers';
 import type { Page } from 'playwright-core';
 import { readZip } from '../support/read-zip';
+import { requestResetLink } from '../support/request-reset-link';
+import type { TestBusiness } from '../support/test-business';
+import { inviteTeammate } from '../support/test-teammate';
 import { getButton } from './app-actions';
 import { findAxeViolations } from './find-axe-violations';
 import { setUpBrowserTest } from './set-up-browser-test';
 import { checkOut, followLink, openWebAccount } from './web-account-actions';
 
 const PAGE_PATHS = [
-  '',
-  '/plans/solo',
-  '/cancel',
-  '/delete',
-  '/sign-in',
-  '/forgot-password',
+  '/account',
+  '/account/plans/solo',
+  '/account/cancel',
+  '/account/delete',
+  '/account/sign-in',
+  '/account/forgot-password',
   '/unknown',
 ];
 
 const harness = setUpBrowserTest();
+let business: TestBusiness;
 let page: Page;
 
 beforeEach(async () => {
-  page = await openWebAccount(harness, await harness.createBusiness({ name: 'W'.repeat(80) }));
+  business = await harness.createBusiness({ name: 'W'.repeat(80) });
+  page = await openWebAccount(harness, business);
 });
 
 /** Opens each page as a subscriber, and returns what `findFaults` reports for it. */
 async function collectFaults(findFaults: () => Promise<string[]>) {
   await checkOut(page, 'Business', 'Approve');
+  const { link: inviteLink } = await inviteTeammate(harness, business);
+  const resetLink = await requestResetLink(harness, business.email);
+  const urls = [...PAGE_PATHS.map((path) => harness.origin + path), inviteLink, resetLink];
   const faults: string[] = [];
-  for (const path of PAGE_PATHS) {
-    await page.goto(`${harness.origin}/account${path}`);
-    faults.push(...(await findFaults()).map((fault) => `/account${path}: ${fault}`));
+  for (const url of urls) {
+    await page.goto(url);
+    faults.push(...(await findFaults()).map((fault) => `${url}: ${fault}`));
   }
   return faults;
 }

@@ -9,9 +9,11 @@ export function sendCheckoutPage(reply: FastifyReply, checkout?: LocalCheckout):
       reply.code(410),
       'This checkout is closed',
       checkout ? (
-        <a href={checkout.returnUrl}>Back to your account</a>
+        <a className="button" href={checkout.returnUrl}>
+          Back to your account
+        </a>
       ) : (
-        <p>Start again from your account.</p>
+        <p className="secondary">Start again from your account.</p>
       ),
     );
   }

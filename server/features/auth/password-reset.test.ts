@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import PostalMime from 'postal-mime';
+import { requestResetLink } from '../../../test/support/request-reset-link';
 import type { TestBusiness } from '../../../test/support/test-business';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { waitUntil } from '../../../test/support/wait-until';
@@ -14,20 +14,11 @@ beforeEach(async () => {
   business = await server.createBusiness();
 });
 
-async function requestResetLink() {
-  await server.api.requestPasswordReset({ email: business.email });
-  const raw = await waitUntil(
-    () => server.mailCatcher.messages.find((mail) => mail.envelopeTo.includes(business.email))!.raw,
-  );
-  const { text } = await PostalMime.parse(raw);
-  return /http\S+/.exec(text!)![0];
-}
-
 const submitPassword = (link: string, password: string) =>
   fetch(link, { method: 'POST', body: new URLSearchParams({ password }) });
 
 test('the mailed link sets a new password, even after it has been opened', async () => {
-  const link = await requestResetLink();
+  const link = await requestResetLink(server, business.email);
   await fetch(link);
 
   await submitPassword(link, NEW_PASSWORD);
@@ -38,27 +29,27 @@ test('the mailed link sets a new password, even after it has been opened', async
 });
 
 test('a reset ends every session', async () => {
-  await submitPassword(await requestResetLink(), NEW_PASSWORD);
+  await submitPassword(await requestResetLink(server, business.email), NEW_PASSWORD);
 
   await expect(business.api.getAccount()).rejects.toMatchObject({ status: 401 });
 });
 
 test('a link works once', async () => {
-  const link = await requestResetLink();
+  const link = await requestResetLink(server, business.email);
   await submitPassword(link, NEW_PASSWORD);
 
   expect((await submitPassword(link, 'another-new-password')).status).toBe(410);
 });
 
 test('a link expires after an hour', async () => {
-  const link = await requestResetLink();
+  const link = await requestResetLink(server, business.email);
   server.clock.advanceBy(HOUR_MS);
 
   expect((await submitPassword(link, NEW_PASSWORD)).status).toBe(410);
 });
 
 test('a rejected password does not spend the link', async () => {
-  const link = await requestResetLink();
+  const link = await requestResetLink(server, business.email);
 
   expect(await (await submitPassword(link, 'password')).text()).toContain('too common');
   expect((await submitPassword(link, NEW_PASSWORD)).status).toBe(200);

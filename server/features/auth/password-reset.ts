@@ -1,3 +1,4 @@
+import { WEB_ACCOUNT_PATH } from '@inbox/core/contract/billing';
 import * as v from 'valibot';
 import { getClientNetwork } from '../../platform/client-network';
 import type { ServerContext } from '../../platform/context';
@@ -11,6 +12,7 @@ import { disconnectDevices } from './sessions';
 import { throttleAttempt } from './throttle';
 import { replacePassword } from './users';
 
+export const FORGOT_PASSWORD_PATH = `${WEB_ACCOUNT_PATH}/forgot-password`;
 export const RESET_PAGE_PATH = '/reset-password';
 const RESET_LINK_LIFETIME_MS = HOUR_MS;
 
@@ -71,16 +73,19 @@ export async function sendResetLink(
   await mailer.sendSystemMail({ to: user.email, ...mail });
 }
 
-export async function isResetTokenValid(
+/** Returns the email of the user whose password `token` resets, unless it is expired or spent. */
+export async function findResetEmail(
   { db, clock }: ServerContext,
   token: string,
-): Promise<boolean> {
-  const reset = await db
+): Promise<string | undefined> {
+  const user = await db
     .selectFrom('passwordResets')
-    .select('expiresAt')
+    .innerJoin('users', 'users.id', 'passwordResets.userId')
+    .select('email')
     .where('tokenHash', '=', computeSha256(token))
+    .where('expiresAt', '>', clock.now().toISOString())
     .executeTakeFirst();
-  return reset !== undefined && new Date(reset.expiresAt) > clock.now();
+  return user?.email;
 }
 
 /** Spends `token` and ends all of the user's sessions. Returns false if it is expired or spent. */
@@ -89,12 +94,12 @@ export async function resetPassword(
   token: string,
   password: string,
 ): Promise<boolean> {
-  if (!(await isResetTokenValid(context, token))) return false;
   const passwordHash = await hashNewPassword(password, 'password');
   const deviceIds = await context.db.transaction().execute(async (tx) => {
     const reset = await tx
       .deleteFrom('passwordResets')
       .where('tokenHash', '=', computeSha256(token))
+      .where('expiresAt', '>', context.clock.now().toISOString())
       .returning('userId')
       .executeTakeFirst();
     return reset && replacePassword(tx, { userId: reset.userId, passwordHash });

@@ -183,6 +183,12 @@ describe('the invite page', () => {
     await expect(joinTeam()).resolves.toHaveProperty('token');
   });
 
+  test('explains a truncated link', async () => {
+    const response = await fetch(invite.link.slice(0, -3));
+
+    expect(await response.text()).toContain('Part of the link is missing.');
+  });
+
   test('explains an expired invite', async () => {
     server.clock.advanceBy(7 * DAY_MS);
 

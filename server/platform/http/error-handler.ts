@@ -1,9 +1,9 @@
 import { MEGABYTE } from '@inbox/core/limits';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { sendCardPage } from '../pages/send-card-page';
+import { sendErrorPage } from '../pages/send-error-page';
 import { ApiError, createNotFoundError } from './api-error';
 
-function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
+export function toApiError(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413) {
@@ -31,7 +31,7 @@ export function handleError(
   // pipe. While it stays open, Node discards the rest of the body.
   if (status === 413) reply.header('connection', 'keep-alive');
   if (request.headers['sec-fetch-dest'] === 'document') {
-    sendCardPage(reply.code(status), 'That didn’t work', body.message);
+    sendErrorPage(reply, status, body.message);
   } else {
     reply.code(status).type('application/json').send(body);
   }

@@ -11,7 +11,7 @@ const textStyles = /* css */ `
 @media (prefers-color-scheme: dark) { :root { ${formatVariables(darkPalette)} } }
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body { background: var(--groupedBackground); color: var(--text); font: 1.0625rem/1.4 system-ui, sans-serif; overflow-wrap: break-word; }
-h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.01em; }
+h1 { font-size: min(1.75rem, 1rem + 3vw); line-height: 1.2; letter-spacing: -0.01em; }
 h2 { font-size: 1.25rem; line-height: 1.3; }
 h3 { font-size: 1.0625rem; font-weight: 600; }
 a { color: var(--accent); }
@@ -19,6 +19,7 @@ svg, img { flex: none; }
 .secondary { color: var(--secondaryText); }
 .small { font-size: 0.9375rem; }
 .error { color: var(--danger); font-size: 0.9375rem; }
+.code { padding: 12px; border-radius: 12px; background: var(--fill); font-size: min(1.375rem, 7vw); font-weight: 600; text-align: center; user-select: all; }
 .price { font-size: 2rem; font-weight: 700; line-height: 1.2; }
 .price span { color: var(--secondaryText); font-size: 0.9375rem; font-weight: 400; }
 `;
@@ -29,7 +30,7 @@ const layoutStyles = /* css */ `
 .page.compact { width: min(520px, 100% - 32px); }
 .top-bar { display: flex; align-items: center; justify-content: space-between; gap: 8px; padding: 4px max(16px, 50% - 420px); border-bottom: 1px solid var(--separator); background: var(--surface); }
 .top-bar form { flex: none; margin-right: -16px; }
-.brand { display: flex; align-items: center; gap: 8px; min-height: 44px; color: var(--text); font-size: 0.9375rem; font-weight: 600; line-height: 1.2; }
+.brand { display: flex; align-items: center; gap: 8px; min-height: 44px; color: var(--text); font-size: 15px; font-weight: 600; line-height: 1.2; }
 .top-bar a { text-decoration: none; }
 .card { display: grid; gap: 16px; padding: clamp(16px, 5vw, 24px); border-radius: 18px; background: var(--surface); }
 .card.selected { box-shadow: inset 0 0 0 2px var(--accent); }
@@ -47,6 +48,7 @@ const layoutStyles = /* css */ `
 hr { border: 0; border-top: 1px solid var(--separator); }
 ul { display: grid; gap: 8px; padding: 0; list-style: none; }
 .icon-list li { display: flex; gap: 8px; }
+.icon-list svg { height: 1.4em; }
 `;
 
 const formStyles = /* css */ `
@@ -72,6 +74,7 @@ const toneStyles = /* css */ `
 .warning { background: var(--warningSoft); color: var(--warning); }
 .danger { background: var(--dangerSoft); color: var(--danger); }
 .plain { background: none; color: var(--accent); }
+.plain.danger { color: var(--danger); }
 `;
 
 export const pageStyles = textStyles + layoutStyles + formStyles + toneStyles;

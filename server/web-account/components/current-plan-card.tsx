@@ -11,7 +11,16 @@ interface PlanActionsProps {
 
 function PlanActions({ subscription, csrfToken }: PlanActionsProps): ReactNode {
   const { status, plan, cancelAtPeriodEnd } = subscription;
-  if (status === 'trialing' || status === 'canceled') return null;
+  if (status === 'trialing') return null;
+  if (status === 'canceled') {
+    return (
+      <div className="actions">
+        <a className="button" href={`${PATHS.plans}/${plan}`}>
+          Restart plan
+        </a>
+      </div>
+    );
+  }
   if (cancelAtPeriodEnd) {
     return (
       <div className="actions">

@@ -1,5 +1,5 @@
 import type { ApiErrorBody } from '@inbox/core/contract/route';
-import type { InputHTMLAttributes, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 interface FormProps {
   action: string;
@@ -21,36 +21,5 @@ export function Form({ action, csrfToken, error, children }: FormProps): ReactNo
       )}
       {children}
     </form>
-  );
-}
-
-interface FieldProps extends InputHTMLAttributes<HTMLInputElement> {
-  label: string;
-  name: string;
-  /** The form's error. It is shown here if its `field` equals `name`. */
-  error?: ApiErrorBody;
-}
-
-export function Field({ label, error, ...inputProps }: FieldProps): ReactNode {
-  const isInvalid = error?.field === inputProps.name;
-  const errorId = isInvalid ? `${inputProps.name}-error` : undefined;
-  return (
-    <div className="field">
-      <label>
-        {label}
-        <input
-          {...inputProps}
-          required
-          autoFocus={isInvalid}
-          aria-invalid={isInvalid}
-          aria-describedby={errorId}
-        />
-      </label>
-      {isInvalid && (
-        <p id={errorId} className="error" role="alert">
-          {error.message}
-        </p>
-      )}
-    </div>
   );
 }

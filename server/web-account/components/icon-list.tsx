@@ -16,7 +16,7 @@ export function IconList({ icon, lines }: IconListProps): ReactNode {
     <ul className="icon-list">
       {lines.map((line) => (
         <li key={line}>
-          <svg width="20" height="24" fill="none" stroke={color} strokeWidth="2" aria-hidden>
+          <svg viewBox="0 0 20 24" fill="none" stroke={color} strokeWidth="2" aria-hidden>
             <path d={path} strokeLinecap="round" strokeLinejoin="round" />
           </svg>
           <span>{line}</span>

@@ -36,7 +36,10 @@ function PlanCard({ subscription, prices, plan }: PlanComparisonProps & { plan: 
         <IconList icon="check" lines={PLAN_FEATURES[plan]} />
       </div>
       {changeLabel && (
-        <a className={plan === 'solo' ? 'button accent' : 'button'} href={`${PATHS.plans}/${plan}`}>
+        <a
+          className={plan === subscription.plan ? 'button' : 'button accent'}
+          href={`${PATHS.plans}/${plan}`}
+        >
           {changeLabel}
         </a>
       )}

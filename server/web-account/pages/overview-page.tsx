@@ -6,6 +6,7 @@ import { getSubscription } from '../../features/billing/subscriptions';
 import { loadBusiness } from '../../features/sync/load-business';
 import { getWorkspace } from '../../features/workspaces/workspaces';
 import type { ServerContext } from '../../platform/context';
+import { OpenAppLink } from '../../platform/pages/open-app-link';
 import { BillingHistory } from '../components/billing-history';
 import { CurrentPlanCard } from '../components/current-plan-card';
 import { DataSection } from '../components/data-section';
@@ -92,8 +93,9 @@ export function sendNonOwnerOverview(
           : 'Open the app to pick your number and address, or to join a team. Your plan appears here once your business is set up.'}
       </p>
       <p className="secondary small">Signed in as {email}</p>
-      <a className="button danger" href={PATHS.delete}>
-        Delete account
+      <OpenAppLink />
+      <a className="button plain danger" href={PATHS.delete}>
+        Delete my account
       </a>
     </>,
   );

@@ -2,8 +2,9 @@ import type { ApiErrorBody } from '@inbox/core/contract/route';
 import type { FastifyReply } from 'fastify';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
+import { Field } from '../../platform/pages/field';
 import { sendCardPage } from '../../platform/pages/send-card-page';
-import { Field, Form } from '../components/form';
+import { Form } from '../components/form';
 import { generateCsrfToken } from '../csrf';
 import { PATHS } from '../paths';
 
@@ -58,6 +59,8 @@ export function sendSignInPage(reply: FastifyReply, error?: ApiErrorBody): Fasti
       <a className="button plain" href={PATHS.forgotPassword}>
         Forgot password?
       </a>
+      <hr />
+      <p className="secondary small">New here? Create your account in the app first.</p>
     </Form>,
   );
 }
