@@ -1,5 +1,5 @@
 import { TEST_PASSWORD } from '../support/test-business';
-import { addTeammate, captureMailText, inviteTeammate } from '../support/test-teammate';
+import { addTeammate, inviteTeammate } from '../support/test-teammate';
 import {
   getButton,
   getField,
@@ -29,11 +29,14 @@ test('a user resets their password through the mailed link', async () => {
   await getButton(app, 'Sign in').click();
   await getButton(app, 'Forgot password?').click();
   await getField(app, 'Email').fill(email);
-  const mailText = await captureMailText(harness, email, () =>
-    getButton(app, 'Send reset link').click(),
-  );
+  await getButton(app, 'Send reset link').click();
 
-  const resetPage = await harness.openPage(/^http\S+/m.exec(mailText)![0]);
+  const mailbox = await harness.openCustomerPhone();
+  const link = mailbox.getByTitle('Body of Reset your password').contentFrame().getByRole('link');
+  const [resetPage] = await Promise.all([
+    mailbox.context().waitForEvent('page'),
+    link.press('Enter'),
+  ]);
   await getField(resetPage, 'New password').fill(password);
   await getButton(resetPage, 'Save password').click();
   await waitForText(resetPage, 'Password saved');
