@@ -33,6 +33,7 @@ test('a user resets their password through the mailed link', async () => {
 
   const mailbox = await harness.openCustomerPhone();
   const link = mailbox.getByTitle('Body of Reset your password').contentFrame().getByRole('link');
+  // Playwright's click() times out inside this sandboxed frame.
   const [resetPage] = await Promise.all([
     mailbox.context().waitForEvent('page'),
     link.press('Enter'),
