@@ -69,14 +69,19 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.separator,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.accent },
+  focused: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
   readOnly: { borderColor: colors.separator, backgroundColor: 'transparent' },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,8 +1,7 @@
 import type { Business } from '@inbox/core/models/business';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useBusiness, useIsReadOnly } from '../../data';
-import { useIsCompactLayout } from '../../navigation/use-is-compact-layout';
 import {
   Icon,
   MAX_BAR_FONT_SCALE,
@@ -19,6 +18,7 @@ import { BusyPeriodOptions } from './busy-period-options';
 import { formatLocalTime } from './format-hours';
 import { useOpenStatus, type OpenStatus } from './use-open-status';
 
+const MIN_WIDTH_FOR_END_TIME = 360;
 const STATUS_TONES = { open: TONES.success, closed: TONES.neutral, busy: TONES.warning };
 
 function describeStatus(status: OpenStatus, { hours, workspace }: Business): string {
@@ -33,7 +33,8 @@ export function OpenStatusPill(): ReactNode {
   const status = useOpenStatus();
   const label = describeStatus(status, useBusiness());
   const isBusy = status === 'busy';
-  const isCompactLayout = useIsCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const canFitEndTime = width / fontScale >= MIN_WIDTH_FOR_END_TIME;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const closeSheet = (): void => setIsSheetVisible(false);
   const { foreground, background } = STATUS_TONES[status];
@@ -56,7 +57,7 @@ export function OpenStatusPill(): ReactNode {
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.label}
           >
-            {isBusy && isCompactLayout ? 'On a job' : label}
+            {isBusy && !canFitEndTime ? 'On a job' : label}
           </Text>
           <Icon name="chevron-down" size={12} color={foreground} />
         </View>
