@@ -1,3 +1,4 @@
+import { awaitWithTimeout, SECOND_MS } from './time';
 import {
   writeUnlockedWorkspaces,
   writeWorkspace,
@@ -8,6 +9,8 @@ import {
 const MAX_BATCH_SIZE = 16;
 // While PostgreSQL runs one batch's statements, Node prepares the other's.
 const MAX_RUNNING_BATCH_COUNT = 2;
+// A slower batch no longer counts as running: on a dead connection it can hang for many minutes.
+const STALL_TIMEOUT_MS = SECOND_MS;
 
 /**
  * `writeWorkspace` for small, frequent writes. Those of different workspaces share a transaction,
@@ -61,10 +64,14 @@ export function createWriteBatcher(context: WriteContext): WriteInBatch {
     const batch = dequeueBatch();
     if (batch.length === 0) return;
     runningBatchCount += 1;
-    const results = await commitBatch(batch);
+    const commit = commitBatch(batch);
+    await awaitWithTimeout(commit, STALL_TIMEOUT_MS).catch(() =>
+      context.logger.warn({ writeCount: batch.length }, 'Write batch stalled'),
+    );
     runningBatchCount -= 1;
-    for (const { onBatchEnd } of batch) onBatchEnd(results);
     scheduleNextBatch();
+    const results = await commit;
+    for (const { onBatchEnd } of batch) onBatchEnd(results);
   }
 
   /** Defers the batch so that the other writes of this tick join it. */
