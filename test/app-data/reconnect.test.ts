@@ -1,4 +1,5 @@
-import type { FakeBackend } from '../stand-ins/fake-backend';
+import { api } from '../../app/data/api/api';
+import { FakeApiError, type FakeBackend } from '../stand-ins/fake-backend';
 import { CUSTOMER_PHONE } from '../stand-ins/model-builders';
 import { waitUntil } from '../support/wait-until';
 import { startSignedInRuntime } from './test-runtime';
@@ -39,4 +40,21 @@ it('is online as soon as the network returns, although a pull stalled on the los
   setOnline(true);
 
   await waitUntil(() => expect(runtime.getState().device.isOnline).toBe(true), RECOVERY_TIMEOUT_MS);
+});
+
+it('repeats a send that a gateway drops only after a reachability check', async () => {
+  const { backend, runtime } = await startSignedInRuntime();
+  // The query of a mounted screen. Each successful refetch marks the server as reachable.
+  await runtime.store.dispatch(api.endpoints.getNotificationPrefs.initiate({}));
+  await runtime.catchUp();
+  const pullCounts: number[] = [];
+  backend.handle('sendText', () => {
+    pullCounts.push(backend.listRequests('getChanges').length);
+    throw new FakeApiError(502, 'Bad Gateway' as never);
+  });
+
+  runtime.outbox.sendMessage({ kind: 'sms', to: CUSTOMER_PHONE, body: 'On my way' });
+
+  await waitUntil(() => expect(pullCounts.length).toBeGreaterThan(1), RECOVERY_TIMEOUT_MS);
+  expect(pullCounts[1]).toBeGreaterThan(pullCounts[0]!);
 });

@@ -6,7 +6,7 @@ import {
   type MutationDefinition,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
-import { toApiError, type ApiError } from './api-error';
+import { OFFLINE_ERROR, toApiError, type ApiError } from './api-error';
 import type { HttpClient } from './create-http-client';
 
 /** The only cache tag. Invalidating it refetches every query that a mounted screen uses. */
@@ -58,11 +58,15 @@ export const api = createApi({
         input,
       });
       const tags: Tag[] = IMMUTABLE_ROUTES.includes(route) ? [] : [SERVER_STATE_TAG];
+      // Queries refetch on reconnect. An earlier refetch would end the offline state, and the
+      // outbox would repeat a request that always fails without any delay.
+      const invalidatesTags = (_result: unknown, error?: ApiError): Tag[] =>
+        error?.code === OFFLINE_ERROR.code ? [] : tags;
       return [
         name,
         route.method === 'GET'
           ? build.query({ query, providesTags: tags })
-          : build.mutation({ query, invalidatesTags: tags }),
+          : build.mutation({ query, invalidatesTags }),
       ];
     });
     return Object.fromEntries(endpoints) as Endpoints;
