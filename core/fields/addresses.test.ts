@@ -30,6 +30,8 @@ test.each([
   'jo',
   'jo lee@example.com',
   'Al <a@example.com>, Bo <b@example.com>',
+  'Al (a@example.com), Bo (b@example.com)',
+  'jo@example.com (old: jo@example.net)',
   'mailto:jo@example.com%0D%0ABcc:x@example.com',
   'jo@example',
   'jo..lee@example.com',

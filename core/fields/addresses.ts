@@ -12,7 +12,8 @@ export const phoneNumberSchema = v.pipe(
 );
 
 // "Jo <jo@example.com>", "Jo (jo@example.com)", "Jo [mailto:jo@example.com]".
-const BRACKETED_ADDRESS = /^[^<>]*[<([]([^<>()[\]]*)[>)\]]$/;
+// Only the name before "<" may contain "@". Before "(" or "[" it would be a second address.
+const BRACKETED_ADDRESS = /^(?:[^<>]*<|[^<>@]*[([])([^<>()[\]]*)[>)\]]$/;
 const QUOTED_ADDRESS = /^["'“‘](.*)["'”’]$/;
 const MAILTO_LINK = /^mailto:([^?]*).*$/i;
 const FIELD_LABEL = /^[a-z -]+: /i;
