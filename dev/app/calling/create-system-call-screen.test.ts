@@ -7,6 +7,11 @@ const SESSION_ID = 'session-1';
 
 const createRouteEvent = (portType: string) => ({ currentRoute: { outputs: [{ portType }] } });
 
+const createIntentEvent = (ageMs: number) => ({
+  handle: CALL.phoneNumber,
+  meta: { timestamp: new Date(Date.now() - ageMs).toISOString() },
+});
+
 /** Like expo-callkit-telecom, it emits an event for the app's requests as well as the user's. */
 function setUpScreen() {
   const listeners: Record<string, (event: object) => void> = {};
@@ -140,9 +145,18 @@ test('passes on a call back from the system’s recent calls', () => {
   const { screen, emit } = setUpScreen();
   const listener = jest.fn();
   screen.onDialRequest(listener);
-  emit('intent', { handle: CALL.phoneNumber });
+  emit('intent', createIntentEvent(0));
 
   expect(listener).toHaveBeenCalledWith(CALL.phoneNumber);
+});
+
+test('drops a call back that was queued for a minute, as it is until a sign-in', () => {
+  const { screen, emit } = setUpScreen();
+  const listener = jest.fn();
+  screen.onDialRequest(listener);
+  emit('intent', createIntentEvent(60_000));
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 test('reports an outgoing call as connected', async () => {

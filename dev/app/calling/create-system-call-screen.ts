@@ -26,6 +26,9 @@ interface ReportedCall {
   answerRequestId?: string;
 }
 
+/** Long enough for a cold start. An older request was made while nobody was signed in. */
+const MAX_DIAL_REQUEST_AGE_MS = 15_000;
+
 const INITIAL_AUDIO_STATE = { isMuted: false, isSpeakerOn: false };
 
 function toParticipant(call: SystemCall): CallKitTelecom.CallParticipant {
@@ -154,7 +157,9 @@ export function createSystemCallScreen(system: typeof CallKitTelecom): SystemCal
     onAction,
     onDialRequest(listener) {
       // The library keeps the request that launched the app until there is a listener.
-      const subscription = system.addCallIntentReceivedListener(({ handle }) => listener(handle));
+      const subscription = system.addCallIntentReceivedListener(({ handle, meta }) => {
+        if (Date.now() - Date.parse(meta.timestamp) <= MAX_DIAL_REQUEST_AGE_MS) listener(handle);
+      });
       return () => subscription.remove();
     },
   };
