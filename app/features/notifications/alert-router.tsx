@@ -7,11 +7,11 @@ import { useUnreadIndicators } from './use-unread-indicators';
 
 /** Mounted while signed in. An alert with a `callId` belongs to the calls feature's ring screen. */
 export function AlertRouter(): null {
-  const { calling, push } = useProviders();
+  const { push } = useProviders();
   const catchUp = useCatchUp();
   const openConversation = useOpenConversation();
   const visibleConversationId = useVisibleConversationId();
-  const hasRingScreen = useIsForeground() || calling?.systemCallScreen !== undefined;
+  const isForeground = useIsForeground();
   usePermissionSync();
   usePushRegistration();
   useUnreadIndicators();
@@ -26,12 +26,13 @@ export function AlertRouter(): null {
     [push, openConversation],
   );
 
+  // In the background, the alert is the only way to open a call that the system refuses to ring.
   useEffect(
     () =>
       push?.suppressAlerts(({ conversationId, callId }) =>
-        callId === undefined ? conversationId === visibleConversationId : hasRingScreen,
+        callId === undefined ? conversationId === visibleConversationId : isForeground,
       ),
-    [push, visibleConversationId, hasRingScreen],
+    [push, visibleConversationId, isForeground],
   );
 
   return null;

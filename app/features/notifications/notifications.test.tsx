@@ -127,21 +127,19 @@ describe('alerts', () => {
     expect(push.isSuppressed({ ...alert, conversationId: 'other' })).toBe(false);
   });
 
-  it('presents a call’s alert in the background', async () => {
-    const { push, alert, platform } = await renderWithPush(() => createFakeCalling());
+  it('suppresses a call’s alert in the foreground', async () => {
+    const { push, alert } = await renderWithPush(() => createFakeCalling());
 
-    act(() => platform.setForeground(false));
-
-    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(false);
+    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(true);
   });
 
-  it('suppresses a call’s alert in the background if the system’s call screen rings', async () => {
+  it('presents a call’s alert in the background, where the system may refuse the call', async () => {
     const calling = createFakeCalling(createFakeSystemCallScreen());
     const { push, alert, platform } = await renderWithPush(() => calling);
 
     act(() => platform.setForeground(false));
 
-    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(true);
+    expect(push.isSuppressed({ ...alert, callId: 'call' })).toBe(false);
   });
 });
 
