@@ -4,16 +4,20 @@ import { APP_URL_SCHEME } from '@inbox/core/app-links';
 import { darkPalette, lightPalette } from '@inbox/core/palette';
 import type { ExpoConfig } from 'expo/config';
 
+const CAMERA_USAGE = 'Take a photo to send to a customer.';
 const MICROPHONE_USAGE = 'Customers hear you through the microphone on business calls.';
 const PHOTO_LIBRARY_USAGE = 'Choose a logo for your emails, or a photo to send to a customer.';
 
-/** Declared by the Android template or by libraries, for features that the app does not use. */
-const UNUSED_ANDROID_PERMISSIONS = [
+const ANDROID_PERMISSIONS = [
   'CAMERA',
-  'READ_EXTERNAL_STORAGE',
-  'SYSTEM_ALERT_WINDOW',
+  // react-native-incall-manager turns the screen off with a wake lock, and declares no permission.
+  'WAKE_LOCK',
+  // Before Android 10, expo-image-picker opens the camera only with this permission.
   'WRITE_EXTERNAL_STORAGE',
 ];
+
+/** Declared by the Android template or by libraries, for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'];
 
 interface AppVariant {
   applicationId: string;
@@ -49,8 +53,7 @@ export function createAppConfig({ applicationId, assetsDirectory }: AppVariant):
         monochromeImage: glyphPath,
         backgroundColor: lightPalette.accent,
       },
-      // react-native-incall-manager turns the screen off with a wake lock, and declares no permission.
-      permissions: ['android.permission.WAKE_LOCK'],
+      permissions: ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     web: { favicon: `${assetsDirectory}/icon.png` },
@@ -62,7 +65,7 @@ export function createAppConfig({ applicationId, assetsDirectory }: AppVariant):
         {
           photosPermission: PHOTO_LIBRARY_USAGE,
           microphonePermission: MICROPHONE_USAGE,
-          cameraPermission: false,
+          cameraPermission: CAMERA_USAGE,
         },
       ],
       [

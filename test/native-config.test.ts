@@ -43,15 +43,16 @@ describe('the app', () => {
     config = await introspectConfig('app');
   });
 
-  test('explains its use of the microphone and the photo library on iOS', () => {
+  test('explains its use of the camera, the microphone and the photo library on iOS', () => {
     expect(config.infoPlist).toMatchObject({
+      NSCameraUsageDescription: expect.stringContaining('photo to send'),
       NSMicrophoneUsageDescription: expect.stringContaining('calls'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('logo'),
     });
   });
 
-  test.each(['NSCameraUsageDescription', 'NSFaceIDUsageDescription'])('has no %s', (key) => {
-    expect(config.infoPlist).not.toHaveProperty(key);
+  test('declares no use of Face ID', () => {
+    expect(config.infoPlist).not.toHaveProperty('NSFaceIDUsageDescription');
   });
 
   test('has the iOS background modes for calls, alerts and the background task', () => {
@@ -74,21 +75,18 @@ describe('the app', () => {
 
   test('requests only the Android permissions that it uses', () => {
     expect(config.requestedPermissions).toEqual([
+      'CAMERA',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
       'RECORD_AUDIO',
       'VIBRATE',
       'WAKE_LOCK',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
   test('blocks the unused Android permissions of its libraries', () => {
-    expect(config.blockedPermissions).toEqual([
-      'CAMERA',
-      'READ_EXTERNAL_STORAGE',
-      'SYSTEM_ALERT_WINDOW',
-      'WRITE_EXTERNAL_STORAGE',
-    ]);
+    expect(config.blockedPermissions).toEqual(['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW']);
   });
 
   test('allows no cleartext traffic on Android', () => {
@@ -103,6 +101,10 @@ describe('the development app', () => {
 
   test('keeps the microphone explanation of the app', () => {
     expect(config.infoPlist.NSMicrophoneUsageDescription).toContain('business calls');
+  });
+
+  test('keeps the camera explanation of the app', () => {
+    expect(config.infoPlist.NSCameraUsageDescription).toContain('photo to send');
   });
 
   test('allows cleartext traffic to the development server', () => {

@@ -20,6 +20,7 @@ export const AttachButton = memo(function AttachButton({
       isDisabled={isDisabled}
       menuTitle="Attach"
       actions={[
+        { label: 'Take a photo', icon: 'camera-outline', onPress: () => onSelectSource('camera') },
         { label: 'Photos', icon: 'images-outline', onPress: () => onSelectSource('photos') },
         { label: 'Files', icon: 'document-outline', onPress: () => onSelectSource('files') },
       ]}

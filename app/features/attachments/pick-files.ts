@@ -1,10 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
 import type { PickedFile } from '../../data';
+import { requestCamera } from './request-camera';
 
 export interface SelectedFile extends PickedFile {
   /** In bytes. Some Android document providers report none. */
   size: number | undefined;
+}
+
+function toSelectedFile({ uri, fileName, mimeType, fileSize }: ImagePickerAsset): SelectedFile {
+  return { uri, name: fileName ?? 'photo.jpg', contentType: mimeType ?? 'image/*', size: fileSize };
+}
+
+export async function takePhoto(): Promise<SelectedFile[]> {
+  if (!(await requestCamera())) return [];
+  const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
+  return (assets ?? []).map(toSelectedFile);
 }
 
 /** The system photo picker runs outside the app, so it needs no access to the library. */
@@ -14,12 +29,7 @@ export async function pickPhotos(): Promise<SelectedFile[]> {
     allowsMultipleSelection: true,
     orderedSelection: true,
   });
-  return (assets ?? []).map(({ uri, fileName, mimeType, fileSize }) => ({
-    uri,
-    name: fileName ?? 'photo.jpg',
-    contentType: mimeType ?? 'image/*',
-    size: fileSize,
-  }));
+  return (assets ?? []).map(toSelectedFile);
 }
 
 export async function pickDocuments(): Promise<SelectedFile[]> {

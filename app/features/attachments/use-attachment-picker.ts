@@ -1,25 +1,20 @@
 import { LIMITS } from '@inbox/core/limits';
-import type { Attachment } from '@inbox/core/models/item';
 import { useState } from 'react';
 import { useOutbox } from '../../data';
 import { formatFileSize } from './format-file-size';
-import { pickDocuments, pickPhotos, type SelectedFile } from './pick-files';
+import type { ImportResult } from './import-result';
+import { pickDocuments, pickPhotos, takePhoto, type SelectedFile } from './pick-files';
 import { preparePhoto } from './prepare-photo';
 
 const PHOTO_CONTENT_TYPE = /^image\/(jpeg|png|gif|webp|hei[cf])$/;
+const PICKERS = { camera: takePhoto, photos: pickPhotos, files: pickDocuments };
 
-export type AttachmentSource = 'photos' | 'files';
-
-interface PickResult {
-  attachments: Attachment[];
-  /** A user-facing sentence for each file that was left out. */
-  errors: string[];
-}
+export type AttachmentSource = keyof typeof PICKERS;
 
 interface AttachmentPicker {
   isImporting: boolean;
   /** Never rejects. */
-  pickAttachments: (source: AttachmentSource, channel: 'sms' | 'email') => Promise<PickResult>;
+  pickAttachments: (source: AttachmentSource, channel: 'sms' | 'email') => Promise<ImportResult>;
 }
 
 export function useAttachmentPicker(): AttachmentPicker {
@@ -29,8 +24,8 @@ export function useAttachmentPicker(): AttachmentPicker {
   async function importFiles(
     files: SelectedFile[],
     isPhoto: (file: SelectedFile) => boolean,
-  ): Promise<PickResult> {
-    const result: PickResult = { attachments: [], errors: [] };
+  ): Promise<ImportResult> {
+    const result: ImportResult = { attachments: [], errors: [] };
     // One at a time, so that only one decoded photo is in memory.
     for (const file of files) {
       if (!isPhoto(file) && (file.size ?? 0) > LIMITS.emailAttachmentBytes) {
@@ -53,9 +48,9 @@ export function useAttachmentPicker(): AttachmentPicker {
     async pickAttachments(source, channel) {
       // A picture chosen as a file goes out by email at its full quality.
       const isPhoto = ({ contentType }: SelectedFile): boolean =>
-        source === 'photos' || (channel === 'sms' && PHOTO_CONTENT_TYPE.test(contentType));
+        source !== 'files' || (channel === 'sms' && PHOTO_CONTENT_TYPE.test(contentType));
       try {
-        const files = await (source === 'photos' ? pickPhotos() : pickDocuments());
+        const files = await PICKERS[source]();
         setIsImporting(true);
         return await importFiles(files, isPhoto);
       } catch {

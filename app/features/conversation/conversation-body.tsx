@@ -32,7 +32,7 @@ export function ConversationBody({
   const timelineActions = useMemo<TimelineActions>(
     () => ({
       startReply: (channel, addressing) => composerRef.current?.startReply(channel, addressing),
-      restoreDraft: (item) => composerRef.current?.restoreDraft(item),
+      restoreDraft: (item, localCopies) => composerRef.current?.restoreDraft(item, localCopies),
       showAddressMenu,
     }),
     [showAddressMenu],

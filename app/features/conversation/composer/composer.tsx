@@ -1,3 +1,4 @@
+import type { Item } from '@inbox/core/models/item';
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -5,6 +6,7 @@ import { hasDraftContent, useAccount } from '../../../data';
 import { createThemedStyles, FieldMessage, MIN_TOUCH_SIZE, Separator, spacing } from '../../../ui';
 import { AttachButton } from '../../attachments/attach-button';
 import { AttachmentTray } from '../../attachments/attachment-tray';
+import type { ImportResult } from '../../attachments/import-result';
 import { BodyInput } from './body-input';
 import { ComposerToolbar } from './composer-toolbar';
 import { EmailFields } from './email-fields';
@@ -16,7 +18,10 @@ import { SubjectInput } from './subject-input';
 import { useComposer, type ComposerOptions, type ComposerState } from './use-composer';
 import { useDraftAttachments } from './use-draft-attachments';
 
-export type ComposerHandle = Pick<ComposerState, 'startReply' | 'restoreDraft'>;
+export interface ComposerHandle extends Pick<ComposerState, 'startReply'> {
+  /** Appends a cancelled item to its channel's draft. Without `localCopies`, downloads its files. */
+  restoreDraft: (item: Item, localCopies?: ImportResult) => void;
+}
 
 interface ComposerProps extends ComposerOptions {
   ref: Ref<ComposerHandle>;
@@ -34,7 +39,7 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
   const [shouldFocusInput, setShouldFocusInput] = useState(options.preferredAddress !== undefined);
   const { allowedCountries } = useAccount();
   const composer = useComposer(options);
-  const { isImporting, attachFiles } = useDraftAttachments(composer);
+  const { isImporting, attachFiles, restoreFiles } = useDraftAttachments(composer);
 
   const { customer, conversationId } = options;
   const { channel, draft, error, updateDraft } = composer;
@@ -47,7 +52,10 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
   const focusInput = (): void => inputRef.current?.focus();
 
   useImperativeHandle(ref, () => ({
-    restoreDraft: composer.restoreDraft,
+    restoreDraft(item, localCopies) {
+      composer.restoreDraft(item);
+      void restoreFiles(item, localCopies);
+    },
     startReply(replyChannel, addressing) {
       composer.startReply(replyChannel, addressing);
       setShouldFocusInput(true);

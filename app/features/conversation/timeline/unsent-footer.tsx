@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsInOutbox, useIsOnline, useIsReadOnly, useOutbox } from '../../../data';
 import { Button, spacing, Text, useSnackbar, type ColorName } from '../../../ui';
+import { useCopyAttachments } from '../../attachments/use-copy-attachments';
 import { formatDayAndTime } from '../../scheduling/time-labels';
 import { useTimelineActions } from './timeline-actions';
 
@@ -36,6 +37,7 @@ function describeStatus(item: Item, isWaitingOffline: boolean): { text: string; 
 export function UnsentFooter({ item }: { item: Item }): ReactNode {
   const { retryMessage, cancelMessage } = useOutbox();
   const { restoreDraft } = useTimelineActions();
+  const copyAttachments = useCopyAttachments();
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
   const isReadOnly = useIsReadOnly();
@@ -48,11 +50,13 @@ export function UnsentFooter({ item }: { item: Item }): ReactNode {
   const { text, color } = describeStatus(item, isWaitingOffline);
 
   async function cancelItem(): Promise<void> {
+    // Cancelling deletes the files of an outbox entry. The server keeps the ones that it accepted.
+    const localCopies = isUploading ? await copyAttachments(item.attachments) : undefined;
     if (!(await cancelMessage(item.id))) return;
-    const canEdit = Boolean(item.body) && !isReadOnly;
+    const editAction = { label: 'Edit as draft', onPress: () => restoreDraft(item, localCopies) };
     showSnackbar({
       message: isFailed ? 'Message deleted' : 'Message canceled',
-      action: canEdit ? { label: 'Edit as draft', onPress: () => restoreDraft(item) } : undefined,
+      action: isReadOnly ? undefined : editAction,
     });
   }
 
