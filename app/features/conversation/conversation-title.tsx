@@ -5,8 +5,6 @@ import { useIsCompactLayout } from '../../navigation/use-is-compact-layout';
 import { Avatar, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, Text, Touchable } from '../../ui';
 import type { Customer } from './addressing';
 
-const TITLE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
-
 interface ConversationTitleProps {
   customer: Customer;
   /** The number that the call button dials. */
@@ -17,15 +15,27 @@ interface ConversationTitleProps {
 export function ConversationTitle({ customer, phone, onPress }: ConversationTitleProps): ReactNode {
   const isCompact = useIsCompactLayout();
   const address = phone ?? customer.emails[0] ?? customer.phones[0];
+  // A truncated name is still recognizable, but a truncated number is not.
+  const maxHeadingScale = isCompact && customer.name === null ? 1 : MAX_BAR_FONT_SCALE;
   const content = (
     <>
       {customer.name !== null && !isCompact && <Avatar name={customer.name} size={34} />}
       <View style={styles.labels}>
-        <Text role="heading" variant="headline" {...TITLE_PROPS}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxHeadingScale}
+        >
           {getContactName(customer)}
         </Text>
         {customer.name !== null && address !== undefined && (
-          <Text variant="caption" color="secondaryText" {...TITLE_PROPS}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {formatAddress(address)}
           </Text>
         )}
