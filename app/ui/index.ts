@@ -34,7 +34,7 @@ export { SegmentedControl } from './segmented-control';
 export { Separator } from './separator';
 export { shareText } from './share-text';
 export { Sheet } from './sheet';
-export { useSnackbar } from './snackbar';
+export { useSnackbar, useSnackbarInset } from './snackbar';
 export { SubmitButton } from './submit-button';
 export { Switch } from './switch';
 export { SwitchRow } from './switch-row';

@@ -15,7 +15,7 @@ import { createThemedStyles, ForceDarkTheme } from './theme';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, radii, spacing } from './tokens';
 
 const DURATION_MS = 6000;
-/** Clears the tab bar and the composer. */
+/** Clears the tab bar. */
 const BOTTOM_OFFSET = 112;
 
 export interface SnackbarOptions {
@@ -26,6 +26,7 @@ export interface SnackbarOptions {
 type ShowSnackbar = (options: SnackbarOptions) => void;
 
 const SnackbarContext = createContext<ShowSnackbar | null>(null);
+const SetInsetContext = createContext<((inset: number) => void) | null>(null);
 
 /** Returns a function that shows a sentence and an optional action, such as Undo. */
 export function useSnackbar(): ShowSnackbar {
@@ -34,8 +35,20 @@ export function useSnackbar(): ShowSnackbar {
   return showSnackbar;
 }
 
+/** Keeps snackbars above the bottom `inset` points of the window, unless `inset` is null. */
+export function useSnackbarInset(inset: number | null): void {
+  const setInset = use(SetInsetContext);
+  if (!setInset) throw new Error('useSnackbarInset requires a SnackbarProvider ancestor.');
+  useEffect(() => {
+    if (inset === null) return;
+    setInset(inset);
+    return () => setInset(0);
+  }, [inset, setInset]);
+}
+
 export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
   const [options, setOptions] = useState<SnackbarOptions | null>(null);
+  const [inset, setInset] = useState(0);
 
   useEffect(() => {
     if (!options) return;
@@ -46,25 +59,26 @@ export function SnackbarProvider({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SnackbarContext value={setOptions}>
-      {children}
+      <SetInsetContext value={setInset}>{children}</SetInsetContext>
       {options && (
         <ForceDarkTheme>
-          <Snackbar {...options} onClose={() => setOptions(null)} />
+          <Snackbar {...options} inset={inset} onClose={() => setOptions(null)} />
         </ForceDarkTheme>
       )}
     </SnackbarContext>
   );
 }
 
-function Snackbar({
-  message,
-  action,
-  onClose,
-}: SnackbarOptions & { onClose: () => void }): ReactNode {
+interface SnackbarProps extends SnackbarOptions {
+  inset: number;
+  onClose: () => void;
+}
+
+function Snackbar({ message, action, inset, onClose }: SnackbarProps): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom + BOTTOM_OFFSET, inset + spacing.sm);
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
       <View style={styles.bar}>
         <Text role="status" variant="callout" style={styles.message}>
           {message}

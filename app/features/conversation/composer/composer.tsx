@@ -3,11 +3,12 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { ScrollView, View, type TextInput } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { hasDraftContent, useAccount } from '../../../data';
-import { createThemedStyles, FieldMessage, MIN_TOUCH_SIZE, Separator, spacing } from '../../../ui';
+import { createThemedStyles, FieldMessage, MIN_TOUCH_SIZE, spacing } from '../../../ui';
 import { AttachButton } from '../../attachments/attach-button';
 import { AttachmentTray } from '../../attachments/attachment-tray';
 import type { ImportResult } from '../../attachments/import-result';
 import { BodyInput } from './body-input';
+import { ComposerFrame } from './composer-frame';
 import { ComposerToolbar } from './composer-toolbar';
 import { EmailFields } from './email-fields';
 import { RestrictionNotice } from './restriction-notice';
@@ -73,8 +74,7 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
   });
 
   return (
-    <View testID="composer" style={styles.composer}>
-      <Separator />
+    <ComposerFrame>
       <ComposerToolbar
         composer={composer}
         customer={customer}
@@ -122,12 +122,11 @@ export function Composer({ ref, onSend, onEditContact, ...options }: ComposerPro
           </View>
         </>
       )}
-    </View>
+    </ComposerFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  composer: { flexShrink: 1, paddingBottom: spacing.sm },
   // The only part that shrinks, so that the field and Send stay above the keyboard.
   details: { flexGrow: 0 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
