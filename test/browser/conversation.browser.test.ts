@@ -181,3 +181,18 @@ test('the timeline stays at its end when a transcript and a banner arrive togeth
     expect(voicemail.y + voicemail.height).toBeCloseTo(composer.y, 0);
   });
 });
+
+test('a cancelled scheduled text keeps its photo as a draft', async () => {
+  await business.receiveText('Which part is it?');
+  const app = await openConversation();
+  await attachPhoto(app, 400);
+  await getButton(app, 'Send later').click();
+  await getButton(app, /^Tomorrow morning/).click();
+  // Another device has no local copy, so the photo must come from the server.
+  const otherApp = await openConversation();
+
+  await getButton(otherApp, 'Cancel message').click();
+  await getButton(otherApp, 'Edit as draft').click();
+
+  await waitUntil(async () => expect(await getButton(otherApp, 'Remove part.jpg').count()).toBe(1));
+});
