@@ -33,6 +33,7 @@ const changesSchema = v.object({
   /** The changed contacts, and the contact of every row in `conversations`. */
   contacts: v.array(contactSchema),
   items: v.array(itemSchema),
+  /** In a snapshot, only those of the contacts that were merged after `since`. */
   tombstones: v.array(tombstoneSchema),
 });
 

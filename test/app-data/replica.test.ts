@@ -105,6 +105,17 @@ describe('reducer', () => {
     expect(replica.items[thread.items[0]!.id]!.conversationId).toBe(otherThread.contact.id);
   });
 
+  it('resolves a merged ID that a snapshot names', () => {
+    const tombstone = { id: thread.contact.id, sequence: 2, replacedById: otherThread.contact.id };
+
+    const replica = reduceActions(
+      receiveSnapshot([thread, otherThread]),
+      receiveDelta(1, { isSnapshot: true, tombstones: [{ entity: 'contact', ...tombstone }] }),
+    );
+
+    expect(resolveContactId(replica, thread.contact.id)).toBe(otherThread.contact.id);
+  });
+
   it('replaces everything with the snapshot of a server restored to a lower sequence', () => {
     const replica = reduceActions(
       receiveSnapshot([thread], 90),

@@ -16,6 +16,9 @@ export function createReplicaFromSnapshot(snapshot: Changes, generation: number)
   replica.historyId = snapshot.historyId;
   replica.business = snapshot.business;
   storeRows(replica, snapshot);
+  for (const { id, replacedById } of snapshot.tombstones) {
+    if (replacedById !== null) replica.replacements[id] = replacedById;
+  }
 
   const conversations = sortNewestFirst(snapshot.conversations);
   for (const filter of SNAPSHOT_FILTERS) {

@@ -1,4 +1,4 @@
-import type { Changes } from '@inbox/core/contract/sync';
+import type { Changes, Tombstone } from '@inbox/core/contract/sync';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/db/database';
 import { defineQuery } from '../../platform/db/define-query';
@@ -66,4 +66,22 @@ export async function findChangedRows(
   );
   if (isOverLimit) return null;
   return { conversations, contacts: [...changedContacts, ...unchangedContacts], items, tombstones };
+}
+
+/** Returns the tombstones of the contacts that were merged into another after `since`. */
+export function findMergeTombstones(
+  tx: Database,
+  workspaceId: string,
+  since: number,
+): Promise<Tombstone[]> {
+  return tx
+    .selectFrom('tombstones')
+    .select(TOMBSTONE_COLUMNS)
+    .where('workspaceId', '=', workspaceId)
+    .where('sequence', '>', since)
+    .where('entity', '=', 'contact')
+    .where('replacedById', 'is not', null)
+    .orderBy('sequence')
+    .limit(MAX_DELTA_ROW_COUNT)
+    .execute();
 }

@@ -11,7 +11,7 @@ import { CONVERSATION_COLUMNS } from '../inbox/conversation-store';
 import { FILTER_PREDICATES } from '../inbox/filter-predicates';
 import { ITEM_COLUMNS } from '../inbox/item-store';
 import { getWorkspace } from '../workspaces/workspaces';
-import { findChangedRows } from './find-changed-rows';
+import { findChangedRows, findMergeTombstones } from './find-changed-rows';
 import { getHistoryId } from './get-history-id';
 import { loadBusiness } from './load-business';
 
@@ -19,6 +19,7 @@ async function loadSnapshot(
   tx: Database,
   workspace: Row<'workspaces'>,
   historyId: string,
+  since: number,
 ): Promise<Changes> {
   const conversationsById = new Map<string, Conversation>();
   for (const filter of SNAPSHOT_FILTERS) {
@@ -48,7 +49,8 @@ async function loadSnapshot(
     conversations: [...conversationsById.values()],
     contacts: await findContacts(tx, workspace.id, [...conversationsById.keys()]),
     items: items.filter((item) => conversationsById.has(item.conversationId)),
-    tombstones: [],
+    // The client may hold drafts and queued notes under a merged ID.
+    tombstones: since > 0 ? await findMergeTombstones(tx, workspace.id, since) : [],
   };
 }
 
@@ -66,7 +68,7 @@ export function loadChanges(
       since > 0 ? findChangedRows(tx, workspaceId, since) : null,
     ]);
     const wasRestored = since > workspace.sequence || (cursor.historyId ?? historyId) !== historyId;
-    if (!changedRows || wasRestored) return loadSnapshot(tx, workspace, historyId);
+    if (!changedRows || wasRestored) return loadSnapshot(tx, workspace, historyId, since);
     return {
       sequence: workspace.sequence,
       historyId,

@@ -55,6 +55,17 @@ test('returns a snapshot to a client that is far behind', async () => {
   expect(await business.api.getChanges({ since })).toMatchObject({ isSnapshot: true });
 });
 
+test('a snapshot names the contacts that were merged after "since"', async () => {
+  const [survivor] = (await business.api.listContacts()).contacts;
+  const absorbed = await business.api.createContact({ phones: [OTHER_CUSTOMER_PHONE] });
+  await business.api.mergeContacts({ id: survivor!.id, otherContactIds: [absorbed.id] });
+
+  expect(await business.api.getChanges({ since, historyId: 'earlier' })).toMatchObject({
+    isSnapshot: true,
+    tombstones: [{ id: absorbed.id, replacedById: survivor!.id }],
+  });
+});
+
 test('returns a snapshot to a client that is ahead of a restored server', async () => {
   expect(await business.api.getChanges({ since: since + 1 })).toMatchObject({
     isSnapshot: true,
