@@ -3,7 +3,7 @@ import { createApiClient, type ApiClient } from '@inbox/dev/client/api-client';
 import { TEST_PASSWORD } from '../../../test/support/test-business';
 import { setUpTestServer } from '../../../test/support/test-server';
 import { MINUTE_MS } from '../../platform/time';
-import { releaseExpiredReservations } from './reservations';
+import { DAILY_RESERVATION_LIMIT, releaseExpiredReservations } from './reservations';
 
 const server = setUpTestServer();
 let owner: ApiClient;
@@ -146,4 +146,10 @@ describe('a reservation', () => {
       expect((await owner.getOnboarding()).reservation).toMatchObject({ e164 });
     },
   );
+});
+
+test('refuses a reservation over the daily limit', async () => {
+  for (let count = 0; count < DAILY_RESERVATION_LIMIT; count++) await owner.reserveNumber({ e164 });
+
+  await expect(owner.reserveNumber({ e164 })).rejects.toMatchObject({ code: 'daily_limit' });
 });

@@ -3,10 +3,14 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
 import { ApiError } from '../../platform/http/api-error';
-import { addMilliseconds, MINUTE_MS } from '../../platform/time';
+import { consumeQuota } from '../../platform/quotas';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../platform/time';
+import { getUserEmail } from '../auth/users';
 import { isAvailableAt } from './inventory';
 
 const RESERVATION_DURATION_MS = 15 * MINUTE_MS;
+// A carrier charges for each reservation.
+export const DAILY_RESERVATION_LIMIT = 20;
 
 export function createNumberTakenError(): ApiError {
   return new ApiError(409, {
@@ -48,14 +52,26 @@ async function claimNumber(
   return { e164, expiresAt: heldUntil.toISOString() };
 }
 
+async function consumeReservationQuota(tx: Database, userId: string, now: Date): Promise<void> {
+  const key = `reservations:${await getUserEmail(tx, userId)}`;
+  const quota = { key, limit: DAILY_RESERVATION_LIMIT, windowMs: DAY_MS };
+  if (!(await consumeQuota(tx, quota, now))) {
+    throw new ApiError(429, {
+      code: 'daily_limit',
+      message: `You can pick a number ${DAILY_RESERVATION_LIMIT} times a day. Try again tomorrow.`,
+    });
+  }
+}
+
 export async function reserveNumber(
   { db, clock, providers }: ServerContext,
   userId: string,
   e164: string,
 ): Promise<Reservation> {
-  const reservation = await db
-    .transaction()
-    .execute((tx) => claimNumber(tx, userId, e164, clock.now()));
+  const reservation = await db.transaction().execute(async (tx) => {
+    await consumeReservationQuota(tx, userId, clock.now());
+    return claimNumber(tx, userId, e164, clock.now());
+  });
   const carrierReservation = await providers.telephony.reserve(e164);
   if (!carrierReservation) {
     await db
