@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { memoize } from '../memoize';
 import type { BusinessDay, BusinessHours, OpeningWindow } from '../models/business-hours';
 
 export interface Schedule extends Pick<BusinessHours, 'days' | 'holidays'> {
@@ -18,8 +19,15 @@ function getOpeningWindows(schedule: Schedule, date: DateTime): OpeningWindow[] 
   return day.secondWindow ? [day, day.secondWindow] : [day];
 }
 
-function toLocalTime(schedule: Schedule, instant: Date): DateTime {
-  return DateTime.fromJSDate(instant, { zone: schedule.timeZone });
+// The conversion is slow, and every arrival of one minute in one zone needs the same result.
+const convertMinute = memoize((key) => {
+  const [zone, epochMs] = JSON.parse(key) as [string, number];
+  return DateTime.fromMillis(epochMs, { zone });
+});
+
+/** Returns the start of the minute that holds `instant`. */
+function toLocalTime({ timeZone }: Schedule, instant: Date): DateTime {
+  return convertMinute(JSON.stringify([timeZone, new Date(instant).setUTCSeconds(0, 0)]));
 }
 
 export function isAllDay({ start, end }: OpeningWindow): boolean {
@@ -36,15 +44,8 @@ export function hasValidSecondWindow({ open, start, end, secondWindow }: Busines
   return start < end && end <= secondWindow.start && !isAllDay(secondWindow);
 }
 
-function isAlwaysOpen({ days, holidays }: Schedule): boolean {
-  return holidays.length === 0 && days.every((day) => day.open && isAllDay(day));
-}
-
 /** Start is inclusive and end exclusive. An overnight window stops at a closed day's midnight. */
 export function isOpenAt(schedule: Schedule, instant: Date): boolean {
-  // The default schedule needs no time zone conversion, which is slow.
-  if (isAlwaysOpen(schedule)) return true;
-
   const localTime = toLocalTime(schedule, instant);
   const time = localTime.toISOTime({ precision: 'minute', includeOffset: false }) ?? '';
   const windows = getOpeningWindows(schedule, localTime);

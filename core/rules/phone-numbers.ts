@@ -3,7 +3,7 @@ import { memoize } from '../memoize';
 import { decodePercentEscapes, normalizeTypedText } from './typed-text';
 
 const DEFAULT_REGION = 'US';
-const E164_FORMAT = /^\+\d{1,15}$/;
+export const E164_FORMAT = /^\+\d{1,15}$/;
 // Used on business cards and in mail signatures, and unknown to libphonenumber-js.
 const DECORATIVE_SEPARATORS = /[·•∙]/g;
 const WITHHELD_SENDER = /^(|anonymous|private|restricted|unavailable|unknown|withheld)$/i;

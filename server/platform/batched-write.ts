@@ -9,12 +9,14 @@ import {
 const MAX_BATCH_SIZE = 16;
 // While PostgreSQL runs one batch's statements, Node prepares the other's.
 const MAX_RUNNING_BATCH_COUNT = 2;
+// A batch has the fixed cost of about two writes, so fewer than this wait for the running one.
+const MIN_CONCURRENT_BATCH_SIZE = 4;
 // A slower batch no longer counts as running: on a dead connection it can hang for many minutes.
 const STALL_TIMEOUT_MS = SECOND_MS;
 
 /**
  * `writeWorkspace` for small, frequent writes. Those of different workspaces share a transaction,
- * and with it their batched statements and the commit. A write never waits for a batch to fill.
+ * and with it their batched statements and the commit. A write starts at once if no batch runs.
  *
  * If its workspace is locked or its batch fails, a write is repeated alone. So `operation` must be
  * idempotent, and should return an expected refusal instead of throwing it.
@@ -61,6 +63,7 @@ export function createWriteBatcher(context: WriteContext): WriteInBatch {
 
   async function runNextBatch(): Promise<void> {
     if (runningBatchCount === MAX_RUNNING_BATCH_COUNT) return;
+    if (runningBatchCount > 0 && queuedWrites.size < MIN_CONCURRENT_BATCH_SIZE) return;
     const batch = dequeueBatch();
     if (batch.length === 0) return;
     runningBatchCount += 1;

@@ -18,7 +18,7 @@ export interface EventBus {
 }
 
 const CHANNEL = 'inbox_events';
-const BATCH_DELAY_MS = 5;
+const BATCH_DELAY_MS = 20;
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 
 export async function startEventBus(

@@ -6,7 +6,7 @@ import {
   type SmsReceipt,
 } from '@inbox/core/contract/sms-callbacks';
 import { MEGABYTE } from '@inbox/core/limits';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import { Webhook, WebhookVerificationError } from 'standardwebhooks';
 import * as v from 'valibot';
 import type { ServerContext } from '../../platform/context';
@@ -16,8 +16,13 @@ import { writeWorkspace } from '../../platform/workspace-write';
 import { advanceSendStatus, type SendOutcome } from '../inbox/send-queue';
 import { receiveText } from './receive-text';
 
-// 5 MB of media in base64, plus the record.
-const INBOUND_BODY_LIMIT_BYTES = 8 * MEGABYTE;
+const INBOUND_ROUTE_OPTIONS: RouteShorthandOptions = {
+  // 5 MB of media in base64, plus the record.
+  bodyLimit: 8 * MEGABYTE,
+  // A carrier needs none of the headers that are meant for browsers.
+  helmet: false,
+  config: { cors: false },
+};
 
 const jsonSchema = v.pipe(v.string(), v.parseJson(undefined, 'The body must be JSON.'));
 
@@ -56,7 +61,7 @@ export function registerSmsCallbacks(scope: FastifyInstance, context: ServerCont
   // The signature covers the raw body, so Fastify must not parse it first.
   setRawBodyParser(scope);
 
-  scope.post(INBOUND_SMS_PATH, { bodyLimit: INBOUND_BODY_LIMIT_BYTES }, async (request) => {
+  scope.post(INBOUND_SMS_PATH, INBOUND_ROUTE_OPTIONS, async (request) => {
     const sms = parseInput(inboundSmsSchema, readSignedPayload(request));
     await receiveText(context, sms, String(request.headers['webhook-id']));
     return {};

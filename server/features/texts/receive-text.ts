@@ -1,5 +1,5 @@
 import type { InboundSms } from '@inbox/core/contract/sms-callbacks';
-import { isDialable, normalizeSender } from '@inbox/core/rules/phone-numbers';
+import { E164_FORMAT, isDialable, normalizeSender } from '@inbox/core/rules/phone-numbers';
 import type { ServerContext } from '../../platform/context';
 import { createFile } from '../../platform/files/file-store';
 import { prepareFile, type PreparedFile } from '../../platform/files/prepare-file';
@@ -54,7 +54,7 @@ export async function receiveText(
   webhookId: string,
 ): Promise<void> {
   const fromAddr = normalizeSender(sms.from);
-  const toAddr = normalizeSender(sms.to);
+  const toAddr = E164_FORMAT.test(sms.to) ? sms.to : normalizeSender(sms.to);
   const workspaceId = await findWorkspaceIdByNumber(context.db, toAddr);
   if (!workspaceId) throw createNotFoundError('business number');
   const dedupeKey = computeDedupeKey(sms, webhookId);
