@@ -1,6 +1,7 @@
 import type { InboxFilter } from '@inbox/core/models/conversation';
 import type { ComponentProps, ReactNode } from 'react';
-import { useConversationCount } from '../../data';
+import { useConversationCount, useIsReadOnly } from '../../data';
+import { useAppNavigation } from '../../navigation/use-app-navigation';
 import { EmptyState } from '../../ui';
 import { ShareCard } from './share-card';
 
@@ -28,12 +29,12 @@ const EMPTY_STATES: Record<InboxFilter, ComponentProps<typeof EmptyState>> = {
   texts: {
     icon: 'chatbubble-outline',
     title: 'No texts yet',
-    message: 'Tap New message to text a customer.',
+    message: 'Texts on your business number will show up here.',
   },
   email: {
     icon: 'mail-outline',
     title: 'No email yet',
-    message: 'Tap New message to email a customer.',
+    message: 'Email to your business address will show up here.',
   },
   snoozed: {
     icon: 'alarm-outline',
@@ -44,6 +45,8 @@ const EMPTY_STATES: Record<InboxFilter, ComponentProps<typeof EmptyState>> = {
 };
 
 export function EmptyInbox({ filter, query }: { filter: InboxFilter; query: string }): ReactNode {
+  const navigation = useAppNavigation();
+  const isReadOnly = useIsReadOnly();
   const hasSnoozed = useConversationCount('snoozed') > 0;
   if (query !== '') {
     const message =
@@ -51,6 +54,10 @@ export function EmptyInbox({ filter, query }: { filter: InboxFilter; query: stri
         ? 'Try a name, a number, an address or words from a message.'
         : 'Choose All to search every conversation.';
     return <EmptyState icon="search-outline" title="No matches" message={message} />;
+  }
+  if ((filter === 'texts' || filter === 'email') && !isReadOnly) {
+    const action = { label: 'Write a message', onPress: () => navigation.navigate('NewMessage') };
+    return <EmptyState {...EMPTY_STATES[filter]} action={action} />;
   }
   if (filter !== 'all') return <EmptyState {...EMPTY_STATES[filter]} />;
   if (hasSnoozed) {

@@ -67,6 +67,15 @@ describe('empty inbox', () => {
     expect(setStringAsync).toHaveBeenCalledWith('(415) 555-0999');
   });
 
+  it('offers a new message under the Texts filter', async () => {
+    await renderInbox([]);
+    await selectOption('Texts');
+
+    await pressButton('Write a message');
+
+    expect(await screen.findByLabelText('To')).toBeOnTheScreen();
+  });
+
   it('shares the number and address', async () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await renderInbox([]);
