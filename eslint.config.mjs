@@ -9,7 +9,14 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**/*.{ts,tsx}'];
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.cache/']),
   js.configs.recommended,
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error', 'max-params': ['error', 4] } },
+  {
+    rules: {
+      curly: ['error', 'multi-line', 'consistent'],
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'max-params': ['error', 4],
+    },
+  },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

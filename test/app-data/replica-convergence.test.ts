@@ -39,8 +39,9 @@ function createServer() {
       contact,
       items: Array.from({ length }, () => ({ occurredAt: getTimestamp(++second) })),
     });
-  for (let index = 0; index < CONVERSATION_COUNT; index++)
+  for (let index = 0; index < CONVERSATION_COUNT; index++) {
     addItems(index % 40 === 0 ? LONG_TIMELINE_LENGTH : 1);
+  }
 
   const writes = {
     receiveText: (index: number) => addItems(1, data.contacts.get(getId(index))),

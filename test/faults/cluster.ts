@@ -39,8 +39,9 @@ async function startInstance(deployment: Deployment, name: string, settings: Env
     isRunning = true;
     const { exitCode, stderrLines } = serverProcess;
     void exitCode.then((code) => {
-      if (code !== null)
+      if (code !== null) {
         crashReports.push(`${name} exited with ${code}: ${stderrLines.join('\n')}`);
+      }
     });
   }
 

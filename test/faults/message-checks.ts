@@ -7,8 +7,9 @@ import { assertEmpty, type Report } from './report';
 
 function groupValues<Value>(values: Value[], getKey: (value: Value) => string) {
   const groups = new Map<string, Value[]>();
-  for (const value of values)
+  for (const value of values) {
     groups.set(getKey(value), [...(groups.get(getKey(value)) ?? []), value]);
+  }
   return groups;
 }
 

@@ -47,8 +47,9 @@ export async function runTraffic(
         () => submitMessage(cluster, businesses[message.businessIndex]!, message),
         ACKNOWLEDGEMENT_TIMEOUT_MS,
       );
-    if (message.isRepeated)
+    if (message.isRepeated) {
       await Promise.all([submitUntilAcknowledged(), submitUntilAcknowledged()]);
+    }
     await submitUntilAcknowledged();
   }
 

@@ -31,8 +31,9 @@ export function spawnServer(mainPath: string, environment: Environment) {
     /** Needs a LOG_LEVEL of "info" or "debug". */
     async waitUntilStarted() {
       const outcome = await Promise.race([started, exitCode]);
-      if (outcome !== 'started')
+      if (outcome !== 'started') {
         throw new Error(`Server exited with code ${outcome}: ${stderrLines.join('\n')}`);
+      }
     },
     /** Sends `signal` and returns the exit code. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {

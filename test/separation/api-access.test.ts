@@ -169,8 +169,9 @@ describe('another business', () => {
     const responses = [];
     for (const route of listApiRoutes()) {
       // Without an input, a search route lists every row instead.
-      if (route.startsWith('GET'))
+      if (route.startsWith('GET')) {
         responses.push({ route, ...(await callRoute(otherBusiness.api, route)) });
+      }
       responses.push({ route, ...(await callRoute(otherBusiness.api, route, inputs[route])) });
     }
     return responses;

@@ -96,8 +96,9 @@ describe('the web account', () => {
   test('lets another business change nothing of the first', async () => {
     const rowsBefore = await listBusinessRows(server.context.db, business);
 
-    for (const route of listPages('user', 'owner'))
+    for (const route of listPages('user', 'owner')) {
       await (await requestPage(otherOwnerClient, route)).text();
+    }
 
     expect(await listBusinessRows(server.context.db, business)).toEqual(rowsBefore);
   });

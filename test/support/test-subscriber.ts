@@ -20,8 +20,9 @@ export async function createSubscriber(server: TestServer) {
     /** Returns the URL of the provider's page. */
     async startCheckout(plan: Plan) {
       const result = await changePlan(context, workspaceId, plan);
-      if (result.status !== 'checkout_required')
+      if (result.status !== 'checkout_required') {
         throw new Error(`changePlan returned "${result.status}"`);
+      }
       return result.checkoutUrl;
     },
     async runDailyBillingAfterDays(dayCount: number) {

@@ -39,9 +39,11 @@ export function ConversationView({
   );
 
   const openContact = useLatestCallback(() => {
-    if (contact) navigation.navigate('Contact', { contactId: contact.id });
-    else
+    if (contact) {
+      navigation.navigate('Contact', { contactId: contact.id });
+    } else {
       navigation.navigate('NewContact', { phone: customer?.phones[0], email: customer?.emails[0] });
+    }
   });
   const editContact = useLatestCallback(() => {
     if (contact) navigation.navigate('EditContact', { contactId: contact.id });

@@ -17,8 +17,9 @@ async function dialNumber(number: string) {
 test('formats the number as its keys are pressed', async () => {
   await renderCalls();
 
-  for (const label of ['4 GHI', '1', '5 JKL', '5 JKL', '9 WXYZ', 'Delete'])
+  for (const label of ['4 GHI', '1', '5 JKL', '5 JKL', '9 WXYZ', 'Delete']) {
     await pressButton(label);
+  }
 
   expect(getNumberField()).toHaveDisplayValue('(415) 5');
 });

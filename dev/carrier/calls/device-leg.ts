@@ -55,8 +55,9 @@ export function openDeviceLeg(options: DeviceLegOptions): DeviceLeg {
   }
 
   connection.onGatheringStateChange((state) => {
-    if (state === 'complete' && !isClosed)
+    if (state === 'complete' && !isClosed) {
       answer.resolve(connection.localDescription()?.sdp ?? null);
+    }
   });
   connection.onStateChange((state) => {
     if (CLOSED_STATES.includes(state)) handleDisconnect();

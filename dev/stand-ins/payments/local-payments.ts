@@ -39,8 +39,9 @@ export function createLocalPayments(
   const ledger: LocalPayments['ledger'] = [];
 
   function chargeCard(subscriptionRef: string, amountCents: number): 'paid' | 'declined' {
-    if (!subscriptionRef.startsWith('approve:') || declinedRefs.has(subscriptionRef))
+    if (!subscriptionRef.startsWith('approve:') || declinedRefs.has(subscriptionRef)) {
       return 'declined';
+    }
     ledger.push({ subscriptionRef, amountCents });
     return 'paid';
   }
@@ -86,8 +87,9 @@ export function createLocalPayments(
       }
       const subscriptionRef = `${decision}:${checkout.customerEmail}:${checkoutRef}`;
       checkout.result = { status: 'paid', subscriptionRef };
-      if (checkout.amountCents > 0)
+      if (checkout.amountCents > 0) {
         ledger.push({ subscriptionRef, amountCents: checkout.amountCents });
+      }
     },
   };
 }

@@ -42,8 +42,9 @@ export async function startPaymentService({
   );
   http.post<CheckoutRoute>('/checkouts/:checkoutRef', ({ params, body }, reply) => {
     const checkout = localPayments.findCheckout(params.checkoutRef);
-    if (!checkout || !v.is(decisionFormSchema, body))
+    if (!checkout || !v.is(decisionFormSchema, body)) {
       return sendCheckoutPage(reply.code(400), checkout);
+    }
     localPayments.decideCheckout(params.checkoutRef, body.decision);
     return reply.redirect(checkout.returnUrl, 303);
   });

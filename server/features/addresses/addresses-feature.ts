@@ -22,8 +22,9 @@ async function assertCheckAllowed(
   workspaceId: string,
 ): Promise<void> {
   const key = `domain-checks:${workspaceId}`;
-  if (await consumeQuota(db, { key, limit: CHECKS_PER_MINUTE, windowMs: MINUTE_MS }, clock.now()))
+  if (await consumeQuota(db, { key, limit: CHECKS_PER_MINUTE, windowMs: MINUTE_MS }, clock.now())) {
     return;
+  }
   const message = 'That’s too many checks in a row. Try again in a minute.';
   throw new ApiError(429, { code: 'too_many_checks', message });
 }

@@ -37,8 +37,9 @@ export function createFileLink(
 export function verifyFileLink(context: ServerContext, fileId: string, query: unknown): string {
   if (v.is(linkQuerySchema, query) && Number(query.expires) > context.clock.now().getTime()) {
     const expectedSignature = computeSignature(context, [query.business, fileId, query.expires]);
-    if (timingSafeEqual(expectedSignature, Buffer.from(query.signature, 'hex')))
+    if (timingSafeEqual(expectedSignature, Buffer.from(query.signature, 'hex'))) {
       return query.business;
+    }
   }
   throw new ApiError(403, {
     code: 'link_expired',

@@ -17,8 +17,9 @@ function getDueAction(subscription: SubscriptionRow, now: Date): 'remind' | 'ren
   const hasPassed = (timestamp: string | null): boolean =>
     timestamp !== null && new Date(timestamp) <= now;
   if (!hasPassed(subscription.nextActionAt)) return null;
-  if (subscription.status === 'trialing')
+  if (subscription.status === 'trialing') {
     return hasPassed(subscription.periodEndsAt) ? 'end' : 'remind';
+  }
   return subscription.cancelAtPeriodEnd || hasPassed(subscription.graceEndsAt) ? 'end' : 'renew';
 }
 

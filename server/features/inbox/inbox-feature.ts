@@ -35,8 +35,9 @@ export function createInboxFeature(context: ServerContext): Feature {
       retryItem: ({ input, actor }) =>
         writeAsMember(context, actor, async (write) => {
           const item = await getItem(write.tx, actor.workspaceId, input.id);
-          if (item.status !== 'failed' || (item.kind !== 'sms' && item.kind !== 'email'))
+          if (item.status !== 'failed' || (item.kind !== 'sms' && item.kind !== 'email')) {
             return item;
+          }
           await assertSendAllowed(context, write, item.kind);
           return requeueItem(write, item);
         }),

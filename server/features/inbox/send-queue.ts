@@ -129,8 +129,9 @@ export async function advanceSendStatus(
   outcome: SendOutcome,
 ): Promise<void> {
   const item = await findItem(write.tx, write.workspace.id, itemId);
-  if (!item || !getPrecedingStatuses(outcome.status).some((status) => status === item.status))
+  if (!item || !getPrecedingStatuses(outcome.status).some((status) => status === item.status)) {
     return;
+  }
 
   const failure = outcome.status === 'failed' ? outcome : null;
   await updateItem(write, item, { status: outcome.status, failureReason: failure?.reason ?? null });

@@ -33,6 +33,7 @@ export async function queueAutoReplyText(
     limit: settings.dailyTextLimit,
     windowMs: DAY_MS,
   };
-  if (body && (await consumeQuota(write.tx, quota, write.now)))
+  if (body && (await consumeQuota(write.tx, quota, write.now))) {
     await queueAutomaticText(write, event, body);
+  }
 }

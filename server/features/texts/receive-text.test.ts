@@ -83,8 +83,9 @@ test('a text posted twice in a row and twice at once gets one auto-reply', async
 });
 
 test('identical texts with different carrier IDs are two items', async () => {
-  for (const id of ['SM1', 'SM2'])
+  for (const id of ['SM1', 'SM2']) {
     await business.receiveText('OK', { id, received_at: '2026-10-02T17:04:11Z' });
+  }
 
   expect(await business.listNewestItems()).toHaveLength(2);
 });

@@ -28,10 +28,11 @@ export function createLaneRouter(bus: EventBus, backgroundTasks: BackgroundTasks
     name: 'onConnect' | 'onDisconnect',
   ): void {
     for (const { lane, [name]: listener } of registrations) {
-      if (listener)
+      if (listener) {
         backgroundTasks.start(`${lane}.${name}`, () =>
           listener(getLaneConnection(connection, lane)),
         );
+      }
     }
   }
 

@@ -39,10 +39,13 @@ function parseClientMessage(data: Buffer): ClientMessage | null {
 function deliverBusEvent(registry: ConnectionRegistry, event: BusEvent): void {
   const targetId = 'deviceId' in event ? event.deviceId : event.workspaceId;
   for (const connection of registry.listById(targetId)) {
-    if (event.type === 'device_revoked') connection.socket.close(UNAUTHORIZED_CLOSE_CODE);
-    else if (event.type === 'sequence')
+    if (event.type === 'device_revoked') {
+      connection.socket.close(UNAUTHORIZED_CLOSE_CODE);
+    } else if (event.type === 'sequence') {
       sendMessage(connection, { type: 'sequence', sequence: event.sequence });
-    else sendMessage(connection, { type: 'lane', lane: event.lane, payload: event.payload });
+    } else {
+      sendMessage(connection, { type: 'lane', lane: event.lane, payload: event.payload });
+    }
   }
 }
 
@@ -80,9 +83,11 @@ export function createSocketHub(
       // A revoked socket can still send until its closing handshake completes.
       if (socket.readyState !== socket.OPEN) return;
       const message = parseClientMessage(data);
-      if (message?.type === 'lane')
+      if (message?.type === 'lane') {
         laneRouter.dispatchMessage(connection, message.lane, message.payload);
-      else socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected a "lane" message');
+      } else {
+        socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Expected a "lane" message');
+      }
     });
     socket.on('close', () => {
       registry.remove(connection);

@@ -37,8 +37,9 @@ export function findSendRestriction(
   if (channel === 'note') return null;
   if (isWithheldCaller(customer)) return RESTRICTIONS.withheld;
   if (channel === 'email') return recipient ? null : RESTRICTIONS.noEmail;
-  if (!recipient)
+  if (!recipient) {
     return customer.phones.length > 0 ? RESTRICTIONS.notDialable : RESTRICTIONS.noPhone;
+  }
   const barredReason = getBarredReason(recipient, allowedCountries);
   if (barredReason) return { message: barredReason };
   return customer.optedOutPhones.includes(recipient) ? RESTRICTIONS.optedOut : null;
