@@ -17,7 +17,7 @@ function extractDomainName(typed: string): string {
     .replace(/^www\.(?=.+\.)/, '');
 }
 
-export const domainNameSchema = v.pipe(
+const domainNameSchema = v.pipe(
   textSchema,
   v.maxLength(2000, INVALID_DOMAIN_MESSAGE),
   v.transform(extractDomainName),

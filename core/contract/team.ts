@@ -23,7 +23,7 @@ function normalizeInviteCode(typed: string): string {
 }
 
 /** Accepts a code in any case and with any separators, or the whole invite link. */
-export const inviteCodeSchema = v.pipe(
+const inviteCodeSchema = v.pipe(
   v.string(INVALID_INVITE_CODE),
   v.transform(normalizeInviteCode),
   v.length(INVITE_CODE_LENGTH, INVALID_INVITE_CODE),

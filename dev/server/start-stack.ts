@@ -26,7 +26,7 @@ export const LOCAL_ENVIRONMENT = {
   LOG_LEVEL: 'warn',
 };
 
-export const MAIL_PARSER_WORKER_URL = new URL('./mail-parser-worker.mjs', import.meta.url);
+const MAIL_PARSER_WORKER_URL = new URL('./mail-parser-worker.mjs', import.meta.url);
 
 export interface StackOptions extends Pick<ServerOptions, 'clock' | 'shouldRunJobs'> {
   databaseUrl: string;

@@ -8,10 +8,10 @@ import { ITEM_DEFAULTS, type Item } from '@inbox/core/models/item';
 import { getItemSnippet } from '@inbox/core/rules/snippets';
 
 export const WORKSPACE_ID = '00000000-0000-4000-8000-000000000001';
-export const USER_ID = '00000000-0000-4000-8000-000000000002';
+const USER_ID = '00000000-0000-4000-8000-000000000002';
 /** The signed-in member. */
 export const MEMBER_ID = '00000000-0000-4000-8000-000000000003';
-export const DEVICE_ID = '00000000-0000-4000-8000-000000000004';
+const DEVICE_ID = '00000000-0000-4000-8000-000000000004';
 export const BUSINESS_NUMBER = '+14155550999';
 export const BUSINESS_ADDRESS = 'acme-plumbing@inbox.test';
 export const CUSTOMER_PHONE = '+14155550123';

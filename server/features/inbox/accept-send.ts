@@ -10,11 +10,7 @@ import type { Settings } from '../../settings';
 import { findItem } from './item-store';
 import type { Channel } from './send-queue';
 
-export function getDailySendQuota(
-  settings: Settings,
-  workspaceId: string,
-  channel: Channel,
-): Quota {
+function getDailySendQuota(settings: Settings, workspaceId: string, channel: Channel): Quota {
   const limit = channel === 'sms' ? settings.dailyTextLimit : settings.dailyEmailLimit;
   return { key: `send:${channel}:${workspaceId}`, limit, windowMs: DAY_MS };
 }

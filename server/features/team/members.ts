@@ -15,7 +15,7 @@ const MEMBER_COLUMNS = [
 ] as const;
 
 /** Derives "Sam Lee" from "sam.lee@example.com". Members can change it. */
-export function getDefaultDisplayName(email: string): string {
+function getDefaultDisplayName(email: string): string {
   const words = email.slice(0, email.indexOf('@')).split(/[._+-]+/);
   return (
     words
