@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import { defineQuery } from '../../platform/db/define-query';
+import { defineBatchedSelect } from '../../platform/db/define-batched-select';
 import type { FindSession } from '../../platform/http/access';
 import { computeSha256, generateToken } from '../../platform/secrets';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../platform/time';
@@ -26,25 +26,23 @@ export async function createSession(
   return { token };
 }
 
-const selectSession = defineQuery(
-  (db, { tokenHash, expiryCutoff }: { tokenHash: Buffer; expiryCutoff: string }) =>
-    db
-      .selectFrom('sessions')
-      .leftJoin('members', (join) =>
-        join.onRef('members.userId', '=', 'sessions.userId').on('members.status', '=', 'active'),
-      )
-      .leftJoin('workspaces', 'workspaces.id', 'members.workspaceId')
-      .select([
-        'sessions.id as deviceId',
-        'sessions.userId',
-        'lastUsedAt',
-        'members.id as memberId',
-        'workspaceId',
-        'role',
-        'planStatus',
-      ])
-      .where('tokenHash', '=', tokenHash)
-      .where('lastUsedAt', '>', expiryCutoff),
+const selectSession = defineBatchedSelect({ tokenHash: 'bytea' }, (db, { tokenHash }) =>
+  db
+    .selectFrom('sessions')
+    .leftJoin('members', (join) =>
+      join.onRef('members.userId', '=', 'sessions.userId').on('members.status', '=', 'active'),
+    )
+    .leftJoin('workspaces', 'workspaces.id', 'members.workspaceId')
+    .select([
+      'sessions.id as deviceId',
+      'sessions.userId',
+      'lastUsedAt',
+      'members.id as memberId',
+      'workspaceId',
+      'role',
+      'planStatus',
+    ])
+    .where('tokenHash', '=', tokenHash),
 );
 
 export function createSessionFinder({
@@ -53,11 +51,8 @@ export function createSessionFinder({
 }: Pick<ServerContext, 'db' | 'clock'>): FindSession {
   return async (token) => {
     const now = clock.now();
-    const [row] = await selectSession(db, {
-      tokenHash: computeSha256(token),
-      expiryCutoff: getExpiryCutoff(now),
-    });
-    if (!row) return null;
+    const [row] = await selectSession(db, { tokenHash: computeSha256(token) });
+    if (!row || row.lastUsedAt <= getExpiryCutoff(now)) return null;
 
     const { deviceId, userId, memberId, workspaceId, role, planStatus } = row;
     if (addMilliseconds(row.lastUsedAt, LAST_USED_RESOLUTION_MS) < now) {

@@ -54,10 +54,15 @@ async function loadSnapshot(
   };
 }
 
+export interface ChangeCursor {
+  since?: number;
+  historyId?: string;
+}
+
 export function loadChanges(
   db: DatabasePool,
   workspaceId: string,
-  cursor: { since?: number; historyId?: string },
+  cursor: ChangeCursor,
 ): Promise<Changes> {
   const { since = 0 } = cursor;
   // One database snapshot makes the rows exactly the state at the returned sequence.
