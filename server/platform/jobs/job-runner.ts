@@ -9,6 +9,7 @@ import type { Logger } from 'pino';
 import { startWithCleanup } from '../cleanup-stack';
 import { createPool, type Database } from '../db/database';
 import { retryOnConnectionError } from '../db/retry-on-connection-error';
+import { ignoreRepeatedReleases } from './ignore-repeated-releases';
 import type { BoundJob, JobPool } from './jobs';
 import { startOrphanedJobRecovery } from './orphaned-jobs';
 import { openPoolLocks } from './pool-locks';
@@ -63,6 +64,7 @@ export function startJobRunner(
 ): Promise<{ stop: () => Promise<void> }> {
   return startWithCleanup(async (cleanups) => {
     const pgPool = createPool({ connectionString: databaseUrl, max: CONNECTION_COUNT }, logger);
+    ignoreRepeatedReleases(pgPool);
     cleanups.add(() => pgPool.end());
 
     const poolLocks = await openPoolLocks(databaseUrl, logger);
