@@ -1,5 +1,5 @@
 import type { Tombstone } from '@inbox/core/contract/sync';
-import { sql } from 'kysely';
+import { sql, type Compilable, type Expression } from 'kysely';
 import type { ServerContext } from './context';
 import type { Database, Row } from './db/database';
 import { defineQuery } from './db/define-query';
@@ -25,12 +25,19 @@ export type WriteContext = Pick<
   'db' | 'bus' | 'clock' | 'backgroundTasks' | 'logger'
 >;
 
-const incrementSequence = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
-  db
+function buildSequenceIncrement(
+  db: Database,
+  workspaceId: string | Expression<string>,
+): Compilable<Row<'workspaces'>> {
+  return db
     .updateTable('workspaces')
     .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
     .where('id', '=', workspaceId)
-    .returningAll(),
+    .returningAll();
+}
+
+const incrementSequence = defineQuery((db, { workspaceId }: { workspaceId: string }) =>
+  buildSequenceIncrement(db, workspaceId),
 );
 
 const incrementUnlockedSequences = defineQuery(
@@ -41,11 +48,7 @@ const incrementUnlockedSequences = defineQuery(
       .where('id', '=', sql<string>`any((select ${workspaceIds}::uuid[])::uuid[])`)
       .forNoKeyUpdate()
       .skipLocked();
-    return db
-      .updateTable('workspaces')
-      .set((eb) => ({ sequence: eb('sequence', '+', 1) }))
-      .where('id', '=', sql<string>`any(array${unlockedIds})`)
-      .returningAll();
+    return buildSequenceIncrement(db, sql<string>`any(array${unlockedIds})`);
   },
 );
 

@@ -1,4 +1,5 @@
 import { contactSchema, type Contact } from '@inbox/core/models/contact';
+import { listContactAddresses } from '@inbox/core/rules/contact-addresses';
 import { isEmailAddress } from '@inbox/core/rules/contact-names';
 import { getContactSearchText } from '@inbox/core/rules/search';
 import { sql, type Expression } from 'kysely';
@@ -117,13 +118,12 @@ export async function saveContact(
     sequence,
     updatedAt: now.toISOString(),
   };
-  const addresses = [...contact.phones, ...contact.emails];
   await Promise.all([
     upsertContact(tx, { ...contact, searchText: getContactSearchText(contact) }),
     fields.id
       ? tx.deleteFrom('contactAddresses').where('contactId', '=', contact.id).execute()
       : null,
-    ...addresses.map((address) =>
+    ...listContactAddresses(contact).map((address) =>
       insertContactAddress(tx, { workspaceId: workspace.id, address, contactId: contact.id }),
     ),
   ]);
